@@ -1,0 +1,90 @@
+import type {
+  Alert,
+  Attendance,
+  MediaItem,
+  PermanenceSample,
+  Store,
+  SurveyResponse,
+  SurveyTemplate,
+  Timestamp,
+  User,
+  Visit,
+} from './entities';
+import type { ErrorBody } from './errors';
+import type { VisitFlag } from './flags';
+
+export interface SessionUser extends User {
+  supervisorName: string | null;
+}
+
+export interface SessionResponse {
+  accessToken: string;
+  refreshToken: string;
+  user: SessionUser;
+  currency: string;
+  mustChangePassword: boolean;
+}
+
+/** The record type of each table that `POST /sync` writes. */
+export interface SyncRecords {
+  attendances: Attendance;
+  permanence_samples: PermanenceSample;
+  survey_responses: SurveyResponse;
+  media_items: MediaItem;
+  stores: Store;
+  survey_templates: SurveyTemplate;
+  visits: Visit;
+}
+
+export type SyncTable = keyof SyncRecords;
+
+export const SYNC_OPERATIONS = ['upsert', 'delete'] as const;
+export type SyncOperation = (typeof SYNC_OPERATIONS)[number];
+
+export interface SyncEntry {
+  id: string;
+  table: string;
+  op: SyncOperation;
+  record: unknown;
+  sequenceNumber?: number | null;
+  baseUpdatedAt?: Timestamp | null;
+}
+
+export interface SyncRequest {
+  sentAt: Timestamp;
+  deviceId?: string | null;
+  entries: SyncEntry[];
+}
+
+export interface SyncResult {
+  id: string;
+  status: number;
+  error?: ErrorBody;
+}
+
+export interface SyncResponse {
+  results: SyncResult[];
+}
+
+export interface VisitCaptures {
+  attendances: Attendance[];
+  permanenceSamples: PermanenceSample[];
+  responses: SurveyResponse[];
+  mediaItems: MediaItem[];
+}
+
+/** `templates` holds the latest version of each template, and every version a response uses. */
+export interface Plan extends VisitCaptures {
+  visits: Visit[];
+  stores: Store[];
+  templates: SurveyTemplate[];
+}
+
+export interface VisitReview extends VisitCaptures {
+  visit: Visit;
+  promoter: User;
+  store: Store;
+  templates: SurveyTemplate[];
+  alerts: Alert[];
+  flags: VisitFlag[];
+}

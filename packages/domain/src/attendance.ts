@@ -1,0 +1,72 @@
+import type { Attendance, AttendanceType, VisitStatus } from './entities';
+
+export const PERMANENCE_SAMPLE_INTERVAL_MS = 10 * 60_000;
+const MAX_CLOCK_OFFSET_MS = 10 * 60_000;
+
+export interface AttendancePair {
+  checkIn: Attendance;
+  checkOut: Attendance | null;
+}
+
+/**
+ * Orders one visit's attendances by `sequenceNumber`, then by `at`. If any number is absent, all
+ * go by `at`. The database trigger `update_last_attendance_type` applies the same order.
+ */
+export function sortAttendances(attendances: readonly Attendance[]): Attendance[] {
+  const isNumbered = attendances.every((attendance) => attendance.sequenceNumber !== null);
+  const getRank = (attendance: Attendance) => (isNumbered ? (attendance.sequenceNumber ?? 0) : 0);
+  return [...attendances].sort(
+    (first, second) =>
+      getRank(first) - getRank(second) ||
+      Date.parse(first.at) - Date.parse(second.at) ||
+      Number(first.type === 'check_out') - Number(second.type === 'check_out'),
+  );
+}
+
+/** A check-in during an open pair, and a check-out with no open pair, are ignored. */
+export function pairAttendances(attendances: readonly Attendance[]): AttendancePair[] {
+  const pairs: AttendancePair[] = [];
+  for (const attendance of sortAttendances(attendances)) {
+    const lastPair = pairs.at(-1);
+    const isOpen = lastPair?.checkOut === null;
+    if (attendance.type === 'check_in' && !isOpen) {
+      pairs.push({ checkIn: attendance, checkOut: null });
+    } else if (attendance.type === 'check_out' && isOpen) {
+      lastPair.checkOut = attendance;
+    }
+  }
+  return pairs;
+}
+
+export function calculatePairDurationMs({ checkIn, checkOut }: AttendancePair, now: Date): number {
+  const endMs = checkOut ? Date.parse(checkOut.at) : now.getTime();
+  return Math.max(0, endMs - Date.parse(checkIn.at));
+}
+
+export function calculatePermanenceMs(attendances: readonly Attendance[], now: Date): number {
+  return pairAttendances(attendances).reduce(
+    (totalMs, pair) => totalMs + calculatePairDurationMs(pair, now),
+    0,
+  );
+}
+
+export function findLastAttendance(attendances: readonly Attendance[]): Attendance | undefined {
+  return sortAttendances(attendances).at(-1);
+}
+
+export function calculateNextSequenceNumber(attendances: readonly Attendance[]): number {
+  return Math.max(0, ...attendances.map((attendance) => attendance.sequenceNumber ?? 0)) + 1;
+}
+
+export function deriveVisitStatus(visit: {
+  isCancelled: boolean;
+  lastAttendanceType: AttendanceType | null;
+}): VisitStatus {
+  if (visit.isCancelled) return 'cancelled';
+  if (visit.lastAttendanceType === null) return 'planned';
+  return visit.lastAttendanceType === 'check_in' ? 'in_progress' : 'checked_out';
+}
+
+export function isClockOffsetExcessive(clockOffsetMs: number): boolean {
+  return Math.abs(clockOffsetMs) > MAX_CLOCK_OFFSET_MS;
+}

@@ -1,0 +1,24 @@
+import { describe, expect, it } from 'vitest';
+import { calculateCoverage, listPendingTemplateIds } from './coverage';
+
+describe('calculateCoverage', () => {
+  it('leaves cancelled visits out of both counts', () => {
+    const statuses = ['checked_out', 'checked_out', 'in_progress', 'planned', 'cancelled'];
+
+    const coverage = calculateCoverage(statuses.map((status) => ({ status })));
+
+    expect(coverage).toEqual({ plannedCount: 4, visitedCount: 3, percent: 75 });
+  });
+
+  it('has no percentage when nothing is planned', () => {
+    expect(calculateCoverage([]).percent).toBeNull();
+  });
+});
+
+describe('listPendingTemplateIds', () => {
+  it('lists the required templates that have no response', () => {
+    const visit = { requiredTemplateIds: ['stock', 'price'] };
+
+    expect(listPendingTemplateIds(visit, [{ templateId: 'stock' }])).toEqual(['price']);
+  });
+});

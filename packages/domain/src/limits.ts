@@ -1,0 +1,19 @@
+const MEGABYTE = 1024 * 1024;
+
+export const MAX_SYNC_ENTRY_COUNT = 500;
+export const MAX_SYNC_BODY_BYTES = 4 * MEGABYTE;
+export const MAX_MEDIA_BYTES = { photo: 10 * MEGABYTE, video: 60 * MEGABYTE } as const;
+export const MAX_PHOTO_SIDE_PX = 1920;
+export const MAX_QUESTION_COUNT = 500;
+export const MAX_OPTION_COUNT = 100;
+export const MAX_TEMPLATES_PER_VISIT = 50;
+export const MAX_TEXT_ANSWER_LENGTH = 5000;
+export const MAX_NUMERIC_ANSWER = 999_999_999_999;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_LABEL_LENGTH = 500;
+export const MAX_DATE_RANGE_DAYS = 92;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 256;
+export const MIN_RADIUS_M = 50;
+export const MAX_RADIUS_M = 1000;
+export const DEFAULT_RADIUS_M = 150;

@@ -1,0 +1,32 @@
+import { ValidationError, type Schema } from 'yup';
+import { ApiError } from '../errors';
+
+const MAX_QUOTED_LENGTH = 80;
+const REQUIRED_RULES = new Set(['required', 'optionality', 'nullable']);
+
+function describeValue(value: unknown): string {
+  if (Array.isArray(value)) return `an array of ${value.length} items`;
+  if (typeof value === 'object' && value !== null) return 'an object';
+  if (typeof value === 'string') return JSON.stringify(value.slice(0, MAX_QUOTED_LENGTH));
+  return String(value);
+}
+
+function toApiError(error: ValidationError): ApiError {
+  const field = error.path || 'body';
+  if (REQUIRED_RULES.has(error.type ?? '')) {
+    return new ApiError('invalid_request', `${field} is required`, { field });
+  }
+  const isSecret = /password|token/i.test(field);
+  const suffix = isSecret ? '' : `, received ${describeValue(error.params?.value)}`;
+  const details = { field, limit: error.params?.limit };
+  return new ApiError('invalid_request', `${field} ${error.message}${suffix}`, details);
+}
+
+/** Returns `value` unchanged if it matches `schema`; otherwise throws an error naming the field. */
+export function parseInput<Output>(schema: Schema<Output>, value: unknown): Output {
+  try {
+    return schema.validateSync(value, { strict: true, disableStackTrace: true });
+  } catch (error) {
+    throw ValidationError.isError(error) ? toApiError(error) : error;
+  }
+}
