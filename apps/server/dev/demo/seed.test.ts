@@ -1,0 +1,33 @@
+import { toCalendarDate } from '@field-visit/domain';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { getPlan } from '../../test/factories';
+import { setUpTestServer } from '../../test/set-up-test-server';
+import { signInUser } from '../api-client';
+import { DEMO_PASSWORD, DEMO_PROMOTER } from './accounts';
+import { seedDemoData } from './seed';
+
+const api = setUpTestServer();
+
+async function countVisits() {
+  return (await api.database.selectFrom('visits').select('id').execute()).length;
+}
+
+describe('seedDemoData', () => {
+  beforeAll(() => seedDemoData(api.database, api), 180_000);
+
+  it("leaves the demo promoter's day ready to work", async () => {
+    const promoter = await signInUser(api, DEMO_PROMOTER.username, DEMO_PASSWORD);
+
+    const { visits } = await getPlan(promoter, toCalendarDate(new Date()));
+
+    expect(visits.map(({ status }) => status)).toEqual(Array(5).fill('planned'));
+  });
+
+  it('adds nothing when it runs again on the same day', async () => {
+    const visitCount = await countVisits();
+
+    await seedDemoData(api.database, api);
+
+    expect(await countVisits()).toBe(visitCount);
+  });
+});

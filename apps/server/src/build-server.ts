@@ -1,0 +1,59 @@
+import compressPlugin from '@fastify/compress';
+import corsPlugin from '@fastify/cors';
+import jwtPlugin from '@fastify/jwt';
+import Fastify, { type FastifyServerOptions } from 'fastify';
+import { createAuthenticationHook } from './authorization/authentication';
+import type { Dependencies } from './dependencies';
+import { registerAccountRoutes, registerSignInRoutes } from './features/auth/routes';
+import { registerHealthRoutes } from './features/health/routes';
+import { registerMediaRoutes } from './features/media/routes';
+import { registerPlanRoutes } from './features/plan/routes';
+import { registerStoreRoutes } from './features/stores/routes';
+import { registerSyncRoutes } from './features/sync/routes';
+import { registerTeamRoutes } from './features/team/routes';
+import { registerTemplateRoutes } from './features/templates/routes';
+import { registerVisitRoutes } from './features/visits/routes';
+import { handleError, handleUnknownRoute } from './http/error-handler';
+import { compileValidator, type Server, type YupTypeProvider } from './http/validation';
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+export async function buildServer(
+  dependencies: Dependencies,
+  logger: FastifyServerOptions['logger'],
+): Promise<Server> {
+  const server = Fastify({
+    logger,
+    bodyLimit: MAX_BODY_BYTES,
+    frameworkErrors: handleError,
+  }).withTypeProvider<YupTypeProvider>();
+  server.setValidatorCompiler(compileValidator);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(handleUnknownRoute);
+
+  // Any origin may call the API: it uses bearer tokens and no cookies.
+  await server.register(corsPlugin, {
+    methods: ['GET', 'POST', 'DELETE'],
+    exposedHeaders: ['etag'],
+    maxAge: 3600,
+  });
+  await server.register(compressPlugin, { encodings: ['gzip'], globalDecompression: false });
+  await server.register(jwtPlugin, { secret: dependencies.config.jwtSecret });
+
+  registerHealthRoutes(server, dependencies);
+  registerSignInRoutes(server, dependencies);
+
+  await server.register(async (authenticatedScope: Server) => {
+    authenticatedScope.addHook('onRequest', createAuthenticationHook(dependencies.database));
+    registerAccountRoutes(authenticatedScope, dependencies);
+    registerSyncRoutes(authenticatedScope, dependencies);
+    registerPlanRoutes(authenticatedScope, dependencies);
+    registerVisitRoutes(authenticatedScope, dependencies);
+    registerStoreRoutes(authenticatedScope, dependencies);
+    registerTemplateRoutes(authenticatedScope, dependencies);
+    registerTeamRoutes(authenticatedScope, dependencies);
+    await registerMediaRoutes(authenticatedScope, dependencies);
+  });
+
+  return server;
+}

@@ -1,0 +1,9 @@
+import { Command } from 'commander';
+import { exitWithError } from '../exit-with-error';
+import { buildUserCommand } from './user-command';
+
+await new Command('npm run admin --')
+  .description('Administers the Field Visit database that DATABASE_URL names.')
+  .addCommand(buildUserCommand())
+  .parseAsync()
+  .catch(exitWithError);

@@ -1,0 +1,21 @@
+import { describe, expect, it } from 'vitest';
+import { readConfig } from './config';
+
+const ENVIRONMENT = {
+  DATABASE_URL: 'postgres://localhost/field_visit',
+  JWT_SECRET: 'x'.repeat(32),
+  MEDIA_DIRECTORY: '/var/media',
+};
+
+describe('readConfig', () => {
+  it.each([
+    ['DATABASE_URL', undefined],
+    ['MEDIA_DIRECTORY', ''],
+    ['JWT_SECRET', 'x'.repeat(31)],
+    ['PORT', 'eighty'],
+    ['TIME_ZONE', 'Mexico City'],
+    ['CURRENCY', 'pesos'],
+  ])('names %s when its value is %s', (name, value) => {
+    expect(() => readConfig({ ...ENVIRONMENT, [name]: value })).toThrow(name);
+  });
+});

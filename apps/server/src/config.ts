@@ -1,0 +1,64 @@
+import path from 'node:path';
+
+const MIN_JWT_SECRET_LENGTH = 32;
+const MAX_PORT = 65_535;
+
+export interface Config {
+  databaseUrl: string;
+  jwtSecret: string;
+  mediaDirectory: string;
+  host: string;
+  port: number;
+  timeZone: string;
+  currency: string;
+}
+
+export function getRequiredVariable(environment: NodeJS.ProcessEnv, name: string): string {
+  const value = environment[name];
+  if (!value) throw new Error(`The environment variable ${name} is required`);
+  return value;
+}
+
+function readJwtSecret(environment: NodeJS.ProcessEnv): string {
+  const secret = getRequiredVariable(environment, 'JWT_SECRET');
+  if (secret.length < MIN_JWT_SECRET_LENGTH) {
+    throw new Error(
+      `JWT_SECRET must have at least ${MIN_JWT_SECRET_LENGTH} characters, received ${secret.length}`,
+    );
+  }
+  return secret;
+}
+
+function readPort({ PORT = '3000' }: NodeJS.ProcessEnv): number {
+  if (!/^\d+$/.test(PORT) || Number(PORT) > MAX_PORT) {
+    throw new Error(`PORT must be an integer between 0 and ${MAX_PORT}, received "${PORT}"`);
+  }
+  return Number(PORT);
+}
+
+function readTimeZone({ TIME_ZONE }: NodeJS.ProcessEnv): string {
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone: TIME_ZONE }).resolvedOptions().timeZone;
+  } catch {
+    throw new Error(`TIME_ZONE must be an IANA time zone name, received "${TIME_ZONE}"`);
+  }
+}
+
+function readCurrency({ CURRENCY = 'USD' }: NodeJS.ProcessEnv): string {
+  if (!Intl.supportedValuesOf('currency').includes(CURRENCY)) {
+    throw new Error(`CURRENCY must be an ISO 4217 code such as MXN, received "${CURRENCY}"`);
+  }
+  return CURRENCY;
+}
+
+export function readConfig(environment: NodeJS.ProcessEnv): Config {
+  return {
+    databaseUrl: getRequiredVariable(environment, 'DATABASE_URL'),
+    jwtSecret: readJwtSecret(environment),
+    mediaDirectory: path.resolve(getRequiredVariable(environment, 'MEDIA_DIRECTORY')),
+    host: environment.HOST ?? '127.0.0.1',
+    port: readPort(environment),
+    timeZone: readTimeZone(environment),
+    currency: readCurrency(environment),
+  };
+}

@@ -1,0 +1,86 @@
+import type {
+  Alert,
+  Attendance,
+  AttendanceType,
+  MediaItem,
+  PermanenceSample,
+  Store,
+  SurveyResponse,
+  SurveyTemplate,
+  Timestamp,
+  User,
+  Visit,
+} from '@field-visit/domain';
+import type { Generated } from 'kysely';
+
+/** Marks the `Keys` columns of `Row` as having a database default. */
+type WithDefaults<Row, Keys extends keyof Row> = Omit<Row, Keys> & {
+  [Key in Keys]: Generated<Row[Key]>;
+};
+
+interface UserTable extends WithDefaults<User, 'id' | 'active'> {
+  email: string | null;
+  passwordHash: string;
+  mustChangePassword: Generated<boolean>;
+  lastSyncAt: Timestamp | null;
+}
+
+interface SessionTable {
+  id: Generated<string>;
+  userId: string;
+  refreshTokenHash: string;
+  expiresAt: Timestamp;
+}
+
+interface SurveyTemplateTable {
+  id: string;
+  latestVersion: number;
+  archived: boolean;
+  updatedAt: Generated<Timestamp>;
+}
+
+interface SurveyTemplateVersionTable extends Omit<SurveyTemplate, 'id' | 'archived' | 'updatedAt'> {
+  templateId: string;
+}
+
+interface VisitTable extends WithDefaults<Omit<Visit, 'status'>, 'updatedAt'> {
+  isCancelled: Generated<boolean>;
+  lastAttendanceType: AttendanceType | null;
+}
+
+interface PlanEditTable {
+  recordId: string;
+  userId: string;
+  deviceId: string;
+  sequenceNumber: number | null;
+  recordUpdatedAt: Timestamp;
+}
+
+interface SupersededSubmissionTable extends Pick<
+  SurveyResponse,
+  'templateVersion' | 'revision' | 'answers' | 'submittedAt'
+> {
+  responseId: string;
+}
+
+/** The file columns are null only in a tombstone, which every read excludes by `deletedAt`. */
+interface MediaItemTable extends WithDefaults<MediaItem, 'kind' | 'sizeBytes' | 'capturedAt'> {
+  sha256: Generated<string>;
+  deletedAt: Timestamp | null;
+}
+
+export interface Tables {
+  users: UserTable;
+  sessions: SessionTable;
+  stores: WithDefaults<Store, 'createdAt' | 'updatedAt'>;
+  surveyTemplates: SurveyTemplateTable;
+  surveyTemplateVersions: SurveyTemplateVersionTable;
+  visits: VisitTable;
+  planEdits: PlanEditTable;
+  attendances: Attendance;
+  permanenceSamples: PermanenceSample;
+  surveyResponses: SurveyResponse;
+  supersededSubmissions: SupersededSubmissionTable;
+  mediaItems: MediaItemTable;
+  alerts: WithDefaults<Alert, 'id' | 'createdAt'>;
+}

@@ -1,0 +1,81 @@
+import {
+  ApiError,
+  loginRequestSchema,
+  passwordRequestSchema,
+  refreshRequestSchema,
+  type SessionResponse,
+} from '@field-visit/domain';
+import type { Dependencies } from '../../dependencies';
+import type { Server } from '../../http/validation';
+import { findCredentials, getPasswordHash, getSessionUser, updateUser } from '../users/queries';
+import { hashPassword, verifyPassword } from './passwords';
+import {
+  createSession,
+  deleteSession,
+  deleteUserSessions,
+  extendSession,
+  type Session,
+} from './sessions';
+
+const ACCESS_TOKEN_LIFETIME = '15m';
+
+export function registerSignInRoutes(server: Server, { config, database }: Dependencies): void {
+  async function buildSessionResponse(session: Session): Promise<SessionResponse> {
+    const { mustChangePassword, ...user } = await getSessionUser(database, session.userId);
+    const claims = { sub: user.id, role: user.role, sid: session.id };
+    return {
+      accessToken: server.jwt.sign(claims, { expiresIn: ACCESS_TOKEN_LIFETIME }),
+      refreshToken: session.refreshToken,
+      user,
+      currency: config.currency,
+      mustChangePassword,
+    };
+  }
+
+  server.post('/auth/login', { schema: { body: loginRequestSchema } }, async ({ body }) => {
+    const credentials = await findCredentials(database, body.username);
+    const isPasswordCorrect = await verifyPassword(credentials?.passwordHash, body.password);
+    if (!credentials || !isPasswordCorrect) {
+      throw new ApiError('invalid_credentials', 'Incorrect username or password.');
+    }
+    if (!credentials.active) throw new ApiError('account_disabled', 'Account disabled.');
+    return buildSessionResponse(await createSession(database, credentials.id));
+  });
+
+  server.post('/auth/refresh', { schema: { body: refreshRequestSchema } }, async ({ body }) => {
+    const session = await extendSession(database, body.refreshToken);
+    if (!session) throw new ApiError('unauthorized', 'refreshToken is unknown or expired');
+    const response = await buildSessionResponse(session);
+    if (!response.user.active) throw new ApiError('account_disabled', 'Account disabled.');
+    return response;
+  });
+
+  server.post(
+    '/auth/logout',
+    { schema: { body: refreshRequestSchema } },
+    async ({ body }, reply) => {
+      await deleteSession(database, body.refreshToken);
+      return reply.status(204).send();
+    },
+  );
+}
+
+export function registerAccountRoutes(server: Server, { database }: Dependencies): void {
+  server.post(
+    '/auth/password',
+    { schema: { body: passwordRequestSchema } },
+    async ({ user, body }, reply) => {
+      if (!(await verifyPassword(await getPasswordHash(database, user.id), body.currentPassword))) {
+        throw new ApiError('incorrect_password', 'currentPassword is incorrect', {
+          field: 'currentPassword',
+        });
+      }
+      const passwordHash = await hashPassword(body.newPassword);
+      await database.transaction().execute(async (transaction) => {
+        await updateUser(transaction, user.id, { passwordHash, mustChangePassword: false });
+        await deleteUserSessions(transaction, user.id, user.sessionId);
+      });
+      return reply.status(204).send();
+    },
+  );
+}

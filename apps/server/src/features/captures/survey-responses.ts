@@ -1,0 +1,81 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  ApiError,
+  isNewerSubmission,
+  MAX_TEXT_ANSWER_LENGTH,
+  parseInput,
+  surveyResponseSchema,
+  type AnswerProblems,
+  type SurveyResponse,
+} from '@field-visit/domain';
+import type { Database } from '../../database/connection';
+import { normalizeTimestamp, requireReplay, type CaptureTable } from './capture-table';
+
+function requireNoProblems(problems: AnswerProblems): void {
+  const [firstProblem] = problems;
+  if (!firstProblem) return;
+  const [questionId, problem] = firstProblem;
+  const field = `answers.${questionId}`;
+  const limit = problem === 'too_long' ? MAX_TEXT_ANSWER_LENGTH : undefined;
+  throw new ApiError('invalid_answers', `${field} is invalid: ${problem}`, {
+    field,
+    problem,
+    limit,
+  });
+}
+
+function toSubmission({ templateVersion, revision, answers, submittedAt }: SurveyResponse) {
+  return { templateVersion, revision, answers, submittedAt };
+}
+
+/** Makes the newer of the two submissions current, and keeps the other. */
+async function storeResubmission(transaction: Database, received: SurveyResponse): Promise<void> {
+  const stored = await transaction
+    .selectFrom('surveyResponses')
+    .selectAll()
+    .where('id', '=', received.id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  requireReplay(stored, received, ['templateId']);
+  if (isDeepStrictEqual(toSubmission(stored), toSubmission(received))) return;
+
+  const isReceivedNewer = isNewerSubmission(received, stored);
+  await transaction
+    .insertInto('supersededSubmissions')
+    .values({ responseId: stored.id, ...toSubmission(isReceivedNewer ? stored : received) })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  if (isReceivedNewer) {
+    await transaction
+      .updateTable('surveyResponses')
+      .set({ ...toSubmission(received), syncedAt: received.syncedAt })
+      .where('id', '=', stored.id)
+      .execute();
+  }
+}
+
+export const surveyResponseTable: CaptureTable<SurveyResponse> = {
+  name: 'survey_responses',
+
+  async buildRow(record, { receivedAt, answerValidators }) {
+    const response = parseInput(surveyResponseSchema, record);
+    const { id, visitId, templateId, templateVersion, revision, answers, status } = response;
+    const validateAnswers = await answerValidators.getValidator(templateId, templateVersion);
+    requireNoProblems(validateAnswers(answers));
+    return {
+      id,
+      visitId,
+      templateId,
+      templateVersion,
+      revision,
+      answers,
+      status,
+      submittedAt: normalizeTimestamp(response.submittedAt),
+      syncedAt: receivedAt,
+    };
+  },
+
+  reconcileRow(database, row) {
+    return database.transaction().execute((transaction) => storeResubmission(transaction, row));
+  },
+};

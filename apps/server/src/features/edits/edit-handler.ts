@@ -1,0 +1,17 @@
+import type { SyncEntry } from '@field-visit/domain';
+import type { Actor } from '../../authorization/authentication';
+import type { Database } from '../../database/connection';
+import type { MediaStorage } from '../media/storage';
+
+export interface EditContext {
+  /** Shared by all edits of one request. Each handler runs under its own savepoint. */
+  transaction: Database;
+  mediaStorage: MediaStorage;
+  actor: Actor;
+  deviceId: string;
+  /** Registers work that must not happen unless the transaction commits. */
+  runAfterCommit: (action: () => Promise<void>) => void;
+}
+
+/** Applies one `/sync` entry that is not an insert-only capture, or throws an `ApiError`. */
+export type EditHandler = (context: EditContext, entry: SyncEntry) => Promise<void>;

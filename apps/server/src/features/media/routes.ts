@@ -1,0 +1,58 @@
+import path from 'node:path';
+import multipartPlugin from '@fastify/multipart';
+import staticPlugin from '@fastify/static';
+import { ApiError, buildObjectSchema, idParamsSchema, uuidSchema } from '@field-visit/domain';
+import type { FastifyReply } from 'fastify';
+import { requireOwnVisit, requireReadableMediaItem } from '../../authorization/access-rules';
+import type { Dependencies } from '../../dependencies';
+import type { Server } from '../../http/validation';
+import { findVisitOwner } from '../visits/queries';
+import { receiveUpload } from './upload';
+
+const uploadParamsSchema = buildObjectSchema({ visitId: uuidSchema.required() });
+
+const FILE_HEADERS = {
+  'cache-control': 'private, max-age=31536000, immutable',
+  vary: 'authorization',
+  'x-content-type-options': 'nosniff',
+  'content-security-policy': "default-src 'none'; sandbox",
+};
+
+function sendMediaFile(reply: FastifyReply, filePath: string): FastifyReply {
+  return reply
+    .headers(FILE_HEADERS)
+    .sendFile(path.basename(filePath), path.dirname(filePath), { cacheControl: false });
+}
+
+export async function registerMediaRoutes(server: Server, dependencies: Dependencies) {
+  const { database, mediaStorage } = dependencies;
+  await server.register(multipartPlugin);
+  await server.register(staticPlugin, { root: mediaStorage.rootDirectory, serve: false });
+
+  server.post(
+    '/visits/:visitId/media',
+    { schema: { params: uploadParamsSchema } },
+    async (request) => {
+      const { visitId } = request.params;
+      requireOwnVisit(request.user, visitId, await findVisitOwner(database, visitId));
+      return { id: await receiveUpload(dependencies, request, visitId) };
+    },
+  );
+
+  server.get('/media/:id', { schema: { params: idParamsSchema } }, async (request, reply) => {
+    const item = await requireReadableMediaItem(database, request.user, request.params.id);
+    return sendMediaFile(reply, mediaStorage.getFilePath(item));
+  });
+
+  server.get(
+    '/media/:id/thumbnail',
+    { schema: { params: idParamsSchema } },
+    async (request, reply) => {
+      const item = await requireReadableMediaItem(database, request.user, request.params.id);
+      if (item.kind !== 'photo') {
+        throw new ApiError('not_found', `Media item ${item.id} is a video and has no thumbnail`);
+      }
+      return sendMediaFile(reply, await mediaStorage.prepareThumbnail(item));
+    },
+  );
+}

@@ -1,0 +1,29 @@
+import type { CalendarDate, Plan } from '@field-visit/domain';
+import type { Database } from '../../database/connection';
+import { listCaptures } from '../captures/queries';
+import { listStoresByIds } from '../stores/queries';
+import { listTemplatesOfVisits } from '../templates/queries';
+import { selectPromoterVisits, toVisit } from '../visits/queries';
+
+/** The promoter's visits in the date range, and their open visits of any date. */
+export async function getPlan(
+  database: Database,
+  promoterId: string,
+  { startDate, endDate }: { startDate: CalendarDate; endDate: CalendarDate },
+): Promise<Plan> {
+  const rows = await selectPromoterVisits(database, promoterId)
+    .where((where) =>
+      where.between('planDate', startDate, endDate).or('lastAttendanceType', '=', 'check_in'),
+    )
+    .execute();
+  const visits = rows.map(toVisit);
+  const visitIds = visits.map((visit) => visit.id);
+  const storeIds = visits.map((visit) => visit.storeId);
+  const captures = await listCaptures(database, visitIds);
+  return {
+    visits,
+    stores: await listStoresByIds(database, storeIds),
+    templates: await listTemplatesOfVisits(database, visits, captures.responses),
+    ...captures,
+  };
+}

@@ -1,0 +1,144 @@
+import {
+  buildEnumSchema,
+  buildObjectSchema,
+  buildRequiredTextSchema,
+  buildTextSchema,
+  MAX_NAME_LENGTH,
+  newPasswordSchema,
+  parseInput,
+  USER_ROLES,
+  type User,
+} from '@field-visit/domain';
+import type { Database } from '../../database/connection';
+import { hashPassword } from '../auth/passwords';
+import { deleteUserSessions } from '../auth/sessions';
+import { findCredentials, normalizeUsername, updateUser, USER_COLUMNS } from './queries';
+
+/** `supervisor` is a username. An empty `supervisor` or `email` clears the field. */
+export interface Profile {
+  fullName: string;
+  role: string;
+  supervisor?: string;
+  email?: string;
+}
+
+const profileSchema = buildObjectSchema({
+  fullName: buildRequiredTextSchema(MAX_NAME_LENGTH),
+  role: buildEnumSchema(USER_ROLES).required(),
+  email: buildTextSchema(MAX_NAME_LENGTH).email('must be an email address'),
+});
+const usernameSchema = buildObjectSchema({
+  username: buildRequiredTextSchema(MAX_NAME_LENGTH).matches(/^\S+$/, 'must not contain spaces'),
+});
+const passwordSchema = buildObjectSchema({ password: newPasswordSchema });
+
+async function getAccount(database: Database, username: string) {
+  const account = await findCredentials(database, username);
+  if (!account) throw new Error(`No user has the username "${username}"`);
+  return account;
+}
+
+async function findSupervisorId(database: Database, username: string | undefined) {
+  if (!username) return null;
+  const { id, role } = await getAccount(database, username);
+  if (role !== 'supervisor') {
+    throw new Error(`supervisor must have role supervisor, but "${username}" has role ${role}`);
+  }
+  return id;
+}
+
+function hashNewPassword(password: string): Promise<string> {
+  parseInput(passwordSchema, { password });
+  return hashPassword(password);
+}
+
+export async function createUser(
+  database: Database,
+  account: Profile & { username: string; password: string },
+): Promise<User> {
+  const { username } = parseInput(usernameSchema, {
+    username: normalizeUsername(account.username),
+  });
+  const { fullName, role, email } = parseInput(profileSchema, account);
+  const user = await database
+    .insertInto('users')
+    .values({
+      username,
+      fullName: fullName.trim(),
+      role,
+      email: email || null,
+      supervisorId: await findSupervisorId(database, account.supervisor),
+      passwordHash: await hashNewPassword(account.password),
+    })
+    .onConflict((conflict) => conflict.column('username').doNothing())
+    .returning(USER_COLUMNS)
+    .executeTakeFirst();
+  if (!user) throw new Error(`The username "${username}" is already in use`);
+  return user;
+}
+
+export function listAccounts(database: Database) {
+  return database
+    .selectFrom('users')
+    .leftJoin('users as supervisors', 'supervisors.id', 'users.supervisorId')
+    .select([...USER_COLUMNS, 'users.email', 'supervisors.username as supervisor'])
+    .orderBy('users.username')
+    .execute();
+}
+
+async function requireNoDirectReports(database: Database, userId: string): Promise<void> {
+  const reports = await database
+    .selectFrom('users')
+    .select('username')
+    .where('supervisorId', '=', userId)
+    .execute();
+  if (reports.length > 0) {
+    const usernames = reports.map((report) => report.username).join(', ');
+    throw new Error(`role cannot become promoter while this user supervises ${usernames}`);
+  }
+}
+
+export async function updateProfile(
+  database: Database,
+  username: string,
+  changes: Partial<Profile>,
+): Promise<void> {
+  const { id } = await getAccount(database, username);
+  const { fullName, role, email } = parseInput(profileSchema.partial(), changes);
+  if (role === 'promoter') await requireNoDirectReports(database, id);
+  await updateUser(database, id, {
+    fullName: fullName?.trim(),
+    role,
+    email: email === '' ? null : email,
+    supervisorId:
+      changes.supervisor === undefined
+        ? undefined
+        : await findSupervisorId(database, changes.supervisor),
+  });
+}
+
+export async function enableUser(database: Database, username: string): Promise<void> {
+  const { id } = await getAccount(database, username);
+  await updateUser(database, id, { active: true });
+}
+
+export async function disableUser(database: Database, username: string): Promise<void> {
+  const { id } = await getAccount(database, username);
+  await database.transaction().execute(async (transaction) => {
+    await updateUser(transaction, id, { active: false });
+    await deleteUserSessions(transaction, id);
+  });
+}
+
+export async function resetPassword(
+  database: Database,
+  username: string,
+  password: string,
+): Promise<void> {
+  const { id } = await getAccount(database, username);
+  const passwordHash = await hashNewPassword(password);
+  await database.transaction().execute(async (transaction) => {
+    await updateUser(transaction, id, { passwordHash });
+    await deleteUserSessions(transaction, id);
+  });
+}

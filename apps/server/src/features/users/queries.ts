@@ -1,0 +1,70 @@
+import type { User } from '@field-visit/domain';
+import { sql, type Updateable } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { Tables } from '../../database/tables';
+
+/** The columns of `User`. Everything else in the table is private to the server. */
+export const USER_COLUMNS = [
+  'users.id',
+  'users.username',
+  'users.fullName',
+  'users.role',
+  'users.supervisorId',
+  'users.active',
+] as const;
+
+export function normalizeUsername(username: string): string {
+  return username.normalize('NFKC').trim().toLowerCase();
+}
+
+export function findCredentials(database: Database, username: string) {
+  return database
+    .selectFrom('users')
+    .select(['id', 'role', 'active', 'passwordHash'])
+    .where('username', '=', normalizeUsername(username))
+    .executeTakeFirst();
+}
+
+export async function getPasswordHash(database: Database, userId: string): Promise<string> {
+  const { passwordHash } = await database
+    .selectFrom('users')
+    .select('passwordHash')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return passwordHash;
+}
+
+export function getUser(database: Database, userId: string): Promise<User> {
+  return database
+    .selectFrom('users')
+    .select(USER_COLUMNS)
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+}
+
+export function getSessionUser(database: Database, userId: string) {
+  return database
+    .selectFrom('users')
+    .leftJoin('users as supervisors', 'supervisors.id', 'users.supervisorId')
+    .select([...USER_COLUMNS, 'users.mustChangePassword', 'supervisors.fullName as supervisorName'])
+    .where('users.id', '=', userId)
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateUser(
+  database: Database,
+  userId: string,
+  changes: Updateable<Tables['users']>,
+): Promise<void> {
+  await database.updateTable('users').set(changes).where('id', '=', userId).execute();
+}
+
+/** Writes at most once a minute per user, which is the precision that supervisors see. */
+export async function recordSync(database: Database, userId: string): Promise<void> {
+  await database
+    .updateTable('users')
+    .set({ lastSyncAt: sql`now()` })
+    .where('id', '=', userId)
+    .where(sql<boolean>`coalesce(last_sync_at < now() - interval '1 minute', true)`)
+    .execute();
+}

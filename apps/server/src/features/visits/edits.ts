@@ -1,0 +1,130 @@
+import { ApiError, parseInput, visitSchema } from '@field-visit/domain';
+import { requireSupervisor, requireTeamMember } from '../../authorization/access-rules';
+import type { Database } from '../../database/connection';
+import { anyOf } from '../../database/expressions';
+import type { EditContext, EditHandler } from '../edits/edit-handler';
+import { applyPlanEdit } from '../edits/plan-edits';
+import type { VisitRow } from './queries';
+
+type VisitEdit = Omit<VisitRow, 'updatedAt' | 'lastAttendanceType'>;
+
+function parseVisitEdit(record: unknown): VisitEdit {
+  const visit = parseInput(visitSchema, record);
+  return {
+    id: visit.id,
+    promoterId: visit.promoterId,
+    storeId: visit.storeId,
+    planDate: visit.planDate,
+    plannedTime: visit.plannedTime ?? null,
+    templateIds: visit.templateIds,
+    requiredTemplateIds: visit.requiredTemplateIds ?? visit.templateIds,
+    replacesVisitId: visit.replacesVisitId ?? null,
+    isCancelled: visit.status === 'cancelled',
+  };
+}
+
+function buildMissingParentError(field: string, id: string): ApiError {
+  return new ApiError('missing_parent', `${field} ${id} does not exist`, { field });
+}
+
+async function lockTeamVisit({ transaction, actor }: EditContext, visitId: string) {
+  const visit = await transaction
+    .selectFrom('visits')
+    .selectAll()
+    .where('id', '=', visitId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (visit) await requireTeamMember(transaction, actor, visit.promoterId);
+  return visit;
+}
+
+async function requireTemplates(transaction: Database, templateIds: string[]): Promise<void> {
+  const templates = await transaction
+    .selectFrom('surveyTemplates')
+    .select('id')
+    .where('id', '=', anyOf(templateIds))
+    .execute();
+  const missingId = templateIds.find((id) => !templates.some((template) => template.id === id));
+  if (missingId) throw buildMissingParentError('templateIds', missingId);
+}
+
+/** The share lock keeps a concurrent deletion from missing the visit that is being created. */
+async function isStoreDeleted(transaction: Database, storeId: string): Promise<boolean> {
+  const store = await transaction
+    .selectFrom('stores')
+    .select('deletedAt')
+    .where('id', '=', storeId)
+    .forShare()
+    .executeTakeFirst();
+  if (!store) throw buildMissingParentError('storeId', storeId);
+  return store.deletedAt !== null;
+}
+
+function writeVisitChanges(transaction: Database, visitId: string, changes: Partial<VisitEdit>) {
+  return transaction
+    .updateTable('visits')
+    .set(changes)
+    .where('id', '=', visitId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Cancels the visit that a reassignment replaces. Returns false if it has already started. */
+async function cancelReplacedVisit(context: EditContext, visitId: string): Promise<boolean> {
+  const replacedVisit = await lockTeamVisit(context, visitId);
+  if (!replacedVisit) throw buildMissingParentError('replacesVisitId', visitId);
+  if (replacedVisit.lastAttendanceType !== null) return false;
+  await writeVisitChanges(context.transaction, visitId, { isCancelled: true });
+  return true;
+}
+
+/** A visit that cannot take place is stored as cancelled, so that its captures can follow. */
+async function createVisit(context: EditContext, edit: VisitEdit): Promise<VisitRow> {
+  const { transaction, actor } = context;
+  await requireTeamMember(transaction, actor, edit.promoterId);
+  await requireTemplates(transaction, edit.templateIds);
+  const hasDeletedStore = await isStoreDeleted(transaction, edit.storeId);
+  const isReplacementRefused =
+    edit.replacesVisitId !== null && !(await cancelReplacedVisit(context, edit.replacesVisitId));
+  return transaction
+    .insertInto('visits')
+    .values({ ...edit, isCancelled: edit.isCancelled || hasDeletedStore || isReplacementRefused })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+async function updateVisit(transaction: Database, edit: VisitEdit, stored: VisitRow) {
+  for (const field of ['promoterId', 'storeId'] as const) {
+    if (edit[field] !== stored[field]) {
+      const message = `${field} cannot change from ${stored[field]}, received ${edit[field]}`;
+      throw new ApiError('invalid_request', message, { field });
+    }
+  }
+  if (stored.isCancelled) {
+    if (edit.isCancelled) return stored;
+    throw new ApiError('visit_cancelled', `Visit ${stored.id} is cancelled`);
+  }
+  if (stored.lastAttendanceType !== null) {
+    throw new ApiError('visit_started', `Visit ${stored.id} has started`);
+  }
+  await requireTemplates(transaction, edit.templateIds);
+  const { planDate, plannedTime, templateIds, requiredTemplateIds, isCancelled } = edit;
+  return writeVisitChanges(transaction, stored.id, {
+    planDate,
+    plannedTime,
+    templateIds,
+    requiredTemplateIds,
+    isCancelled,
+  });
+}
+
+export const upsertVisit: EditHandler = async (context, entry) => {
+  requireSupervisor(context.actor);
+  const edit = parseVisitEdit(entry.record);
+  await applyPlanEdit(context, entry, {
+    recordId: edit.id,
+    load: () => lockTeamVisit(context, edit.id),
+    write: (stored) =>
+      stored ? updateVisit(context.transaction, edit, stored) : createVisit(context, edit),
+  });
+};

@@ -1,0 +1,17 @@
+import { idParamsSchema } from '@field-visit/domain';
+import { requireReadableVisit } from '../../authorization/access-rules';
+import { readSnapshot } from '../../database/connection';
+import type { Dependencies } from '../../dependencies';
+import { sendSnapshot } from '../../http/snapshot';
+import type { Server } from '../../http/validation';
+import { getVisitReview } from './review';
+
+export function registerVisitRoutes(server: Server, { database }: Dependencies): void {
+  server.get('/visits/:id', { schema: { params: idParamsSchema } }, async (request, reply) => {
+    const review = await readSnapshot(database, async (transaction) => {
+      const visit = await requireReadableVisit(transaction, request.user, request.params.id);
+      return getVisitReview(transaction, visit);
+    });
+    return sendSnapshot(reply, review);
+  });
+}

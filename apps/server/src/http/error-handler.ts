@@ -1,0 +1,36 @@
+import { ApiError } from '@field-visit/domain';
+import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from 'fastify';
+
+function findClientErrorStatus(error: Error): number | undefined {
+  const status = 'statusCode' in error ? Number(error.statusCode) : NaN;
+  return status >= 400 && status < 500 ? status : undefined;
+}
+
+/** Maps any thrown value to the API's error catalog. An unexpected error is logged, not exposed. */
+export function toApiError(error: unknown, logger: FastifyBaseLogger): ApiError {
+  if (error instanceof ApiError) return error;
+  if (!(error instanceof Error)) return toApiError(new Error(String(error)), logger);
+
+  const status = findClientErrorStatus(error);
+  if (status) return new ApiError('invalid_request', error.message, undefined, status);
+
+  // Only the stack is logged, because a PostgreSQL error's other fields quote the row's values.
+  logger.error({ stack: error.stack }, 'Unexpected error');
+  return new ApiError('internal_error', 'The server could not complete the request');
+}
+
+function isBodyTooLarge(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'FST_ERR_CTP_BODY_TOO_LARGE';
+}
+
+export function handleError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const limit = request.routeOptions.bodyLimit;
+  const apiError = isBodyTooLarge(error)
+    ? new ApiError('limit_exceeded', `body must have at most ${limit} bytes`, { limit })
+    : toApiError(error, request.log);
+  void reply.status(apiError.status).type('application/json').send(apiError.toBody());
+}
+
+export function handleUnknownRoute(request: FastifyRequest): never {
+  throw new ApiError('not_found', `No route matches ${request.method} ${request.url}`);
+}

@@ -1,0 +1,19 @@
+import { postJson } from '../dev/api-client';
+
+/** The server that `spawnTestServer` started, in the shape that the factories take. */
+export function connectToTestServer(fetch) {
+  /** Calls a function of `features/users/administration`, without its `database` argument. */
+  async function administer(functionName, ...functionArguments) {
+    const endpoint = { apiUrl: process.env.TEST_ADMINISTRATION_URL, fetch };
+    const response = await postJson(endpoint, `/${functionName}`, functionArguments);
+    if (!response.ok) throw new Error(`${functionName} failed: ${await response.text()}`);
+    return (await response.json()).result;
+  }
+
+  return {
+    apiUrl: process.env.TEST_API_URL,
+    fetch,
+    administer,
+    createUser: (account) => administer('createUser', account),
+  };
+}
