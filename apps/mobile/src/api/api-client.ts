@@ -1,0 +1,72 @@
+import { ApiError } from '@field-visit/domain';
+import { createStore } from 'zustand/vanilla';
+import { ConnectionError, SessionError } from './errors';
+import { sendRequest, type Endpoint, type RequestOptions } from './http';
+import { isSessionRefusal, type SessionManager } from './session-manager';
+
+export type ApiClient = ReturnType<typeof createApiClient>;
+
+export function buildAuthorizationHeader(accessToken: string): Record<string, string> {
+  return { authorization: `Bearer ${accessToken}` };
+}
+
+/** The API as one user. Every call fails with a `SessionError` while that user is signed out. */
+export function createApiClient(endpoint: Endpoint, sessions: SessionManager, userId: string) {
+  /** Whether the API answered the most recent request. */
+  const connection = createStore(() => ({ isOnline: true }));
+
+  function setOnline(isOnline: boolean): void {
+    if (connection.getState().isOnline !== isOnline) connection.setState({ isOnline });
+  }
+
+  async function checkConnection(): Promise<boolean> {
+    const isOnline = await sendRequest(endpoint, '/health', { expectedField: 'status' }).then(
+      () => true,
+      () => false,
+    );
+    setOnline(isOnline);
+    return isOnline;
+  }
+
+  async function sendWithRenewal<Result>(send: (accessToken: string) => Promise<Result>) {
+    const accessToken = await sessions.getAccessToken(userId);
+    try {
+      return await send(accessToken);
+    } catch (error) {
+      if (!isSessionRefusal(error)) throw error;
+      return send(await sessions.renewAccessToken(userId, accessToken));
+    }
+  }
+
+  /** Runs `send` with the access token, and once more with a new one if the first is refused. */
+  async function sendAuthorized<Result>(send: (accessToken: string) => Promise<Result>) {
+    try {
+      const result = await sendWithRenewal(send);
+      setOnline(true);
+      return result;
+    } catch (error) {
+      if (isSessionRefusal(error)) throw new SessionError('A new access token was refused');
+      if (error instanceof ApiError) setOnline(true);
+      // One failed request, such as a stalled upload, does not prove that the API is down.
+      if (error instanceof ConnectionError && error.code === 'unreachable') setOnline(false);
+      throw error;
+    }
+  }
+
+  return {
+    connection,
+    setOnline,
+    checkConnection,
+    sendAuthorized,
+    buildUrl: (path: string) => endpoint.apiUrl + path,
+
+    request<Body>(path: string, options: RequestOptions) {
+      return sendAuthorized((accessToken) =>
+        sendRequest<Body>(endpoint, path, {
+          ...options,
+          headers: { ...options.headers, ...buildAuthorizationHeader(accessToken) },
+        }),
+      );
+    },
+  };
+}

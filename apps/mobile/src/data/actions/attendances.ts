@@ -1,0 +1,92 @@
+import {
+  calculateNextSequenceNumber,
+  checkGeofence,
+  findLastAttendance,
+  indexById,
+  isClockOffsetExcessive,
+  type Attendance,
+  type AttendanceType,
+} from '@field-visit/domain';
+import type { LocalStore, Transaction } from '@/sync/local-store';
+import { listLocalRecords } from '@/sync/merge';
+import { appendEntry } from '@/sync/outbox';
+import type { Fix } from '../location/acquire-fix';
+import type { VisitDetail } from '../plan';
+import { copyVisit } from './visit-copies';
+
+/** Includes attendances saved since `detail` was rendered, as after a double tap. */
+function listCurrentAttendances(transaction: Transaction, detail: VisitDetail): Attendance[] {
+  const localAttendances = listLocalRecords('attendances', transaction.state).filter(
+    (attendance) => attendance.visitId === detail.visit.id,
+  );
+  return [...indexById([...localAttendances, ...detail.attendances]).values()];
+}
+
+/** Returns false, and writes nothing, if the visit's last attendance already has this type. */
+function appendAttendance(
+  transaction: Transaction,
+  detail: VisitDetail,
+  type: AttendanceType,
+  fix: Fix | null,
+): boolean {
+  const attendances = listCurrentAttendances(transaction, detail);
+  if (findLastAttendance(attendances)?.type === type) return false;
+
+  const isClockAdjusted = fix !== null && isClockOffsetExcessive(fix.clockOffsetMs);
+  const record: Attendance = {
+    id: transaction.createId(),
+    visitId: detail.visit.id,
+    type,
+    sequenceNumber: calculateNextSequenceNumber(attendances),
+    at: transaction.now.toISOString(),
+    utcOffsetMinutes: -transaction.now.getTimezoneOffset(),
+    lat: fix?.lat ?? null,
+    lng: fix?.lng ?? null,
+    accuracyM: fix?.accuracyM ?? null,
+    ...(fix ? checkGeofence(fix, detail.store) : { distanceM: null, inside: null }),
+    isMockLocation: fix?.isMockLocation ?? null,
+    isBackdated: false,
+    isClockAdjusted,
+    clockOffsetMs: isClockAdjusted ? fix.clockOffsetMs : null,
+    syncedAt: null,
+  };
+  copyVisit(transaction, detail);
+  appendEntry(transaction, { table: 'attendances', op: 'upsert', record });
+  return true;
+}
+
+function appendSample(transaction: Transaction, detail: VisitDetail, fix: Fix): void {
+  const record = {
+    id: transaction.createId(),
+    visitId: detail.visit.id,
+    at: transaction.now.toISOString(),
+    lat: fix.lat,
+    lng: fix.lng,
+    inside: checkGeofence(fix, detail.store).inside,
+  };
+  copyVisit(transaction, detail);
+  appendEntry(transaction, { table: 'permanence_samples', op: 'upsert', record });
+}
+
+/** Also re-enters a visit. The first permanence sample is saved with the check-in. */
+export function saveCheckIn(localStore: LocalStore, detail: VisitDetail, fix: Fix): Promise<void> {
+  return localStore.transact((transaction) => {
+    if (appendAttendance(transaction, detail, 'check_in', fix)) {
+      appendSample(transaction, detail, fix);
+    }
+  });
+}
+
+export async function saveCheckOut(localStore: LocalStore, detail: VisitDetail, fix: Fix | null) {
+  await localStore.transact((transaction) =>
+    appendAttendance(transaction, detail, 'check_out', fix),
+  );
+}
+
+/** Writes nothing if the visit was closed while the fix was being acquired. */
+export function savePermanenceSample(localStore: LocalStore, detail: VisitDetail, fix: Fix) {
+  return localStore.transact((transaction) => {
+    const lastAttendance = findLastAttendance(listCurrentAttendances(transaction, detail));
+    if (lastAttendance?.type === 'check_in') appendSample(transaction, detail, fix);
+  });
+}

@@ -1,0 +1,43 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useUserRuntime } from './contexts';
+import { useOnForeground } from './use-app-state';
+import { useToday } from './use-clock';
+import { useIsSessionExpired } from './use-sync-status';
+
+/** Keeps the outbox moving and the snapshots current while the user is signed in. */
+export function useAutomaticSync(): void {
+  const { services, api, syncEngine, refreshSnapshots } = useUserRuntime();
+  const isSessionExpired = useIsSessionExpired();
+  const today = useToday();
+
+  function synchronize(): void {
+    void syncEngine.resume();
+    void refreshSnapshots();
+  }
+
+  const handleTrigger = useEffectEvent(synchronize);
+
+  useEffect(() => syncEngine.start(), [syncEngine]);
+
+  // Runs on sign-in, when a session is renewed, and when midnight moves the plan's date range.
+  useEffect(() => {
+    if (!isSessionExpired) handleTrigger();
+  }, [isSessionExpired, today]);
+
+  useOnForeground(synchronize);
+
+  useEffect(
+    () =>
+      services.network.subscribe(({ isConnected }) => {
+        if (!isConnected) api.setOnline(false);
+        // The flush tests the connection, whatever the system believes.
+        void syncEngine.resume();
+      }),
+    [services, api, syncEngine],
+  );
+
+  useEffect(
+    () => api.connection.subscribe(({ isOnline }) => isOnline && void refreshSnapshots()),
+    [api, refreshSnapshots],
+  );
+}

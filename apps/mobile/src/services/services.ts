@@ -1,0 +1,32 @@
+import type { ComponentType } from 'react';
+import type { CameraService, CameraViewProps, ImageProcessor } from './camera';
+import type { LocationService } from './location';
+import type { MapViewProps } from './map';
+import type { AuthClient, MediaUploader, NetworkMonitor } from './network';
+import type { FileStorage, KeyValueStorage, SecureStorage } from './storage';
+
+export interface Clock {
+  getNow(): Date;
+}
+
+/** Everything that the app takes from the device and the network. An entry point supplies it. */
+export interface Services {
+  apiUrl: string;
+  appVersion: string;
+  fetch: typeof fetch;
+  authClient: AuthClient;
+  mediaUploader: MediaUploader;
+  network: NetworkMonitor;
+  storage: KeyValueStorage;
+  secureStorage: SecureStorage;
+  files: FileStorage;
+  location: LocationService;
+  camera: CameraService;
+  images: ImageProcessor;
+  clock: Clock;
+  createId: () => string;
+  openAppSettings: () => Promise<void>;
+  CameraView: ComponentType<CameraViewProps>;
+  /** Null on a build that has no map provider. */
+  MapView: ComponentType<MapViewProps> | null;
+}

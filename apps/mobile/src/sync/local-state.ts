@@ -1,0 +1,93 @@
+import type {
+  DraftValues,
+  ErrorBody,
+  ErrorCode,
+  Store,
+  SurveyTemplate,
+  SyncOperation,
+  SyncRecords,
+  SyncTable,
+  Timestamp,
+  Visit,
+} from '@field-visit/domain';
+import type { ConnectionProblem } from '@/api/errors';
+
+/** One saved change to a record. For a delete, `record` is the record that was removed. */
+export type RecordChange<Table extends SyncTable = SyncTable> = {
+  [Name in Table]: { table: Name; op: SyncOperation; record: SyncRecords[Name] };
+}[Table];
+
+export interface Failure extends Omit<ErrorBody, 'code'> {
+  code: ErrorCode | ConnectionProblem | 'file_missing';
+}
+
+/** `exhausted` has used its automatic attempts. `rejected` was refused, and waits for the user. */
+export type Delivery =
+  | { state: 'queued'; attemptCount: number; nextAttemptAtMs: number; failure: Failure | null }
+  | { state: 'exhausted' | 'rejected'; attemptCount: number; failure: Failure };
+
+/** Only `delivery` ever changes. Saving the record again appends another entry. */
+export type OutboxEntry<Table extends SyncTable = SyncTable> = RecordChange<Table> & {
+  id: string;
+  sequenceNumber: number;
+  createdAt: Timestamp;
+  baseUpdatedAt: Timestamp | null;
+  delivery: Delivery;
+};
+
+/** The latest change to a record that the server has acknowledged. */
+export type AcknowledgedChange = RecordChange & {
+  sequenceNumber: number;
+  acknowledgedAt: Timestamp;
+  acknowledgedAtCounter: number;
+};
+
+export interface Draft {
+  visitId: string;
+  templateId: string;
+  templateVersion: number;
+  values: DraftValues;
+}
+
+/** Keeps a visit with captures usable if a later plan no longer contains it. */
+export interface VisitCopy {
+  visit: Visit;
+  store: Store;
+}
+
+export interface CollectionItems {
+  /** By entry id. */
+  outbox: OutboxEntry;
+  /** By `getRecordKey`. */
+  acknowledged: AcknowledgedChange;
+  /** By response id. */
+  drafts: Draft;
+  /** By visit id. */
+  visitCopies: VisitCopy;
+  /** By `getTemplateKey`. */
+  templateCopies: SurveyTemplate;
+}
+
+export type CollectionName = keyof CollectionItems;
+
+export type Collections = { [Name in CollectionName]: ReadonlyMap<string, CollectionItems[Name]> };
+
+export interface LocalState extends Collections {
+  /** Identifies this store to the server, which compares sequence numbers per device. */
+  deviceId: string;
+  /** Orders saves, acknowledgements and snapshot requests without a clock. */
+  counter: number;
+}
+
+export function getRecordKey({ table, record }: { table: SyncTable; record: { id: string } }) {
+  return `${table}/${record.id}`;
+}
+
+export function getTemplateKey(templateId: string, version: number): string {
+  return `${templateId}/${version}`;
+}
+
+/** The visit that a capture belongs to. Undefined for plan data. */
+export function findVisitId({ record }: RecordChange): string | undefined {
+  return 'visitId' in record ? record.visitId : undefined;
+}

@@ -1,0 +1,47 @@
+import type { MediaItem, Plan } from '@field-visit/domain';
+import { findVisitId, type LocalState } from './local-state';
+import type { Transaction } from './local-store';
+import type { Snapshot } from './snapshot-store';
+
+const PLAN_EDIT_RETENTION_MS = 30 * 24 * 60 * 60_000;
+
+function listVisitIdsInUse(state: LocalState, plan: Snapshot<Plan>): Set<string | undefined> {
+  const changesAfterPlan = [...state.acknowledged.values()].filter(
+    (change) => change.acknowledgedAtCounter > plan.requestedAtCounter,
+  );
+  return new Set([
+    // The plan contains every visit in its date range, and every open one.
+    ...plan.body.visits.map((visit) => visit.id),
+    ...[...state.outbox.values(), ...changesAfterPlan].map(findVisitId),
+    ...[...state.drafts.values()].map((draft) => draft.visitId),
+  ]);
+}
+
+/**
+ * Removes each visit that has left the plan and has no entry and no draft, with all its records.
+ * Returns the media items whose files can be deleted once the transaction is durable.
+ */
+export function pruneLocalData(transaction: Transaction, plan: Snapshot<Plan>): MediaItem[] {
+  const { state, now } = transaction;
+  const visitIdsInUse = listVisitIdsInUse(state, plan);
+  const templateIdsInUse = new Set([...state.drafts.values()].map((draft) => draft.templateId));
+  const prunedMediaItems: MediaItem[] = [];
+
+  for (const [visitId, { visit }] of state.visitCopies) {
+    if (!visitIdsInUse.has(visitId)) transaction.remove('visitCopies', visitId);
+    else for (const templateId of visit.templateIds) templateIdsInUse.add(templateId);
+  }
+  for (const [key, change] of state.acknowledged) {
+    const visitId = findVisitId(change);
+    const isInUse = visitId
+      ? visitIdsInUse.has(visitId)
+      : now.getTime() - Date.parse(change.acknowledgedAt) < PLAN_EDIT_RETENTION_MS;
+    if (isInUse) continue;
+    transaction.remove('acknowledged', key);
+    if (change.table === 'media_items') prunedMediaItems.push(change.record);
+  }
+  for (const [key, template] of state.templateCopies) {
+    if (!templateIdsInUse.has(template.id)) transaction.remove('templateCopies', key);
+  }
+  return prunedMediaItems;
+}

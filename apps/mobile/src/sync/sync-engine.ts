@@ -1,0 +1,156 @@
+import { createStore } from 'zustand/vanilla';
+import type { ApiClient } from '@/api/api-client';
+import { ConnectionError, SessionError } from '@/api/errors';
+import type { Services } from '@/services/services';
+import type { OutboxEntry } from './local-state';
+import type { LocalStore } from './local-store';
+import { applyOutcomes, isFileEntry, listEntries, requeueEntries, type Outcome } from './outbox';
+import { calculateWaitMs, classifyError } from './retry-schedule';
+import { selectFile, sendFile } from './send-file';
+import { selectBatch, sendRecords } from './send-records';
+import { createCoalescingRunner } from './task-queue';
+
+// While the API, the session or the disk is unavailable. These checks use no attempts.
+const BLOCKED_RETRY_DELAY_MS = 30_000;
+
+export interface SyncActivity {
+  sendingRecordIds: ReadonlySet<string>;
+  upload: { entryId: string; fraction: number } | null;
+}
+
+interface SyncDependencies {
+  services: Pick<Services, 'clock' | 'files' | 'mediaUploader'>;
+  localStore: LocalStore;
+  api: ApiClient;
+  /** Called after the outcome of a request has been stored. */
+  onEntriesSent: (entries: OutboxEntry[]) => void;
+}
+
+export type SyncEngine = ReturnType<typeof createSyncEngine>;
+
+/** Sends the outbox through two queues, records and files, each with one request in flight. */
+export function createSyncEngine({ services, localStore, api, onEntriesSent }: SyncDependencies) {
+  const activity = createStore<SyncActivity>(() => ({ sendingRecordIds: new Set(), upload: null }));
+  let isStarted = false;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function listDueEntries(): OutboxEntry[] {
+    const now = services.clock.getNow();
+    return listEntries(localStore.state.getState().outbox).filter(
+      ({ delivery }) => calculateWaitMs(delivery, now) === 0,
+    );
+  }
+
+  /** Rethrows an error that is not the entries' fault, so that it uses none of their attempts. */
+  async function classifyRequestError(entries: OutboxEntry[], error: unknown) {
+    if (error instanceof SessionError) throw error;
+    if (error instanceof ConnectionError && !(await api.checkConnection())) throw error;
+    const { type, failure } = classifyError(error);
+    // The refusal of a whole request does not say which of several entries caused it.
+    const outcome: Outcome = { type: entries.length > 1 ? 'retryable' : type, failure };
+    return new Map(entries.map(({ id }) => [id, outcome]));
+  }
+
+  async function deliverEntries(entries: OutboxEntry[], send: () => Promise<Map<string, Outcome>>) {
+    const outcomes = await send().catch((error) => classifyRequestError(entries, error));
+    await localStore.transact((transaction) => applyOutcomes(transaction, outcomes));
+    onEntriesSent(entries);
+  }
+
+  const flushRecords = createCoalescingRunner(async () => {
+    if (!api.connection.getState().isOnline && !(await api.checkConnection())) {
+      throw new ConnectionError('unreachable', 'The API does not answer');
+    }
+    for (;;) {
+      const batch = selectBatch(listDueEntries().filter((entry) => !isFileEntry(entry)));
+      if (batch.length === 0) return;
+      const { deviceId } = localStore.state.getState();
+      const sentAt = services.clock.getNow().toISOString();
+      activity.setState({ sendingRecordIds: new Set(batch.map(({ id }) => id)) });
+      try {
+        await deliverEntries(batch, () => sendRecords(api, { deviceId, sentAt }, batch));
+      } finally {
+        activity.setState({ sendingRecordIds: new Set() });
+      }
+    }
+  });
+
+  const flushFiles = createCoalescingRunner(async () => {
+    for (;;) {
+      const entry = selectFile(listDueEntries().filter(isFileEntry));
+      if (!entry) return;
+      const reportProgress = (fraction: number) =>
+        activity.setState({ upload: { entryId: entry.id, fraction } });
+      reportProgress(0);
+      try {
+        await deliverEntries([entry], async () => {
+          return new Map([[entry.id, await sendFile(api, services, entry, reportProgress)]]);
+        });
+      } finally {
+        activity.setState({ upload: null });
+      }
+    }
+  });
+
+  function scheduleFlush(delayMs: number): void {
+    clearTimeout(retryTimer);
+    if (isStarted && delayMs < Infinity) retryTimer = setTimeout(() => void flush(), delayMs);
+  }
+
+  function calculateNextWaitMs(entries: OutboxEntry[]): number {
+    const now = services.clock.getNow();
+    return entries.reduce(
+      (waitMs, { delivery }) => Math.min(waitMs, calculateWaitMs(delivery, now)),
+      Infinity,
+    );
+  }
+
+  /** Sends everything that is due, and schedules the next attempt. It never rejects. */
+  async function flush(): Promise<void> {
+    const listAllEntries = () => [...localStore.state.getState().outbox.values()];
+    try {
+      await flushRecords();
+      // A record's retry must not wait for a long upload.
+      scheduleFlush(calculateNextWaitMs(listAllEntries().filter((entry) => !isFileEntry(entry))));
+      await flushFiles();
+      scheduleFlush(calculateNextWaitMs(listAllEntries()));
+    } catch {
+      scheduleFlush(BLOCKED_RETRY_DELAY_MS);
+    }
+  }
+
+  function requeue(shouldRequeue: (entry: OutboxEntry) => boolean): Promise<void> {
+    return localStore.transact((transaction) => requeueEntries(transaction, shouldRequeue));
+  }
+
+  return {
+    activity,
+    flush,
+
+    /** For reconnecting, foregrounding and signing in. Rejected entries keep waiting. */
+    resume: () => requeue(({ delivery }) => delivery.state !== 'rejected').then(flush, flush),
+
+    /** Resolves once every entry is queued again, without waiting for the network. */
+    async retryAll(): Promise<void> {
+      await requeue(() => true);
+      void flush();
+    },
+
+    /** Sends new entries at once and retries on schedule, until the returned function is called. */
+    start(): () => void {
+      isStarted = true;
+      const unsubscribeFromStore = localStore.state.subscribe((state, previousState) => {
+        if (state.outbox.size > previousState.outbox.size) void flush();
+      });
+      const unsubscribeFromConnection = api.connection.subscribe(({ isOnline }) => {
+        scheduleFlush(isOnline ? 0 : BLOCKED_RETRY_DELAY_MS);
+      });
+      return () => {
+        isStarted = false;
+        clearTimeout(retryTimer);
+        unsubscribeFromStore();
+        unsubscribeFromConnection();
+      };
+    },
+  };
+}
