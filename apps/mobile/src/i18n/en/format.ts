@@ -1,0 +1,21 @@
+export const format = {
+  /** date-fns patterns. */
+  date: {
+    long: 'EEEE d MMMM',
+    short: 'EEE d MMM',
+    month: 'MMMM yyyy',
+    weekday: 'EEEE',
+    weekdayShort: 'EEE',
+    day: 'd',
+  },
+  dateTime: '{{date}}, {{time}}',
+  hourUnit: 'h',
+  minuteUnit: 'min',
+  secondUnit: 's',
+  metres: '{{value}} m',
+  kilometres: '{{value}} km',
+  megabytes: '{{value}} MB',
+  percent: '{{value}}%',
+  price: '{{symbol}}{{value}}',
+  noValue: '–',
+};

@@ -1,0 +1,31 @@
+import { camera } from './camera';
+import { common } from './common';
+import { failure } from './failure';
+import { format } from './format';
+import { location } from './location';
+import { media } from './media';
+import { profile } from './profile';
+import { signIn } from './sign-in';
+import { status } from './status';
+import { survey } from './survey';
+import { syncQueue } from './sync-queue';
+import { tabs } from './tabs';
+import { today } from './today';
+import { visit } from './visit';
+
+export const en = {
+  camera,
+  common,
+  failure,
+  format,
+  location,
+  media,
+  profile,
+  signIn,
+  status,
+  survey,
+  syncQueue,
+  tabs,
+  today,
+  visit,
+};

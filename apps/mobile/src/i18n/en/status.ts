@@ -1,0 +1,16 @@
+export const status = {
+  planned: 'Planned',
+  inProgress: 'In progress',
+  done: 'Done',
+  incomplete: 'Incomplete',
+  cancelled: 'Cancelled',
+  cancelledBySupervisor: 'Cancelled by supervisor',
+  insideArea: 'Inside area',
+  outsideArea: 'Outside area',
+  pending: 'Pending',
+  draft: 'Draft',
+  submitted: 'Submitted',
+  queued: 'Queued',
+  sending: 'Sending',
+  failed: 'Failed',
+};

@@ -1,0 +1,4 @@
+export const tabs = {
+  today: 'Today',
+  profile: 'Profile',
+};

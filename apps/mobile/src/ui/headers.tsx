@@ -1,0 +1,127 @@
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Column, Row } from './stack';
+import { Text } from './text';
+import { ThemeProvider, useTheme } from './theme';
+import { GUTTER, MIN_TARGET_SIZE, radii, spacing } from './tokens';
+
+/** A screen that the app was launched on has nothing to go back to. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface PageHeaderProps {
+  title: string;
+  overline: string;
+  trailing?: ReactNode;
+}
+
+/** The header of a tab. */
+export function PageHeader({ title, overline, trailing }: PageHeaderProps) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Row gap="sm" style={[styles.pageHeader, { marginTop: top }]}>
+      <Column style={styles.pageTitle}>
+        <Text variant="bodySmall" color="textSecondary">
+          {overline}
+        </Text>
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
+
+interface AppBarProps {
+  title: string;
+  subtitle?: string;
+  /** `close` is for editors and the camera. */
+  navigation?: 'back' | 'close';
+  trailing?: ReactNode;
+}
+
+/** The header of a pushed screen. */
+export function AppBar({ title, subtitle, navigation = 'back', trailing }: AppBarProps) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Row gap="xs" style={[styles.appBar, { marginTop: top }]}>
+      <IconButton
+        icon={navigation === 'back' ? ArrowLeft : X}
+        label={t(`common.${navigation}`)}
+        onPress={navigateBack}
+      />
+      <Column isFlexible>
+        <Text variant="subheading" role="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
+
+/** A full-bleed brand block. Put a `PageHeader` or an `AppBar` first inside it. */
+export function SummaryHeader({ children }: PropsWithChildren) {
+  const { baseColors } = useTheme();
+  return (
+    <View style={[styles.summaryHeader, { backgroundColor: baseColors.brand }]}>
+      <ThemeProvider surface="brand">{children}</ThemeProvider>
+    </View>
+  );
+}
+
+/** `trailing` is a count as text, or a `TextButton`. */
+export function SectionHeader({ title, trailing }: { title: string; trailing?: ReactNode }) {
+  return (
+    <Row gap="md" justify="space-between" style={styles.sectionHeader}>
+      <Text variant="subheading" role="heading" style={styles.shrinkable}>
+        {title}
+      </Text>
+      {typeof trailing === 'string' ? (
+        <Text variant="bodySmall" color="textSecondary" style={styles.shrinkable}>
+          {trailing}
+        </Text>
+      ) : (
+        trailing
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pageHeader: {
+    minHeight: 72,
+    flexWrap: 'wrap',
+    paddingHorizontal: GUTTER,
+    paddingVertical: spacing.sm,
+  },
+  pageTitle: { flexGrow: 1, flexBasis: 120 },
+  appBar: {
+    minHeight: 56,
+    paddingLeft: spacing.sm,
+    paddingRight: GUTTER,
+    paddingVertical: spacing.xs,
+  },
+  summaryHeader: {
+    paddingBottom: spacing.xl,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+  },
+  sectionHeader: { minHeight: MIN_TARGET_SIZE },
+  shrinkable: { flexShrink: 1 },
+});

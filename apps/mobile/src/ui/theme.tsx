@@ -1,0 +1,67 @@
+import { createContext, use, type PropsWithChildren } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
+
+const LARGE_FONT_SCALE = 1.4;
+
+export type ColorScheme = 'light' | 'dark';
+
+/** What components are drawn on. Each surface redefines the tokens that must contrast with it. */
+export type Surface = 'screen' | 'brand' | 'sheet';
+
+export interface Theme {
+  scheme: ColorScheme;
+  colors: Colors;
+  /** The scheme's colours with no surface applied, for a component that has its own fill. */
+  baseColors: Colors;
+}
+
+function buildThemes(scheme: ColorScheme, baseColors: Colors): Record<Surface, Theme> {
+  const brandColors: Colors = {
+    ...DARK_COLORS,
+    background: baseColors.brand,
+    surface: baseColors.brandRaised,
+    border: baseColors.brandRaised,
+    text: baseColors.onBrand,
+    textSecondary: baseColors.onBrandSecondary,
+    success: baseColors.onBrandSuccess,
+    selected: baseColors.onBrand,
+    onSelected: baseColors.brand,
+  };
+  const sheetColors: Colors = {
+    ...baseColors,
+    background: baseColors.surfaceRaised,
+    surface: scheme === 'dark' ? baseColors.border : baseColors.surface,
+  };
+  return {
+    screen: { scheme, baseColors, colors: baseColors },
+    brand: { scheme, baseColors, colors: brandColors },
+    sheet: { scheme, baseColors: sheetColors, colors: sheetColors },
+  };
+}
+
+const THEMES = {
+  light: buildThemes('light', LIGHT_COLORS),
+  dark: buildThemes('dark', DARK_COLORS),
+};
+
+const ThemeContext = createContext<Theme>(THEMES.light.screen);
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** `scheme` defaults to the enclosing one. */
+export function ThemeProvider({
+  scheme,
+  surface = 'screen',
+  children,
+}: PropsWithChildren<{ scheme?: ColorScheme; surface?: Surface }>) {
+  const enclosingScheme = useTheme().scheme;
+  return <ThemeContext value={THEMES[scheme ?? enclosingScheme][surface]}>{children}</ThemeContext>;
+}
+
+/** Whether text is so large that content which normally shares a line should stack. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+}
