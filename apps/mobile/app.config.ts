@@ -1,0 +1,59 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.fieldvisit.mobile';
+const BRAND_COLOR = '#0D3134';
+const GOOGLE_MAPS_ANDROID_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+
+const config: ExpoConfig = {
+  name: 'Field Visit',
+  slug: 'field-visit',
+  scheme: 'fieldvisit',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSCameraUsageDescription: 'Field Visit uses the camera to capture evidence of your visits.',
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: BRAND_COLOR },
+    // A restored outbox would share its device id and sequence numbers with the original phone.
+    allowBackup: false,
+    permissions: ['android.permission.CAMERA'],
+    blockedPermissions: [
+      'android.permission.ACCESS_BACKGROUND_LOCATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/icon-foreground.png', imageWidth: 240, backgroundColor: BRAND_COLOR },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Field Visit uses your location to confirm that you are at the store during a visit.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY }],
+  ],
+  extra: { hasAndroidMapsKey: Boolean(GOOGLE_MAPS_ANDROID_API_KEY) },
+};
+
+export default config;

@@ -1,0 +1,29 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { LocationPermission } from '@/services/location';
+
+/** The simulated state of the phone, set by the preview's panel or by a test. */
+export interface DeviceConditions {
+  isAirplaneMode: boolean;
+  /** From the store. Null when no fix ever arrives. */
+  distanceM: number | null;
+  accuracyM: number;
+  isLocationEnabled: boolean;
+  /** An `undetermined` permission is granted when the app asks for it. */
+  locationPermission: LocationPermission;
+  isCameraAllowed: boolean;
+}
+
+export type DeviceControls = StoreApi<DeviceConditions>;
+
+export const DEFAULT_CONDITIONS: DeviceConditions = {
+  isAirplaneMode: false,
+  distanceM: 40,
+  accuracyM: 18,
+  isLocationEnabled: true,
+  locationPermission: 'granted',
+  isCameraAllowed: true,
+};
+
+export function createDeviceControls(conditions: Partial<DeviceConditions> = {}): DeviceControls {
+  return createStore(() => ({ ...DEFAULT_CONDITIONS, ...conditions }));
+}

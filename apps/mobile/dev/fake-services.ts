@@ -1,0 +1,52 @@
+import type { Coordinates } from '@field-visit/domain';
+import { createHttpAuthClient } from '@/api/http-auth-client';
+import type { Services } from '@/services/services';
+import { version } from '../package.json';
+import type { DeviceControls } from './device-controls';
+import { createFakeCamera, createFakeCameraView, type CameraScene } from './fake-camera';
+import { createFakeFiles, type BlobStore, type BlobUris } from './fake-files';
+import { createFakeLocation } from './fake-location';
+import { createFakeMapView } from './fake-map';
+import { createFakeFetch, createFakeNetwork, createFetchUploader } from './fake-network';
+import { createFakeSecureStorage } from './fake-storage';
+
+/** What a browser or a test runner provides in place of a phone. */
+export interface FakeHost extends Pick<
+  Services,
+  'apiUrl' | 'fetch' | 'storage' | 'clock' | 'createId'
+> {
+  controls: DeviceControls;
+  blobs: BlobStore;
+  blobUris: BlobUris;
+  cameraScene: CameraScene;
+  /** The store that the simulated position is measured from: the last one shown on a map. */
+  currentStore: { coordinates: Coordinates };
+}
+
+/** Stand-ins for the hardware only. Requests go to the real server at `apiUrl`. */
+export function createFakeServices(host: FakeHost): Services {
+  const { apiUrl, storage, clock, createId, controls, blobUris, currentStore } = host;
+  const fetch = createFakeFetch(controls, host.fetch);
+  return {
+    apiUrl,
+    appVersion: version,
+    fetch,
+    storage,
+    clock,
+    createId,
+    authClient: createHttpAuthClient({ apiUrl, fetch }),
+    mediaUploader: createFetchUploader(fetch, (uri) => blobUris.readUri(uri)),
+    network: createFakeNetwork(controls),
+    secureStorage: createFakeSecureStorage(storage),
+    files: createFakeFiles(host.blobs, blobUris),
+    location: createFakeLocation(controls, clock, () => currentStore.coordinates),
+    camera: createFakeCamera(controls),
+    // The scene's photos are already below the size limit.
+    images: { resizePhoto: (uri) => Promise.resolve(uri) },
+    // Stands for a user who grants every permission in the system settings.
+    openAppSettings: () =>
+      Promise.resolve(controls.setState({ locationPermission: 'granted', isCameraAllowed: true })),
+    CameraView: createFakeCameraView(host.cameraScene),
+    MapView: createFakeMapView((coordinates) => (currentStore.coordinates = coordinates)),
+  };
+}

@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import { createHttpAuthClient } from '@/api/http-auth-client';
+import { App } from '@/app-root';
+import { createRuntime } from '@/data/runtime';
+import { createDeviceServices } from '@/device/device-services';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '');
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
+
+const endpoint = { apiUrl, fetch };
+const runtime = createRuntime({
+  ...endpoint,
+  ...createDeviceServices(apiUrl),
+  authClient: createHttpAuthClient(endpoint),
+});
+
+registerRootComponent(() => <App runtime={runtime} />);

@@ -1,0 +1,1 @@
+export { SyncQueueScreen as default } from '@/features/sync-queue/sync-queue-screen';

@@ -1,0 +1,126 @@
+import type { MediaItem } from '@field-visit/domain';
+import { Image } from 'expo-image';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useMediaSource } from '@/data/use-media-source';
+import { useFormat } from '@/i18n/use-format';
+import { ActionBar } from '@/ui/action-bar';
+import { IconButton, TextButton } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { AppBar } from '@/ui/headers';
+import { Screen } from '@/ui/screen';
+import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { ThemeProvider, useTheme } from '@/ui/theme';
+import { MessageScreen } from '../message-screen';
+
+function FullPhoto({ item, label }: { item: MediaItem; label: string }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { source, isError, reload } = useMediaSource(item, 'original');
+  const [loadState, setLoadState] = useState<'loading' | 'loaded' | 'failed'>('loading');
+
+  if (isError || loadState === 'failed') {
+    return (
+      <EmptyState
+        icon={ImageOff}
+        title={t('media.unavailableTitle')}
+        message={t('media.unavailableMessage')}
+      >
+        <TextButton
+          label={t('common.tryAgain')}
+          onPress={() => void reload().then(() => setLoadState('loading'))}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <View style={styles.photo}>
+      {loadState === 'loading' && <ActivityIndicator color={colors.textSecondary} />}
+      <Image
+        accessible
+        accessibilityLabel={label}
+        source={source}
+        contentFit="contain"
+        onLoad={() => setLoadState('loaded')}
+        onError={() => setLoadState('failed')}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+interface MediaViewerProps {
+  title: string;
+  items: readonly MediaItem[];
+  initialItemId: string;
+  /** The clock that capture times are shown on. Defaults to this phone's. */
+  utcOffsetMinutes?: number | null;
+  renderAction?: (item: MediaItem) => ReactNode;
+}
+
+function ViewerContent({
+  title,
+  items,
+  initialItemId,
+  utcOffsetMinutes,
+  renderAction,
+}: MediaViewerProps) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormat();
+  const [itemId, setItemId] = useState(initialItemId);
+  const index = items.findIndex(({ id }) => id === itemId);
+  const item = items[index];
+  if (!item) {
+    const appBar = { title, navigation: 'close' } as const;
+    return <MessageScreen appBar={appBar} icon={ImageOff} title={t('media.goneTitle')} />;
+  }
+
+  const showItemAt = (nextIndex: number) => setItemId(items[nextIndex]?.id ?? itemId);
+  const caption = t('media.takenAt', {
+    kind: t(`media.kind.${item.kind}`),
+    time: formatTime(item.capturedAt, utcOffsetMinutes),
+  });
+  return (
+    <Screen>
+      <AppBar title={title} subtitle={caption} navigation="close" trailing={renderAction?.(item)} />
+      <FullPhoto key={item.id} item={item} label={caption} />
+      <ActionBar hasDivider={false}>
+        <Row justify="space-between">
+          <IconButton
+            variant="tonal"
+            icon={ChevronLeft}
+            label={t('media.previous')}
+            isDisabled={index === 0}
+            onPress={() => showItemAt(index - 1)}
+          />
+          <Text variant="label" isTabular>
+            {t('media.position', { number: index + 1, count: items.length })}
+          </Text>
+          <IconButton
+            variant="tonal"
+            icon={ChevronRight}
+            label={t('media.next')}
+            isDisabled={index === items.length - 1}
+            onPress={() => showItemAt(index + 1)}
+          />
+        </Row>
+      </ActionBar>
+    </Screen>
+  );
+}
+
+/** A whole screen, always dark, that steps through a visit's media. */
+export function MediaViewer(props: MediaViewerProps) {
+  return (
+    <ThemeProvider scheme="dark">
+      <ViewerContent {...props} />
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({ photo: { flex: 1, justifyContent: 'center' } });

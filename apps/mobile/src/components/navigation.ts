@@ -1,0 +1,20 @@
+import type { MediaItem } from '@field-visit/domain';
+import { router } from 'expo-router';
+
+// `navigate`, unlike `push`, opens one screen for a double tap.
+
+export function openOwnVisit(visitId: string): void {
+  router.navigate(`/visits/${visitId}`);
+}
+
+export function openSurvey(visitId: string, templateId: string): void {
+  router.navigate(`/visits/${visitId}/surveys/${templateId}`);
+}
+
+export function openCamera(visitId: string, question?: { templateId: string; questionId: string }) {
+  router.navigate({ pathname: `/visits/${visitId}/camera`, params: question });
+}
+
+export function openOwnMediaItem({ id, visitId }: MediaItem): void {
+  router.navigate(`/visits/${visitId}/media/${id}`);
+}

@@ -1,0 +1,49 @@
+import { useLocalSearchParams } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { VisitDetail } from '@/data/plan';
+import { usePlanQuery, useVisitDetail } from '@/data/plan-provider';
+import { AppBar } from '@/ui/headers';
+import { Screen, ScreenScrollView } from '@/ui/screen';
+import { Skeleton, SkeletonRows } from '@/ui/skeleton';
+import { LoadError } from './error-states';
+import { MessageScreen } from './message-screen';
+
+function MissingVisit() {
+  const { t } = useTranslation();
+  const query = usePlanQuery();
+  const appBar = { title: t('visit.title') };
+
+  if (query.snapshot && !query.isFetching) {
+    return (
+      <MessageScreen
+        appBar={appBar}
+        icon={CalendarX}
+        title={t('common.visitGoneTitle')}
+        message={t('common.visitGoneMessage')}
+      />
+    );
+  }
+  return (
+    <Screen>
+      <AppBar {...appBar} />
+      {query.error ? (
+        <LoadError title={t('today.errorTitle')} query={query} />
+      ) : (
+        <ScreenScrollView>
+          <Skeleton>
+            <SkeletonRows count={5} />
+          </Skeleton>
+        </ScreenScrollView>
+      )}
+    </Screen>
+  );
+}
+
+/** Resolves the route's `visitId` in the user's own plan, so that the route survives a restart. */
+export function OwnVisitLoader({ children }: { children: (detail: VisitDetail) => ReactNode }) {
+  const { visitId } = useLocalSearchParams<{ visitId: string }>();
+  const detail = useVisitDetail(visitId);
+  return detail ? children(detail) : <MissingVisit />;
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+import { usePlanQuery } from '@/data/plan-provider';
+import { useFailedCount, useIsOnline, useUnsentCount } from '@/data/use-sync-status';
+import type { ColorName } from '@/ui/colors';
+import type { IconSource } from '@/ui/icon';
+import { Pill } from '@/ui/pill';
+
+function useBadgeContent(): { label: string; icon: IconSource; iconColor?: ColorName } {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const count = useUnsentCount();
+  const failedCount = useFailedCount();
+  const { isFetching, error } = usePlanQuery();
+
+  if (!isOnline) {
+    const label =
+      count > 0 ? t('syncQueue.badge.offlineUnsent', { count }) : t('syncQueue.badge.offline');
+    return { label, icon: CloudOff };
+  }
+  if (failedCount > 0) {
+    const label = t('syncQueue.badge.failed', { count: failedCount });
+    return { label, icon: CloudAlert, iconColor: 'danger' };
+  }
+  if (count > 0) {
+    return { label: t('syncQueue.badge.unsent', { count }), icon: CloudUpload, iconColor: 'info' };
+  }
+  if (isFetching)
+    return { label: t('syncQueue.badge.updating'), icon: RefreshCw, iconColor: 'info' };
+  if (error)
+    return { label: t('syncQueue.badge.outdated'), icon: CloudAlert, iconColor: 'warning' };
+  return { label: t('syncQueue.badge.synced'), icon: CloudCheck, iconColor: 'success' };
+}
+
+export function SyncBadge() {
+  const { t } = useTranslation();
+  const content = useBadgeContent();
+  return (
+    <Pill
+      {...content}
+      accessibilityLabel={t('syncQueue.badge.label', { status: content.label })}
+      onPress={() => router.navigate('/sync-queue')}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { Linking, Platform } from 'react-native';
+import type { Services } from '@/services/services';
+import { deviceCamera, NativeCameraView } from './camera';
+import { deviceFiles } from './files';
+import { deviceImages } from './images';
+import { deviceLocation } from './location';
+import { NativeMapView } from './map';
+import { deviceMediaUploader } from './media-uploader';
+import { createNetworkMonitor } from './network';
+import { deviceSecureStorage } from './secure-storage';
+
+export function createDeviceServices(
+  apiUrl: string,
+): Omit<Services, 'apiUrl' | 'fetch' | 'authClient'> {
+  // Mounting a map on Android without an API key crashes the app.
+  const hasMapProvider =
+    Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasAndroidMapsKey === true;
+  return {
+    appVersion: Constants.expoConfig?.version ?? '',
+    // A named store is SQLite, with atomic `setMany`. The default export is neither.
+    storage: createAsyncStorage('field-visit'),
+    secureStorage: deviceSecureStorage,
+    files: deviceFiles,
+    mediaUploader: deviceMediaUploader,
+    network: createNetworkMonitor(apiUrl),
+    location: deviceLocation,
+    camera: deviceCamera,
+    images: deviceImages,
+    clock: { getNow: () => new Date() },
+    createId: randomUUID,
+    openAppSettings: () => Linking.openSettings(),
+    CameraView: NativeCameraView,
+    MapView: hasMapProvider ? NativeMapView : null,
+  };
+}

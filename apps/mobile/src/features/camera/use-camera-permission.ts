@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react';
+import { useOnForeground } from '@/data/use-app-state';
+import { useServices } from '@/services/context';
+
+/** Prompts on mount, and checks again when the user returns from the system settings. */
+export function useCameraPermission(): 'requesting' | 'granted' | 'denied' {
+  const { camera } = useServices();
+  const [isGranted, setIsGranted] = useState<boolean | undefined>(
+    () => camera.hasPermission() || undefined,
+  );
+
+  useEffect(() => {
+    camera.requestPermission().then(setIsGranted, () => setIsGranted(false));
+  }, [camera]);
+  useOnForeground(() => {
+    if (camera.hasPermission()) setIsGranted(true);
+  });
+
+  if (isGranted === undefined) return 'requesting';
+  return isGranted ? 'granted' : 'denied';
+}

@@ -1,0 +1,68 @@
+import { useFonts } from 'expo-font';
+import {
+  DarkTheme,
+  DefaultTheme,
+  SplashScreen,
+  Stack,
+  ThemeProvider as NavigationThemeProvider,
+} from 'expo-router';
+import { useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+import { useRuntime, useSettings } from '@/data/contexts';
+import { createI18n } from '@/i18n/create-i18n';
+import { ModalLockProvider } from '@/ui/modal-lock';
+import { ThemeProvider, useTheme } from '@/ui/theme';
+import { FONT_SOURCES } from '@/ui/typography';
+import { StorageGate } from './storage-gate';
+
+void SplashScreen.preventAutoHideAsync();
+
+function RootStack() {
+  const { scheme, colors } = useTheme();
+  const isSignedIn = useStore(useRuntime().sessions.state, ({ session }) => session !== null);
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  return (
+    <NavigationThemeProvider value={theme}>
+      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(signed-in)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+      </Stack>
+    </NavigationThemeProvider>
+  );
+}
+
+export function RootLayout() {
+  const { restoreState } = useRuntime();
+  const { appearance } = useSettings();
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const [i18n] = useState(createI18n);
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  // Without the fonts, the app still works in the system's.
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    // The gate below shows a failed restore.
+    if (isReady) void restoreState().then(SplashScreen.hideAsync, SplashScreen.hideAsync);
+  }, [isReady, restoreState]);
+
+  if (!isReady) return null;
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ThemeProvider scheme={appearance === 'system' ? systemScheme : appearance}>
+        <KeyboardProvider>
+          <ModalLockProvider>
+            <StorageGate load={restoreState}>{() => <RootStack />}</StorageGate>
+          </ModalLockProvider>
+        </KeyboardProvider>
+      </ThemeProvider>
+    </I18nextProvider>
+  );
+}

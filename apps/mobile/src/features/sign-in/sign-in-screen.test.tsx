@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+import { createDevice } from '../../../test/create-device';
+import { renderApp, restartApp, setConditions, signIn } from '../../../test/render-app';
+import { api, createPlannedVisit, createSignedInUser } from '../../../test/server';
+
+describe('Sign-in', () => {
+  it('says when the password is wrong', async () => {
+    const { username } = await createSignedInUser(api);
+    renderApp();
+
+    await signIn({ username, password: 'wrong' });
+
+    expect(await screen.findByText('Incorrect username or password.')).toBeOnTheScreen();
+  });
+
+  it('says when the account is disabled', async () => {
+    const user = await createSignedInUser(api);
+    await api.administer('disableUser', user.username);
+    renderApp();
+
+    await signIn(user);
+
+    expect(await screen.findByText('Account disabled.')).toBeOnTheScreen();
+  });
+
+  it('asks for a connection when offline', async () => {
+    renderApp(createDevice({ isAirplaneMode: true }));
+
+    await signIn({ username: 'daniela.ortega' });
+
+    expect(await screen.findByText('Connect to sign in the first time.')).toBeOnTheScreen();
+  });
+
+  it('opens the cached plan after a restart offline', async () => {
+    const { promoter, store } = await createPlannedVisit(api);
+    const device = createDevice();
+    renderApp(device);
+    await signIn(promoter);
+    await screen.findByText(store.name);
+    await setConditions(device, { isAirplaneMode: true });
+
+    restartApp(device);
+
+    expect(await screen.findByText(store.name)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,64 @@
+import type { TFunction } from 'i18next';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Store from 'lucide-react-native/icons/store';
+import Trash from 'lucide-react-native/icons/trash';
+import type { Formatters } from '@/i18n/use-format';
+import { getTemplateKey, type LocalState, type OutboxEntry } from '@/sync/local-state';
+import type { IconSource } from '@/ui/icon';
+
+export interface EntryDescription {
+  title: string;
+  /** Where the entry belongs. For a capture it defaults to the visit's store. */
+  context?: string;
+  icon: IconSource;
+}
+
+export function describeEntry(
+  t: TFunction,
+  { formatDate, formatFileSize }: Formatters,
+  entry: OutboxEntry,
+  templateCopies: LocalState['templateCopies'],
+): EntryDescription {
+  switch (entry.table) {
+    case 'attendances': {
+      const { type } = entry.record;
+      return { title: t(`syncQueue.entry.${type}`), icon: type === 'check_in' ? LogIn : LogOut };
+    }
+    case 'permanence_samples':
+      return { title: t('syncQueue.entry.sample'), icon: MapPin };
+    case 'survey_responses': {
+      const template = templateCopies.get(
+        getTemplateKey(entry.record.templateId, entry.record.templateVersion),
+      );
+      return { title: template?.title ?? t('syncQueue.entry.survey'), icon: ClipboardList };
+    }
+    case 'media_items': {
+      const kind = t(`media.kind.${entry.record.kind}`);
+      const size = formatFileSize(entry.record.sizeBytes);
+      const title = t(entry.op === 'delete' ? 'syncQueue.entry.removal' : 'syncQueue.entry.file', {
+        kind,
+        size,
+      });
+      return { title, icon: Trash };
+    }
+    case 'stores':
+      return { title: entry.record.name, context: t('syncQueue.entry.store'), icon: Store };
+    case 'survey_templates':
+      return {
+        title: entry.record.title,
+        context: t('syncQueue.entry.template'),
+        icon: ClipboardList,
+      };
+    case 'visits': {
+      const context = formatDate(entry.record.planDate, 'short');
+      return entry.record.status === 'cancelled'
+        ? { title: t('syncQueue.entry.cancellation'), context, icon: CalendarX }
+        : { title: t('syncQueue.entry.assignment'), context, icon: CalendarPlus };
+    }
+  }
+}

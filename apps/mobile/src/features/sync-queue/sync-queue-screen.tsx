@@ -1,0 +1,133 @@
+import { FlashList } from '@shopify/flash-list';
+import type { TFunction } from 'i18next';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SaveError } from '@/components/error-states';
+import { MessageScreen } from '@/components/message-screen';
+import { useLocalState, useUserRuntime } from '@/data/contexts';
+import { useAction } from '@/data/use-action';
+import { useToday } from '@/data/use-clock';
+import { isFailedEntry, useIsOnline } from '@/data/use-sync-status';
+import type { OutboxEntry } from '@/sync/local-state';
+import { listEntries } from '@/sync/outbox';
+import { ActionBar } from '@/ui/action-bar';
+import { Button } from '@/ui/button';
+import { AppBar, SectionHeader } from '@/ui/headers';
+import { Pill } from '@/ui/pill';
+import { LIST_CONTENT_STYLE, Screen } from '@/ui/screen';
+import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { spacing } from '@/ui/tokens';
+import { DiscardSheet, type DiscardCandidate } from './discard-sheet';
+import { EntryRow } from './entry-row';
+
+type QueueItem =
+  | { type: 'section'; key: string; title: string; trailing: string }
+  | { type: 'entry'; key: string; entry: OutboxEntry; hasDivider: boolean };
+
+function buildSection(title: string, trailing: string, entries: OutboxEntry[]): QueueItem[] {
+  if (entries.length === 0) return [];
+  return [
+    { type: 'section', key: title, title, trailing },
+    ...entries.map((entry, index): QueueItem => ({
+      type: 'entry',
+      key: entry.id,
+      entry,
+      hasDivider: index > 0,
+    })),
+  ];
+}
+
+function buildItems(t: TFunction, entries: OutboxEntry[]): QueueItem[] {
+  const failedEntries = entries.filter(isFailedEntry);
+  const queuedEntries = entries.filter((entry) => !isFailedEntry(entry));
+  const countItems = ({ length }: OutboxEntry[]) => t('common.itemCount', { count: length });
+  return [
+    ...buildSection(t('syncQueue.failedSection'), countItems(failedEntries), failedEntries),
+    ...buildSection(
+      t('syncQueue.queuedSection'),
+      t('syncQueue.oldestFirst', { items: countItems(queuedEntries) }),
+      queuedEntries,
+    ),
+  ];
+}
+
+export function SyncQueueScreen() {
+  const { t } = useTranslation();
+  const { syncEngine } = useUserRuntime();
+  const entries = listEntries(useLocalState((state) => state.outbox));
+  const isOnline = useIsOnline();
+  const today = useToday();
+  const [discardCandidate, setDiscardCandidate] = useState<DiscardCandidate | null>(null);
+  const retryAll = useAction(syncEngine.retryAll);
+  const appBar = {
+    title: t('syncQueue.title'),
+    trailing: isOnline ? (
+      <Pill icon={CloudUpload} iconColor="info" label={t('syncQueue.online')} />
+    ) : (
+      <Pill icon={CloudOff} label={t('syncQueue.offline')} />
+    ),
+  };
+
+  if (entries.length === 0) {
+    return (
+      <MessageScreen
+        appBar={appBar}
+        icon={CloudCheck}
+        title={t('syncQueue.emptyTitle')}
+        message={t('syncQueue.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <Screen>
+      <AppBar {...appBar} />
+      <FlashList
+        data={buildItems(t, entries)}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={({ item }) =>
+          item.type === 'section' ? (
+            <View style={styles.section}>
+              <SectionHeader title={item.title} trailing={item.trailing} />
+            </View>
+          ) : (
+            <EntryRow
+              entry={item.entry}
+              today={today}
+              hasDivider={item.hasDivider}
+              onSelectRejected={(entry, title) => setDiscardCandidate({ entry, title })}
+            />
+          )
+        }
+        ListHeaderComponent={
+          <Column gap="xs" style={styles.section}>
+            <Text variant="title">{t('syncQueue.heading', { count: entries.length })}</Text>
+            <Text color="textSecondary">
+              {t(isOnline ? 'syncQueue.onlineMessage' : 'syncQueue.offlineMessage')}
+            </Text>
+          </Column>
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={LIST_CONTENT_STYLE}
+      />
+      <ActionBar>
+        <SaveError error={retryAll.error} />
+        <Button
+          icon={RefreshCw}
+          label={t('syncQueue.retryAll')}
+          isLoading={retryAll.isRunning}
+          onPress={() => retryAll.run()}
+        />
+      </ActionBar>
+      <DiscardSheet candidate={discardCandidate} onClose={() => setDiscardCandidate(null)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ section: { paddingTop: spacing.md } });

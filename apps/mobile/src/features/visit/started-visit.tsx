@@ -1,0 +1,138 @@
+import { listPendingTemplateIds } from '@field-visit/domain';
+import Ban from 'lucide-react-native/icons/ban';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import LogOut from 'lucide-react-native/icons/log-out';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Timer from 'lucide-react-native/icons/timer';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SaveError } from '@/components/error-states';
+import {
+  AddMediaTile,
+  describeMediaCounts,
+  MediaGrid,
+  MediaTile,
+} from '@/components/media/media-grid';
+import { openCamera, openOwnMediaItem } from '@/components/navigation';
+import { SyncBadge } from '@/components/sync-badge';
+import type { VisitDetail } from '@/data/plan';
+import { useToday } from '@/data/use-clock';
+import { ActionBar } from '@/ui/action-bar';
+import { Banner } from '@/ui/banner';
+import { AppBar, SectionHeader, SummaryHeader } from '@/ui/headers';
+import { Screen, ScreenScrollView } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { spacing } from '@/ui/tokens';
+import { AttendanceButton } from './attendance-button';
+import { LocationProblemBanner, LocationRemedyButton } from './location-problem';
+import { PermanenceSummary } from './permanence-summary';
+import { TaskRow } from './task-row';
+import type { AttendanceFlow } from './use-attendance-flow';
+
+interface StartedVisitProps {
+  detail: VisitDetail;
+  flow: AttendanceFlow;
+}
+
+function Tasks({ detail }: { detail: VisitDetail }) {
+  const { t } = useTranslation();
+  const requiredCount = detail.visit.requiredTemplateIds.length;
+  const doneCount = requiredCount - listPendingTemplateIds(detail.visit, detail.responses).length;
+  return (
+    <>
+      <SectionHeader
+        title={t('visit.tasks')}
+        trailing={requiredCount > 0 && t('visit.requiredDone', { doneCount, requiredCount })}
+      />
+      {detail.templates.length === 0 && <Text color="textSecondary">{t('visit.noTasks')}</Text>}
+      {detail.templates.map((template, index) => (
+        <TaskRow key={template.id} detail={detail} template={template} hasDivider={index > 0} />
+      ))}
+    </>
+  );
+}
+
+function Evidence({ detail: { visit, mediaItems, isOpen } }: { detail: VisitDetail }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('visit.evidence')} trailing={describeMediaCounts(t, mediaItems)} />
+      {!isOpen && mediaItems.length === 0 && (
+        <Text color="textSecondary">{t('visit.noEvidence')}</Text>
+      )}
+      <MediaGrid>
+        {isOpen && (
+          <AddMediaTile label={t('media.addEvidence')} onPress={() => openCamera(visit.id)} />
+        )}
+        {mediaItems.map((item) => (
+          <MediaTile key={item.id} item={item} onPress={() => openOwnMediaItem(item)} />
+        ))}
+      </MediaGrid>
+    </>
+  );
+}
+
+function CheckOutBar({ detail, flow }: StartedVisitProps) {
+  const { t } = useTranslation();
+  const count = listPendingTemplateIds(detail.visit, detail.responses).length;
+  const note =
+    count > 0 ? { icon: CircleAlert, text: t('visit.pendingNote', { count }) } : undefined;
+  return (
+    <ActionBar note={note}>
+      <SaveError error={flow.saveError} />
+      <AttendanceButton flow={flow} icon={LogOut} label={t('visit.checkOut')} />
+    </ActionBar>
+  );
+}
+
+function ReentryBar({ flow }: { flow: AttendanceFlow }) {
+  const { t } = useTranslation();
+  const { problem } = flow.location;
+  if (problem) {
+    return (
+      <ActionBar>
+        <LocationProblemBanner problem={problem} />
+        <LocationRemedyButton problem={problem} onLocateAgain={flow.locateAgain} />
+      </ActionBar>
+    );
+  }
+  return (
+    <ActionBar note={{ icon: Timer, text: t('visit.reenterNote') }}>
+      <SaveError error={flow.saveError} />
+      <AttendanceButton flow={flow} icon={RotateCcw} label={t('visit.reenter')} />
+    </ActionBar>
+  );
+}
+
+/** A visit that has been checked in to, whether it is still open or not. */
+export function StartedVisit({ detail, flow }: StartedVisitProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { visit, store, isOpen } = detail;
+  const isCancelled = visit.status === 'cancelled';
+  return (
+    <Screen hasBrandHeader>
+      <SummaryHeader>
+        <AppBar title={store.name} subtitle={store.address} trailing={<SyncBadge />} />
+        <PermanenceSummary detail={detail} />
+      </SummaryHeader>
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        {isCancelled && (
+          <Banner
+            icon={Ban}
+            title={t('status.cancelledBySupervisor')}
+            message={t('visit.cancelledWithCaptures')}
+          />
+        )}
+        <Tasks detail={detail} />
+        <Evidence detail={detail} />
+      </ScreenScrollView>
+      {isOpen && <CheckOutBar detail={detail} flow={flow} />}
+      {!isOpen && !isCancelled && visit.planDate === today && <ReentryBar flow={flow} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.md, paddingBottom: spacing.xxxl },
+});

@@ -1,0 +1,150 @@
+import { checkGeofence, type Store } from '@field-visit/domain';
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import LogIn from 'lucide-react-native/icons/log-in';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SaveError } from '@/components/error-states';
+import { getStatus, getVisitStatus } from '@/components/statuses';
+import type { LocationState } from '@/data/location/use-location';
+import type { VisitDetail } from '@/data/plan';
+import { useToday } from '@/data/use-clock';
+import { useFormat } from '@/i18n/use-format';
+import { ActionBar } from '@/ui/action-bar';
+import { Banner } from '@/ui/banner';
+import { Divider } from '@/ui/list-row';
+import { Metric } from '@/ui/metric';
+import { Screen } from '@/ui/screen';
+import { Column, Row } from '@/ui/stack';
+import { StatusChip } from '@/ui/status-chip';
+import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
+import { GUTTER, MAP_SHADOW, radii, spacing } from '@/ui/tokens';
+import { ArrivalMap } from './arrival-map';
+import { AttendanceButton } from './attendance-button';
+import { LocationProblemBanner, LocationRemedyButton } from './location-problem';
+import type { AttendanceFlow } from './use-attendance-flow';
+
+function VisitHeading({ detail, isToday }: { detail: VisitDetail; isToday: boolean }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const { visit, store, templates } = detail;
+  const date = isToday ? t('visit.today') : formatDate(visit.planDate, 'short');
+  const schedule = visit.plannedTime
+    ? t('visit.dateAtTime', { date, time: visit.plannedTime })
+    : date;
+  return (
+    <Column style={styles.heading}>
+      <Row gap="sm" justify="space-between" style={styles.wrapping}>
+        <Text variant="label" color="textSecondary">
+          {schedule} · {t('common.surveyCount', { count: templates.length })}
+        </Text>
+        <StatusChip {...getVisitStatus(t, detail)} />
+      </Row>
+      <Text variant="title" role="heading">
+        {store.name}
+      </Text>
+      <Text color="textSecondary">{store.address}</Text>
+    </Column>
+  );
+}
+
+function LocationDetails({ store, location }: { store: Store; location: LocationState }) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormat();
+  const { fix, problem, isLocating } = location;
+  if (problem) return <LocationProblemBanner problem={problem} />;
+
+  const geofenceResult = fix && checkGeofence(fix, store);
+  const distance = geofenceResult && formatDistance(geofenceResult.distanceM);
+  const accuracy = fix && t('location.accuracyValue', { distance: formatDistance(fix.accuracyM) });
+  return (
+    <>
+      <Divider />
+      {fix || isLocating ? (
+        <Row gap="sm" justify="space-between" style={styles.wrapping}>
+          <Row gap="xxxl">
+            <Metric label={t('location.distance')} value={distance ?? t('format.noValue')} />
+            <Metric label={t('location.accuracy')} value={accuracy ?? t('format.noValue')} />
+          </Row>
+          {geofenceResult && (
+            <StatusChip {...getStatus(t, geofenceResult.inside ? 'insideArea' : 'outsideArea')} />
+          )}
+        </Row>
+      ) : (
+        <Text variant="bodySmall" color="textSecondary">
+          {t('visit.locationHint')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function UnavailableBanner({ detail: { visit }, today }: { detail: VisitDetail; today: string }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  if (visit.status === 'cancelled') {
+    return (
+      <Banner
+        icon={Ban}
+        title={t('status.cancelledBySupervisor')}
+        message={t('visit.cancelledMessage')}
+      />
+    );
+  }
+  const title =
+    visit.planDate > today
+      ? t('visit.availableOn', { date: formatDate(visit.planDate, 'long') })
+      : t('visit.dayHasPassed');
+  return <Banner icon={CalendarClock} title={title} />;
+}
+
+export function UnstartedVisit({ detail, flow }: { detail: VisitDetail; flow: AttendanceFlow }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const today = useToday();
+  const { visit, store } = detail;
+  const { location } = flow;
+  const { problem, locateIfPermitted } = location;
+  const canCheckIn = visit.planDate === today && visit.status === 'planned';
+  const locateAgain = () => void location.locate();
+
+  useEffect(() => {
+    if (canCheckIn) void locateIfPermitted();
+  }, [canCheckIn, locateIfPermitted]);
+
+  return (
+    <Screen>
+      <ArrivalMap store={store} fix={location.fix} onLocateAgain={locateAgain} />
+      <View style={[styles.panel, { backgroundColor: colors.background }]}>
+        <ScrollView bounces={false} contentContainerStyle={styles.panelContent}>
+          <VisitHeading detail={detail} isToday={visit.planDate === today} />
+          {canCheckIn && <LocationDetails store={store} location={location} />}
+        </ScrollView>
+        <ActionBar hasDivider={false}>
+          <SaveError error={flow.saveError} />
+          {!canCheckIn && <UnavailableBanner detail={detail} today={today} />}
+          {canCheckIn && problem && (
+            <LocationRemedyButton problem={problem} onLocateAgain={locateAgain} />
+          )}
+          {canCheckIn && !problem && (
+            <AttendanceButton flow={flow} icon={LogIn} label={t('visit.checkIn')} />
+          )}
+        </ActionBar>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    boxShadow: MAP_SHADOW,
+  },
+  panelContent: { gap: spacing.lg, padding: GUTTER, paddingBottom: spacing.sm },
+  heading: { gap: 2 },
+  wrapping: { flexWrap: 'wrap' },
+});

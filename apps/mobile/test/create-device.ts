@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { STORE_COORDINATES } from '@field-visit/domain/test';
+import { createDeviceControls } from '../dev/device-controls';
+import { createFakeServices } from '../dev/fake-services';
+import { createFakeStorage } from '../dev/fake-storage';
+import { api } from './server';
+
+const SHELF_PHOTO = readFileSync(require.resolve('../../../demo-assets/shelf-1.jpg'));
+
+/**
+ * A simulated phone that talks to the real server. Its storage and files outlive any runtime
+ * made from `services`. Replace a member of `services` to inject a fault.
+ */
+export function createDevice(conditions = {}, hostOverrides = {}) {
+  const controls = createDeviceControls(conditions);
+  const storedValues = new Map();
+  const files = new Map();
+  const blobsByUri = new Map();
+  let clockOffsetMs = 0;
+
+  function createUri(blob) {
+    const uri = `file:///${randomUUID()}`;
+    blobsByUri.set(uri, blob);
+    return uri;
+  }
+
+  const capturePhoto = async () => createUri(new Blob([SHELF_PHOTO, randomUUID()]));
+  const services = createFakeServices({
+    apiUrl: api.apiUrl,
+    fetch: api.fetch,
+    storage: createFakeStorage(storedValues),
+    clock: { getNow: () => new Date(Date.now() + clockOffsetMs) },
+    createId: randomUUID,
+    controls,
+    blobs: files,
+    blobUris: { createUri, readUri: async (uri) => blobsByUri.get(uri) },
+    cameraScene: { getViewfinderSource: () => undefined, capturePhoto },
+    currentStore: { coordinates: STORE_COORDINATES },
+    ...hostOverrides,
+  });
+
+  return {
+    services,
+    storedValues,
+    files,
+    capturePhoto,
+    setConditions: controls.setState,
+    advanceClock: (durationMs) => (clockOffsetMs += durationMs),
+  };
+}
