@@ -1,0 +1,65 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { beforeAll, describe, expect, it } from 'vitest';
+
+let androidManifest;
+let infoPlist;
+
+// Introspection runs the config plugins as `expo prebuild` does, without writing the projects.
+beforeAll(async () => {
+  const { stdout } = await promisify(execFile)(
+    'npx',
+    ['expo', 'config', 'apps/mobile', '--type', 'introspect', '--json'],
+    { env: { ...process.env, EXPO_OFFLINE: '1' } },
+  );
+  const { modResults } = JSON.parse(stdout)._internal;
+  androidManifest = modResults.android.manifest.manifest;
+  infoPlist = modResults.ios.infoPlist;
+}, 120_000);
+
+describe('the Android manifest', () => {
+  it('requests exactly the permissions that the app uses', () => {
+    const permissions = androidManifest['uses-permission']
+      .filter(({ $ }) => $['tools:node'] !== 'remove')
+      .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+
+    expect(permissions.sort()).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'CAMERA',
+      'INTERNET',
+      'VIBRATE',
+    ]);
+  });
+
+  it('removes background location if a library requests it', () => {
+    expect(androidManifest['uses-permission']).toContainEqual({
+      $: {
+        'android:name': 'android.permission.ACCESS_BACKGROUND_LOCATION',
+        'tools:node': 'remove',
+      },
+    });
+  });
+
+  it('disables backups', () => {
+    expect(androidManifest.application[0].$['android:allowBackup']).toBe('false');
+  });
+});
+
+describe('the iOS Info.plist', () => {
+  it('explains exactly the permissions that the app uses', () => {
+    // The development client adds the local network description, for its own builds.
+    const keys = Object.keys(infoPlist).filter((key) =>
+      /(?<!LocalNetwork)UsageDescription$/.test(key),
+    );
+
+    expect(keys.sort()).toEqual([
+      'NSCameraUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+    ]);
+  });
+
+  it('has no background location mode', () => {
+    expect(infoPlist.UIBackgroundModes ?? []).not.toContain('location');
+  });
+});
