@@ -19,3 +19,4 @@ export * from './schemas/store';
 export * from './schemas/template';
 export * from './schemas/validation';
 export * from './schemas/visit';
+export * from './text';

@@ -30,3 +30,26 @@ export function parseInput<Output>(schema: Schema<Output>, value: unknown): Outp
     throw ValidationError.isError(error) ? toApiError(error) : error;
   }
 }
+
+export interface FieldProblem {
+  field: string;
+  /** The name of the test that failed. */
+  rule: string;
+  params: Record<string, unknown>;
+}
+
+/** The first problem of every invalid field, for a form that shows them all at once. */
+export function listFieldProblems(schema: Schema, value: unknown): FieldProblem[] {
+  try {
+    schema.validateSync(value, { strict: true, abortEarly: false, disableStackTrace: true });
+    return [];
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    const problems = new Map<string, FieldProblem>();
+    for (const { path: field = '', type = '', params = {} } of error.inner) {
+      const rule = REQUIRED_RULES.has(type) ? 'required' : type;
+      if (!problems.has(field)) problems.set(field, { field, rule, params });
+    }
+    return [...problems.values()];
+  }
+}

@@ -11,6 +11,7 @@ import { survey } from './survey';
 import { syncQueue } from './sync-queue';
 import { tabs } from './tabs';
 import { today } from './today';
+import { validation } from './validation';
 import { visit } from './visit';
 
 export const en = {
@@ -27,5 +28,6 @@ export const en = {
   syncQueue,
   tabs,
   today,
+  validation,
   visit,
 };

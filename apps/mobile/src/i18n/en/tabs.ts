@@ -1,4 +1,10 @@
+/** By route name. */
 export const tabs = {
-  today: 'Today',
+  index: 'Today',
+  summary: 'Summary',
+  inbox: 'Inbox',
   profile: 'Profile',
+  team: 'Team',
+  plan: 'Plan',
+  library: 'Library',
 };

@@ -1,0 +1,45 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import PencilOff from 'lucide-react-native/icons/pencil-off';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet, SheetHeading } from '@/ui/bottom-sheet';
+import { Button, ButtonRow } from '@/ui/button';
+import { navigateBack } from '@/ui/headers';
+
+interface DiscardGuardProps {
+  hasChanges: boolean;
+  /** Set it once the form has been saved, and the guard closes the screen without asking. */
+  isFinished: boolean;
+}
+
+/** Asks before a form with unsaved changes is left by any route: button, gesture or Back key. */
+export function DiscardGuard({ hasChanges, isFinished }: DiscardGuardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasChanges && !isFinished, ({ data }) => setBlockedAction(data.action));
+  useEffect(() => {
+    if (isFinished) navigateBack();
+  }, [isFinished]);
+
+  const keepEditing = () => setBlockedAction(null);
+  function discardChanges(): void {
+    setBlockedAction(null);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <BottomSheet isOpen={blockedAction !== null} onClose={keepEditing}>
+      <SheetHeading
+        icon={PencilOff}
+        title={t('common.discardTitle')}
+        message={t('common.discardMessage')}
+      />
+      <ButtonRow>
+        <Button variant="destructive" label={t('common.discard')} onPress={discardChanges} />
+        <Button label={t('common.keepEditing')} onPress={keepEditing} />
+      </ButtonRow>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,16 @@
+import type { Store } from '@field-visit/domain';
+import type { SnapshotResource } from '@/sync/snapshot-store';
+import { useMergedRecords, useSnapshot } from './use-snapshot';
+
+const STORES_RESOURCE: SnapshotResource<{ stores: Store[] }> = {
+  key: 'stores',
+  getPath: () => '/stores',
+  expectedField: 'stores',
+  retention: 'permanent',
+};
+
+/** Every store of the organization, with this phone's unsent edits. For supervisors. */
+export function useStores() {
+  const query = useSnapshot(STORES_RESOURCE);
+  return { query, stores: useMergedRecords('stores', query.snapshot, query.snapshot?.body.stores) };
+}
