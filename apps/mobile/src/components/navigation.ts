@@ -18,3 +18,7 @@ export function openCamera(visitId: string, question?: { templateId: string; que
 export function openOwnMediaItem({ id, visitId }: MediaItem): void {
   router.navigate(`/visits/${visitId}/media/${id}`);
 }
+
+export function openImport(kind: 'stores' | 'products'): void {
+  router.navigate({ pathname: '/import', params: { kind } });
+}

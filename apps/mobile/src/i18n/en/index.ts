@@ -2,6 +2,7 @@ import { camera } from './camera';
 import { common } from './common';
 import { failure } from './failure';
 import { format } from './format';
+import { library } from './library';
 import { location } from './location';
 import { media } from './media';
 import { profile } from './profile';
@@ -19,6 +20,7 @@ export const en = {
   common,
   failure,
   format,
+  library,
   location,
   media,
   profile,
