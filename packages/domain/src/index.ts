@@ -10,6 +10,7 @@ export * from './errors';
 export * from './flags';
 export * from './geofence';
 export * from './limits';
+export * from './notifications';
 export * from './numbers';
 export * from './responses';
 export * from './schemas/captures';

@@ -3,6 +3,7 @@ import type {
   Attendance,
   AttendanceType,
   MediaItem,
+  NotificationContent,
   PermanenceSample,
   Store,
   SurveyResponse,
@@ -69,6 +70,22 @@ interface MediaItemTable extends WithDefaults<MediaItem, 'kind' | 'sizeBytes' | 
   deletedAt: Timestamp | null;
 }
 
+interface NotificationTable {
+  id: Generated<string>;
+  userId: string;
+  type: NotificationContent['type'];
+  data: NotificationContent['data'];
+  createdAt: Generated<Timestamp>;
+  readAt: Timestamp | null;
+}
+
+interface PushTokenTable {
+  sessionId: string;
+  userId: string;
+  deviceId: string;
+  lastConnectedAt: Generated<Timestamp>;
+}
+
 export interface Tables {
   users: UserTable;
   sessions: SessionTable;
@@ -77,6 +94,8 @@ export interface Tables {
   surveyTemplateVersions: SurveyTemplateVersionTable;
   visits: VisitTable;
   planEdits: PlanEditTable;
+  notifications: NotificationTable;
+  pushTokens: PushTokenTable;
   attendances: Attendance;
   permanenceSamples: PermanenceSample;
   surveyResponses: SurveyResponse;

@@ -1,6 +1,7 @@
 import type { SyncEntry } from '@field-visit/domain';
 import type { Actor } from '../../authorization/authentication';
 import type { Database } from '../../database/connection';
+import type { VisitChange } from '../../notifications/visit-changes';
 import type { MediaStorage } from '../media/storage';
 
 export interface EditContext {
@@ -11,6 +12,8 @@ export interface EditContext {
   deviceId: string;
   /** Registers work that must not happen unless the transaction commits. */
   runAfterCommit: (action: () => Promise<void>) => void;
+  /** Adds a change to the one notification that its promoter gets for this request. */
+  reportVisitChange: (change: VisitChange) => void;
 }
 
 /** Applies one `/sync` entry that is not an insert-only capture, or throws an `ApiError`. */

@@ -1,7 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
 import { ApiError, parseInput, visitSchema } from '@field-visit/domain';
 import { requireSupervisor, requireTeamMember } from '../../authorization/access-rules';
 import type { Database } from '../../database/connection';
 import { anyOf } from '../../database/expressions';
+import { notifyRefusedReassignment } from '../../notifications/refused-reassignment';
 import type { EditContext, EditHandler } from '../edits/edit-handler';
 import { applyPlanEdit } from '../edits/plan-edits';
 import type { VisitRow } from './queries';
@@ -60,21 +62,32 @@ async function isStoreDeleted(transaction: Database, storeId: string): Promise<b
   return store.deletedAt !== null;
 }
 
-function writeVisitChanges(transaction: Database, visitId: string, changes: Partial<VisitEdit>) {
-  return transaction
+async function writeVisitChanges(
+  context: EditContext,
+  stored: VisitRow,
+  changes: Partial<VisitEdit>,
+) {
+  const visit = await context.transaction
     .updateTable('visits')
     .set(changes)
-    .where('id', '=', visitId)
+    .where('id', '=', stored.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (!isDeepStrictEqual({ ...stored, ...changes }, stored)) {
+    context.reportVisitChange({ kind: visit.isCancelled ? 'cancelled' : 'updated', visit });
+  }
+  return visit;
 }
 
 /** Cancels the visit that a reassignment replaces. Returns false if it has already started. */
 async function cancelReplacedVisit(context: EditContext, visitId: string): Promise<boolean> {
   const replacedVisit = await lockTeamVisit(context, visitId);
   if (!replacedVisit) throw buildMissingParentError('replacesVisitId', visitId);
-  if (replacedVisit.lastAttendanceType !== null) return false;
-  await writeVisitChanges(context.transaction, visitId, { isCancelled: true });
+  if (replacedVisit.lastAttendanceType !== null) {
+    await notifyRefusedReassignment(context.transaction, context.actor.id, visitId);
+    return false;
+  }
+  await writeVisitChanges(context, replacedVisit, { isCancelled: true });
   return true;
 }
 
@@ -86,14 +99,16 @@ async function createVisit(context: EditContext, edit: VisitEdit): Promise<Visit
   const hasDeletedStore = await isStoreDeleted(transaction, edit.storeId);
   const isReplacementRefused =
     edit.replacesVisitId !== null && !(await cancelReplacedVisit(context, edit.replacesVisitId));
-  return transaction
+  const visit = await transaction
     .insertInto('visits')
     .values({ ...edit, isCancelled: edit.isCancelled || hasDeletedStore || isReplacementRefused })
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (!visit.isCancelled) context.reportVisitChange({ kind: 'added', visit });
+  return visit;
 }
 
-async function updateVisit(transaction: Database, edit: VisitEdit, stored: VisitRow) {
+async function updateVisit(context: EditContext, edit: VisitEdit, stored: VisitRow) {
   for (const field of ['promoterId', 'storeId'] as const) {
     if (edit[field] !== stored[field]) {
       const message = `${field} cannot change from ${stored[field]}, received ${edit[field]}`;
@@ -107,9 +122,9 @@ async function updateVisit(transaction: Database, edit: VisitEdit, stored: Visit
   if (stored.lastAttendanceType !== null) {
     throw new ApiError('visit_started', `Visit ${stored.id} has started`);
   }
-  await requireTemplates(transaction, edit.templateIds);
+  await requireTemplates(context.transaction, edit.templateIds);
   const { planDate, plannedTime, templateIds, requiredTemplateIds, isCancelled } = edit;
-  return writeVisitChanges(transaction, stored.id, {
+  return writeVisitChanges(context, stored, {
     planDate,
     plannedTime,
     templateIds,
@@ -124,7 +139,6 @@ export const upsertVisit: EditHandler = async (context, entry) => {
   await applyPlanEdit(context, entry, {
     recordId: edit.id,
     load: () => lockTeamVisit(context, edit.id),
-    write: (stored) =>
-      stored ? updateVisit(context.transaction, edit, stored) : createVisit(context, edit),
+    write: (stored) => (stored ? updateVisit(context, edit, stored) : createVisit(context, edit)),
   });
 };

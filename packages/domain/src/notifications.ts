@@ -1,0 +1,48 @@
+import type { CalendarDate, Timestamp } from './entities';
+
+export type VisitChangeKind = 'added' | 'updated' | 'cancelled';
+
+/** The changes that one transaction made to a promoter's plan. The visit is the earliest one. */
+export interface PlanChangeData {
+  visitId: string;
+  storeName: string;
+  planDate: CalendarDate;
+  plannedTime: string | null;
+  /** The date of the latest changed visit. */
+  lastPlanDate: CalendarDate;
+  addedCount: number;
+  updatedCount: number;
+  cancelledCount: number;
+}
+
+export interface ZeroSalesData {
+  visitId: string;
+  storeId: string;
+  storeName: string;
+  promoterName: string;
+  /** The number of zero-sales answers in the response. */
+  alertCount: number;
+}
+
+/** The visit that kept its promoter, because it had started before the reassignment arrived. */
+export interface RefusedReassignmentData {
+  visitId: string;
+  storeName: string;
+  promoterName: string;
+}
+
+/** A type and its parameters. The app words it in the user's language. */
+export type NotificationContent =
+  | { type: 'new_assignment' | 'plan_changed'; data: PlanChangeData }
+  | { type: 'zero_sales'; data: ZeroSalesData }
+  | { type: 'reassignment_refused'; data: RefusedReassignmentData };
+
+export type NotificationType = NotificationContent['type'];
+
+export type UserNotification = NotificationContent & {
+  id: string;
+  /** In English, for clients that do not word the type themselves. */
+  title: string;
+  createdAt: Timestamp;
+  readAt: Timestamp | null;
+};
