@@ -1,7 +1,8 @@
 import { array, boolean, number, string, ValidationError, type Schema } from 'yup';
-import type { Answers, Question } from './entities';
+import { NOT_ON_SHELF, type Answers, type Question } from './entities';
 import { MAX_NUMERIC_ANSWER, MAX_TEXT_ANSWER_LENGTH } from './limits';
 import type { NumberProblem } from './numbers';
+import { findAnswer, getFieldKey, listVisibleQuestions } from './questions';
 import { isStorableText, UUID_PATTERN } from './schemas/fields';
 
 export type AnswerProblem =
@@ -14,20 +15,13 @@ export type AnswerProblem =
   | 'unknown_option'
   | 'too_long'
   | 'invalid_characters'
+  | 'unknown_product'
   | 'unknown_question';
 
-/** Keyed by question id, in question order. Empty when the answers are valid. */
+/** Keyed by `getFieldKey`, in question order. Empty when the answers are valid. */
 export type AnswerProblems = Map<string, AnswerProblem>;
 
 export type AnswerValidator = (answers: Answers) => AnswerProblems;
-
-/** Ignores inherited properties, since a question id may be `constructor`. */
-export function findAnswer<Value>(
-  answers: Record<string, Value>,
-  questionId: string,
-): Value | undefined {
-  return Object.hasOwn(answers, questionId) ? answers[questionId] : undefined;
-}
 
 /** `0` and `false` are answers. */
 export function isBlankAnswer(answer: unknown): boolean {
@@ -93,17 +87,52 @@ function findAnswerProblem(
   }
 }
 
-/** Builds the schemas once, so that the validator can be cached with its template version. */
+function isPlainObject(value: unknown): value is Answers {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+type FieldProblemEntry = [fieldKey: string, problem: AnswerProblem];
+
+function listProblems(question: Question, schema: Schema, answer: unknown): FieldProblemEntry[] {
+  if (!question.products) {
+    const problem = findAnswerProblem(question, schema, answer);
+    return problem ? [[question.id, problem]] : [];
+  }
+  const productAnswers = answer ?? {};
+  if (!isPlainObject(productAnswers)) return [[question.id, 'wrong_type']];
+
+  const entries: FieldProblemEntry[] = [];
+  const productIds = new Set(question.products.map((product) => product.id));
+  for (const productId of productIds) {
+    const productAnswer = findAnswer(productAnswers, productId);
+    if (productAnswer === NOT_ON_SHELF) continue;
+    const problem = findAnswerProblem(question, schema, productAnswer);
+    if (problem) entries.push([getFieldKey(question.id, productId), problem]);
+  }
+  const unknownId = Object.keys(productAnswers).find((productId) => !productIds.has(productId));
+  if (unknownId !== undefined) {
+    entries.push([getFieldKey(question.id, unknownId), 'unknown_product']);
+  }
+  return entries;
+}
+
+/**
+ * Builds the schemas once, so that the validator can be cached with its template version.
+ * A hidden question has no problems, whatever its answer.
+ */
 export function createAnswerValidator(questions: readonly Question[]): AnswerValidator {
   const rules = questions.map((question) => ({ question, schema: buildAnswerSchema(question) }));
   const questionIds = new Set(questions.map((question) => question.id));
 
   return (answers) => {
-    const problems: AnswerProblems = new Map();
-    for (const { question, schema } of rules) {
-      const problem = findAnswerProblem(question, schema, findAnswer(answers, question.id));
-      if (problem) problems.set(question.id, problem);
-    }
+    const visibleQuestions = new Set(listVisibleQuestions(questions, answers));
+    const problems: AnswerProblems = new Map(
+      rules
+        .filter(({ question }) => visibleQuestions.has(question))
+        .flatMap(({ question, schema }) =>
+          listProblems(question, schema, findAnswer(answers, question.id)),
+        ),
+    );
     for (const questionId of Object.keys(answers)) {
       if (!questionIds.has(questionId)) problems.set(questionId, 'unknown_question');
     }

@@ -1,70 +1,105 @@
-import { createAnswerValidator, findAnswer, isBlankAnswer, type AnswerProblems } from './answers';
-import type { Answers, MediaItem, Question } from './entities';
+import { createAnswerValidator, isBlankAnswer, type AnswerProblems } from './answers';
+import { NOT_ON_SHELF, type Answers, type MediaItem, type Question } from './entities';
 import { formatTypedNumber, parseTypedNumber } from './numbers';
+import {
+  findAnswer,
+  findProductAnswer,
+  getFieldKey,
+  listFieldKeys,
+  listVisibleQuestions,
+} from './questions';
 
-/** What the promoter entered: text exactly as typed, a chosen option, or yes or no. */
+/** What the promoter entered: text exactly as typed, an option, yes or no, or `NOT_ON_SHELF`. */
 export type DraftValue = string | boolean;
 
-/** Keyed by question id. Photos are media items and have no draft value. */
+/** Keyed by `getFieldKey`. Photos are media items and have no draft value. */
 export type DraftValues = Record<string, DraftValue>;
 
 export interface DraftContent {
   questions: readonly Question[];
+  /** Keeps the values of hidden questions, so that showing a question again restores them. */
   values: DraftValues;
   /** The media items of this response. */
   mediaItems: readonly MediaItem[];
 }
 
-function isNumericQuestion(question: Question): boolean {
-  return question.type === 'number' || question.type === 'price';
+function findEnteredValue(question: Question, fieldKey: string, draft: DraftContent) {
+  if (question.type !== 'photo') return findAnswer(draft.values, fieldKey);
+  return draft.mediaItems.filter((item) => item.questionId === question.id).map((item) => item.id);
 }
 
-function findEnteredValue(question: Question, { values, mediaItems }: DraftContent) {
-  if (question.type !== 'photo') return findAnswer(values, question.id);
-  return mediaItems.filter((item) => item.questionId === question.id).map((item) => item.id);
+/** The number of `question`'s fields that are not blank. */
+export function countAnsweredFields(question: Question, draft: DraftContent): number {
+  return listFieldKeys(question).filter(
+    (fieldKey) => !isBlankAnswer(findEnteredValue(question, fieldKey, draft)),
+  ).length;
 }
 
+/** The visible questions that have an answer in every field. */
 export function listAnsweredQuestionIds(draft: DraftContent): string[] {
-  return draft.questions
-    .filter((question) => !isBlankAnswer(findEnteredValue(question, draft)))
+  return listVisibleQuestions(draft.questions, draft.values)
+    .filter((question) => countAnsweredFields(question, draft) === (question.products?.length ?? 1))
     .map((question) => question.id);
 }
 
 /** Converts a draft to the answers that are submitted, and reports what prevents submitting. */
 export function parseDraft(draft: DraftContent): { answers: Answers; problems: AnswerProblems } {
-  const answers: Answers = {};
   const numberProblems: AnswerProblems = new Map();
-  for (const question of draft.questions) {
-    const value = findEnteredValue(question, draft);
-    if (isBlankAnswer(value)) continue;
-    if (!isNumericQuestion(question)) {
-      answers[question.id] = value;
-      continue;
-    }
+
+  function parseField(question: Question, productId?: string): unknown {
+    const fieldKey = getFieldKey(question.id, productId);
+    const value = findEnteredValue(question, fieldKey, draft);
+    if (isBlankAnswer(value)) return undefined;
+    const isNumeric = question.type === 'number' || question.type === 'price';
+    if (!isNumeric || value === NOT_ON_SHELF) return value;
     const parsedNumber = parseTypedNumber(String(value));
-    if ('value' in parsedNumber) answers[question.id] = parsedNumber.value;
-    else numberProblems.set(question.id, parsedNumber.problem);
+    if ('value' in parsedNumber) return parsedNumber.value;
+    numberProblems.set(fieldKey, parsedNumber.problem);
+    return undefined;
+  }
+
+  function parseQuestion(question: Question): unknown {
+    if (!question.products) return parseField(question);
+    const entries = question.products
+      .map((product) => [product.id, parseField(question, product.id)] as const)
+      .filter(([, answer]) => answer !== undefined);
+    return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+  }
+
+  const visibleQuestions = listVisibleQuestions(draft.questions, draft.values);
+  const answers: Answers = {};
+  for (const question of visibleQuestions) {
+    const answer = parseQuestion(question);
+    if (answer !== undefined) answers[question.id] = answer;
   }
 
   const answerProblems = createAnswerValidator(draft.questions)(answers);
   const problems: AnswerProblems = new Map();
-  for (const { id } of draft.questions) {
-    const problem = numberProblems.get(id) ?? answerProblems.get(id);
-    if (problem) problems.set(id, problem);
+  for (const fieldKey of visibleQuestions.flatMap(listFieldKeys)) {
+    const problem = numberProblems.get(fieldKey) ?? answerProblems.get(fieldKey);
+    if (problem) problems.set(fieldKey, problem);
   }
   return { answers, problems };
+}
+
+function toDraftValue(question: Question, answer: unknown): DraftValue | undefined {
+  if (typeof answer === 'number') {
+    return question.type === 'price' ? answer.toFixed(2) : formatTypedNumber(answer);
+  }
+  return typeof answer === 'string' || typeof answer === 'boolean' ? answer : undefined;
 }
 
 /** The inverse of `parseDraft`, for editing a submitted response. */
 export function toDraftValues(questions: readonly Question[], answers: Answers): DraftValues {
   const values: DraftValues = {};
   for (const question of questions) {
-    const answer = findAnswer(answers, question.id);
-    if (typeof answer === 'number') {
-      values[question.id] =
-        question.type === 'price' ? answer.toFixed(2) : formatTypedNumber(answer);
-    } else if (typeof answer === 'string' || typeof answer === 'boolean') {
-      values[question.id] = answer;
+    for (const productId of question.products?.map(({ id }) => id) ?? [undefined]) {
+      const answer =
+        productId === undefined
+          ? findAnswer(answers, question.id)
+          : findProductAnswer(answers, question.id, productId);
+      const value = toDraftValue(question, answer);
+      if (value !== undefined) values[getFieldKey(question.id, productId)] = value;
     }
   }
   return values;

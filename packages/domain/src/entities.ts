@@ -33,6 +33,27 @@ export interface Store extends Coordinates {
   deletedAt: Timestamp | null;
 }
 
+/** The copy of a product that a template version keeps, so that old answers keep their names. */
+export interface QuestionProduct {
+  id: string;
+  name: string;
+  code: string | null;
+  barcode: string | null;
+  brand: string | null;
+}
+
+export interface Product extends QuestionProduct {
+  archived: boolean;
+  updatedAt: Timestamp;
+}
+
+/** Shows a question only while the earlier question `questionId` has this `answer`. */
+export interface QuestionCondition {
+  questionId: string;
+  /** A boolean for a yes/no question, or one of a choice question's options. */
+  answer: boolean | string;
+}
+
 export const QUESTION_TYPES = ['number', 'price', 'yesno', 'choice', 'text', 'photo'] as const;
 export type QuestionType = (typeof QUESTION_TYPES)[number];
 
@@ -45,6 +66,9 @@ export interface Question {
   min: number | null;
   max: number | null;
   zeroSalesFlag: boolean;
+  /** When set, the question is asked once per product and its answer is `ProductAnswers`. */
+  products: QuestionProduct[] | null;
+  condition: QuestionCondition | null;
 }
 
 export const TEMPLATE_KINDS = ['native', 'web'] as const;
@@ -114,6 +138,14 @@ export interface PermanenceSample extends Coordinates {
 
 /** Keyed by question id. A web survey's answers are whatever JSON its page posted. */
 export type Answers = Record<string, unknown>;
+
+/** The answer for a product that the store does not display. It is neither 0 nor blank. */
+export const NOT_ON_SHELF = 'not_on_shelf';
+
+export type ProductAnswer = number | boolean | typeof NOT_ON_SHELF;
+
+/** The answer to a per-product question, keyed by product id. A blank product has no key. */
+export type ProductAnswers = Record<string, ProductAnswer>;
 
 /** A submitted response. Drafts stay on the device and have their own type. */
 export interface SurveyResponse {

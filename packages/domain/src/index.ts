@@ -12,6 +12,7 @@ export * from './geofence';
 export * from './limits';
 export * from './notifications';
 export * from './numbers';
+export * from './questions';
 export * from './responses';
 export * from './schemas/captures';
 export * from './schemas/fields';

@@ -20,6 +20,17 @@ export function buildStore(fields = {}) {
   };
 }
 
+export function buildQuestionProduct(fields = {}) {
+  return {
+    id: randomUUID(),
+    name: 'Pomela Orange 1 L',
+    code: null,
+    barcode: null,
+    brand: null,
+    ...fields,
+  };
+}
+
 export function buildQuestion(fields = {}) {
   return {
     id: 'price',
@@ -30,6 +41,8 @@ export function buildQuestion(fields = {}) {
     min: null,
     max: null,
     zeroSalesFlag: false,
+    products: null,
+    condition: null,
     ...fields,
   };
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { buildQuestion, buildTemplate } from '../../test/builders';
+import { buildQuestion, buildQuestionProduct, buildTemplate } from '../../test/builders';
 import { surveyTemplateSchema } from './template';
-import { parseInput } from './validation';
+import { listFieldProblems, parseInput } from './validation';
 
 describe('surveyTemplateSchema', () => {
   it.each([
@@ -24,5 +24,67 @@ describe('surveyTemplateSchema', () => {
     const template = buildTemplate({ kind: 'web', webUrl, questions: [] });
 
     expect(surveyTemplateSchema.isValidSync(template, { strict: true })).toBe(expected);
+  });
+});
+
+function listRules(questions) {
+  const problems = listFieldProblems(surveyTemplateSchema, buildTemplate({ questions }));
+  return problems.map(({ field, rule }) => `${field} ${rule}`);
+}
+
+describe("a question's products", () => {
+  const product = buildQuestionProduct();
+  const buildProducts = (length) => Array.from({ length }, () => buildQuestionProduct());
+
+  it.each(['price', 'number', 'yesno'])('are accepted on a %s question', (type) => {
+    expect(listRules([buildQuestion({ type, products: buildProducts(500) })])).toEqual([]);
+  });
+
+  it.each([
+    ['productType', { type: 'text', products: [product] }],
+    ['hasProducts', { products: [] }],
+    ['distinctProducts', { products: [product, product] }],
+    ['maxItems', { products: buildProducts(501) }],
+  ])('are refused by the rule %s', (rule, fields) => {
+    expect(listRules([buildQuestion(fields)])).toEqual([`questions[0].products ${rule}`]);
+  });
+});
+
+describe("a question's condition", () => {
+  const buildSource = (fields) => buildQuestion({ id: 'source', type: 'yesno', ...fields });
+  const buildDependent = (answer) => buildQuestion({ condition: { questionId: 'source', answer } });
+  const choiceFields = { type: 'choice', options: ['Aisle', 'End cap'] };
+
+  it.each([
+    [{}, false],
+    [choiceFields, 'Aisle'],
+  ])('may name an earlier question with %o and the answer %s', (fields, answer) => {
+    expect(listRules([buildSource(fields), buildDependent(answer)])).toEqual([]);
+  });
+
+  it.each([
+    ['conditionSource', { id: 'other' }, true],
+    ['conditionSource', { type: 'text' }, 'Aisle'],
+    ['conditionSource', { products: [buildQuestionProduct()] }, true],
+    ['conditionAnswer', {}, 'Aisle'],
+    ['conditionAnswer', choiceFields, 'Checkout'],
+  ])('is refused by the rule %s for a source with %o', (rule, fields, answer) => {
+    expect(listRules([buildSource(fields), buildDependent(answer)])).toEqual([
+      `questions[1].condition ${rule}`,
+    ]);
+  });
+
+  it('may not name a later question', () => {
+    expect(listRules([buildDependent(true), buildSource()])).toEqual([
+      'questions[0].condition conditionSource',
+    ]);
+  });
+
+  it('reports malformed options of its source without throwing', () => {
+    const source = buildSource({ type: 'choice', options: 7 });
+
+    expect(listRules([source, buildDependent('Aisle')])).toContain(
+      'questions[0].options typeError',
+    );
   });
 });

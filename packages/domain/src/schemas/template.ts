@@ -1,12 +1,15 @@
-import type { InferType } from 'yup';
-import { QUESTION_TYPES, TEMPLATE_KINDS, type Question } from '../entities';
+import { mixed, type InferType, type TestContext } from 'yup';
+import { QUESTION_TYPES, TEMPLATE_KINDS, type Question, type QuestionProduct } from '../entities';
 import {
   MAX_LABEL_LENGTH,
   MAX_NAME_LENGTH,
   MAX_NUMERIC_ANSWER,
   MAX_OPTION_COUNT,
+  MAX_PRODUCT_CODE_LENGTH,
+  MAX_PRODUCTS_PER_QUESTION,
   MAX_QUESTION_COUNT,
 } from '../limits';
+import { canAskPerProduct, listConditionAnswers } from '../questions';
 import {
   booleanSchema,
   buildArraySchema,
@@ -37,6 +40,58 @@ const boundSchema = buildNumberSchema(-MAX_NUMERIC_ANSWER, MAX_NUMERIC_ANSWER).n
 /** The sibling fields that a question's tests read. They may not have been validated yet. */
 type Siblings = Partial<Record<keyof Question, unknown>>;
 
+/** The fields that a catalog product shares with its copy in a question. */
+export const questionProductSchema = buildObjectSchema({
+  id: uuidSchema.required(),
+  name: buildRequiredTextSchema(MAX_NAME_LENGTH),
+  code: buildTextSchema(MAX_PRODUCT_CODE_LENGTH).nullable(),
+  barcode: buildTextSchema(MAX_PRODUCT_CODE_LENGTH).nullable(),
+  brand: buildTextSchema(MAX_NAME_LENGTH).nullable(),
+});
+
+function hasDistinctIds(items: ({ id?: unknown } | null)[] | null | undefined): boolean {
+  const ids = (items ?? []).map((item) => item?.id);
+  return new Set(ids).size === ids.length;
+}
+
+const productsSchema = buildArraySchema(questionProductSchema, MAX_PRODUCTS_PER_QUESTION)
+  .nullable()
+  .test(
+    'productType',
+    'requires a price, number or yesno question',
+    (products, context) => !products || canAskPerProduct((context.parent as Question).type),
+  )
+  .test('hasProducts', 'must have at least one product', (products) => products?.length !== 0)
+  .test('distinctProducts', 'must have distinct ids', hasDistinctIds);
+
+/** The answers of the earlier question that `context`'s condition names. */
+function listSourceAnswers(questionId: unknown, { from = [] }: TestContext): unknown[] {
+  // `from` lists the enclosing objects, innermost first: the question, then the template.
+  const [question, template] = from.slice(-2).map(({ value }): unknown => value);
+  const { questions } = template as { questions: (Question | null)[] };
+  const source = questions
+    .slice(0, questions.indexOf(question as Question))
+    .find((candidate) => candidate?.id === questionId);
+  return source ? listConditionAnswers(source) : [];
+}
+
+const conditionSchema = buildObjectSchema({
+  questionId: questionIdSchema.required(),
+  answer: mixed<boolean | string>().required(),
+})
+  .notRequired()
+  .test(
+    'conditionSource',
+    'must name an earlier yesno or choice question that is not asked per product',
+    (condition, context) =>
+      !condition || listSourceAnswers(condition.questionId, context).length > 0,
+  )
+  .test('conditionAnswer', 'must name an answer of that question', (condition, context) => {
+    if (!condition) return true;
+    const sourceAnswers = listSourceAnswers(condition.questionId, context);
+    return sourceAnswers.length === 0 || sourceAnswers.includes(condition.answer);
+  });
+
 const questionSchema = buildObjectSchema({
   id: questionIdSchema.required(),
   type: buildEnumSchema(QUESTION_TYPES).required(),
@@ -64,6 +119,8 @@ const questionSchema = buildObjectSchema({
       return !zeroSalesFlag || (type === 'number' && !isZeroExcluded);
     },
   ),
+  products: productsSchema,
+  condition: conditionSchema,
 });
 
 export const surveyTemplateSchema = buildObjectSchema({
@@ -80,10 +137,7 @@ export const surveyTemplateSchema = buildObjectSchema({
           .test('webUrl', 'must be an HTTPS URL, or HTTP on a loopback host', isWebSurveyUrl),
     }),
   questions: buildArraySchema(questionSchema, MAX_QUESTION_COUNT)
-    .test('distinctIds', 'must have distinct ids', (questions = []) => {
-      const ids = questions.map((question: Siblings | null) => question?.id);
-      return new Set(ids).size === ids.length;
-    })
+    .test('distinctIds', 'must have distinct ids', hasDistinctIds)
     .when('kind', {
       is: 'native',
       then: (schema) => schema.required().min(1, 'must have at least one question'),
@@ -91,8 +145,22 @@ export const surveyTemplateSchema = buildObjectSchema({
   archived: booleanSchema,
 });
 
+/** Drops unknown fields, and turns blank text into null. */
+export function toQuestionProduct(
+  product: InferType<typeof questionProductSchema>,
+): QuestionProduct {
+  return {
+    id: product.id,
+    name: product.name.trim(),
+    code: product.code?.trim() || null,
+    barcode: product.barcode?.trim() || null,
+    brand: product.brand?.trim() || null,
+  };
+}
+
 /** Fills in defaults, and drops unknown fields and those that the question's type does not use. */
 export function normalizeQuestion(question: InferType<typeof questionSchema>): Question {
+  const { condition } = question;
   const isNumeric = question.type === 'number' || question.type === 'price';
   return {
     id: question.id,
@@ -103,5 +171,7 @@ export function normalizeQuestion(question: InferType<typeof questionSchema>): Q
     min: isNumeric ? (question.min ?? null) : null,
     max: isNumeric ? (question.max ?? null) : null,
     zeroSalesFlag: question.zeroSalesFlag ?? false,
+    products: question.products?.map(toQuestionProduct) ?? null,
+    condition: condition ? { questionId: condition.questionId, answer: condition.answer } : null,
   };
 }

@@ -35,6 +35,7 @@ export const survey = {
     invalid_characters: 'This contains a character that can’t be saved. Retype the pasted part.',
     unknown_option: 'Choose one of the options.',
     wrong_type: 'Answer this question again.',
+    unknown_product: 'Answer this question again.',
     unknown_question: 'Answer this question again.',
   },
 };

@@ -12,6 +12,11 @@ export const validation = {
   characters: 'This contains a character that can’t be saved. Retype the pasted part.',
   webUrl: 'Enter an address that starts with https://.',
   distinctOptions: 'Add at least two options, all different.',
+  productType: 'Only price, number and yes/no questions can be asked per product.',
+  hasProducts: 'Choose at least one product.',
+  distinctProducts: 'Choose each product only once.',
+  conditionSource: 'Choose a yes/no or choice question that comes before this one.',
+  conditionAnswer: 'Choose one of that question’s answers.',
   boundOrder: 'Max can’t be below min.',
   zeroInRange: 'A zero-sales alert needs a range that includes 0.',
 };

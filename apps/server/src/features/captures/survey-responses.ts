@@ -14,8 +14,8 @@ import { normalizeTimestamp, requireReplay, type CaptureTable } from './capture-
 function requireNoProblems(problems: AnswerProblems): void {
   const [firstProblem] = problems;
   if (!firstProblem) return;
-  const [questionId, problem] = firstProblem;
-  const field = `answers.${questionId}`;
+  const [fieldKey, problem] = firstProblem;
+  const field = `answers.${fieldKey}`;
   const limit = problem === 'too_long' ? MAX_TEXT_ANSWER_LENGTH : undefined;
   throw new ApiError('invalid_answers', `${field} is invalid: ${problem}`, {
     field,
@@ -59,9 +59,10 @@ export const surveyResponseTable: CaptureTable<SurveyResponse> = {
 
   async buildRow(record, { receivedAt, answerValidators }) {
     const response = parseInput(surveyResponseSchema, record);
-    const { id, visitId, templateId, templateVersion, revision, answers, status } = response;
+    const { id, visitId, templateId, templateVersion, revision, status } = response;
     const validateAnswers = await answerValidators.getValidator(templateId, templateVersion);
-    requireNoProblems(validateAnswers(answers));
+    const { answers, problems } = validateAnswers(response.answers);
+    requireNoProblems(problems);
     return {
       id,
       visitId,
