@@ -2,6 +2,7 @@ import type {
   Alert,
   Attendance,
   MediaItem,
+  MissedVisitReport,
   PermanenceSample,
   Store,
   SurveyResponse,
@@ -31,6 +32,7 @@ export interface SyncRecords {
   permanence_samples: PermanenceSample;
   survey_responses: SurveyResponse;
   media_items: MediaItem;
+  missed_visit_reports: MissedVisitReport;
   stores: Store;
   survey_templates: SurveyTemplate;
   visits: Visit;
@@ -71,6 +73,7 @@ export interface VisitCaptures {
   permanenceSamples: PermanenceSample[];
   responses: SurveyResponse[];
   mediaItems: MediaItem[];
+  missedVisitReports: MissedVisitReport[];
 }
 
 /** `templates` holds the latest version of each template, and every version a response uses. */

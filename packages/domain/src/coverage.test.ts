@@ -7,7 +7,17 @@ describe('calculateCoverage', () => {
 
     const coverage = calculateCoverage(statuses.map((status) => ({ status })));
 
-    expect(coverage).toEqual({ plannedCount: 4, visitedCount: 3, percent: 75 });
+    expect(coverage).toEqual({ plannedCount: 4, visitedCount: 3, unplannedCount: 0, percent: 75 });
+  });
+
+  it('reports started unplanned visits beside coverage', () => {
+    const coverage = calculateCoverage([
+      { status: 'planned', isUnplanned: false },
+      { status: 'checked_out', isUnplanned: true },
+      { status: 'planned', isUnplanned: true },
+    ]);
+
+    expect(coverage).toEqual({ plannedCount: 1, visitedCount: 0, unplannedCount: 1, percent: 0 });
   });
 
   it('has no percentage when nothing is planned', () => {

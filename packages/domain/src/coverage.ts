@@ -3,6 +3,8 @@ import type { SurveyResponse, Visit } from './entities';
 export interface Coverage {
   plannedCount: number;
   visitedCount: number;
+  /** Unplanned visits that have a check-in. */
+  unplannedCount: number;
   /** Null when nothing is planned. */
   percent: number | null;
 }
@@ -11,15 +13,23 @@ export function calculateCoveragePercent(visitedCount: number, plannedCount: num
   return plannedCount === 0 ? null : Math.round((100 * visitedCount) / plannedCount);
 }
 
-/** Cancelled visits count in neither the numerator nor the denominator. */
-export function calculateCoverage(visits: readonly Pick<Visit, 'status'>[]): Coverage {
-  const plannedCount = visits.filter(({ status }) => status !== 'cancelled').length;
-  const visitedCount = visits.filter(
-    ({ status }) => status === 'in_progress' || status === 'checked_out',
-  ).length;
+function isVisited({ status }: Pick<Visit, 'status'>): boolean {
+  return status === 'in_progress' || status === 'checked_out';
+}
+
+/** Cancelled and unplanned visits count in neither the numerator nor the denominator. */
+export function calculateCoverage(
+  visits: readonly Pick<Visit, 'status' | 'isUnplanned'>[],
+): Coverage {
+  const plannedVisits = visits.filter(
+    (visit) => !visit.isUnplanned && visit.status !== 'cancelled',
+  );
+  const plannedCount = plannedVisits.length;
+  const visitedCount = plannedVisits.filter(isVisited).length;
   return {
     plannedCount,
     visitedCount,
+    unplannedCount: visits.filter((visit) => visit.isUnplanned && isVisited(visit)).length,
     percent: calculateCoveragePercent(visitedCount, plannedCount),
   };
 }

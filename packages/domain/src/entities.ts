@@ -100,6 +100,8 @@ export interface Visit {
   requiredTemplateIds: string[];
   status: VisitStatus;
   replacesVisitId: string | null;
+  /** Added by the promoter. Reported beside coverage, not in it. */
+  isUnplanned: boolean;
   updatedAt: Timestamp;
 }
 
@@ -134,6 +136,20 @@ export interface PermanenceSample extends Coordinates {
   visitId: string;
   at: Timestamp;
   inside: boolean;
+}
+
+export const MISSED_VISIT_REASONS = ['store_closed', 'entry_refused', 'no_time', 'other'] as const;
+export type MissedVisitReason = (typeof MISSED_VISIT_REASONS)[number];
+
+/** A promoter's "Can't visit". `findMissedVisitReport` returns the one that applies. */
+export interface MissedVisitReport {
+  id: string;
+  visitId: string;
+  /** The visit's `planDate` when it was reported. */
+  planDate: CalendarDate;
+  reason: MissedVisitReason;
+  note: string | null;
+  at: Timestamp;
 }
 
 /** Keyed by question id. A web survey's answers are whatever JSON its page posted. */

@@ -13,6 +13,7 @@ export const MAX_TEXT_ANSWER_LENGTH = 5000;
 export const MAX_NUMERIC_ANSWER = 999_999_999_999;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_LABEL_LENGTH = 500;
+export const MAX_NOTE_LENGTH = 500;
 export const MAX_DATE_RANGE_DAYS = 92;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 256;

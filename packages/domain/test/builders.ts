@@ -71,6 +71,7 @@ export function buildVisit(fields = {}) {
     requiredTemplateIds: fields.templateIds ?? [],
     status: 'planned',
     replacesVisitId: null,
+    isUnplanned: false,
     ...fields,
   };
 }
@@ -106,6 +107,18 @@ export function buildSample(fields = {}) {
     at: new Date().toISOString(),
     ...STORE_COORDINATES,
     inside: true,
+    ...fields,
+  };
+}
+
+export function buildMissedVisitReport({ visit, ...fields }) {
+  return {
+    id: randomUUID(),
+    visitId: visit.id,
+    planDate: visit.planDate,
+    reason: 'store_closed',
+    note: null,
+    at: new Date().toISOString(),
     ...fields,
   };
 }

@@ -1,7 +1,15 @@
-import { listPendingTemplateIds, type SurveyResponse, type Visit } from '@field-visit/domain';
+import {
+  findMissedVisitReport,
+  listPendingTemplateIds,
+  type MissedVisitReport,
+  type SurveyResponse,
+  type Visit,
+} from '@field-visit/domain';
 import type { TFunction } from 'i18next';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ban from 'lucide-react-native/icons/ban';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
@@ -19,6 +27,8 @@ const STATUSES = {
   done: { icon: Check, tone: 'success' },
   incomplete: { icon: CircleAlert, tone: 'warning' },
   cancelled: { icon: Ban, tone: 'neutral' },
+  notVisited: { icon: CalendarX, tone: 'warning' },
+  unplanned: { icon: CalendarPlus, tone: 'info' },
   insideArea: { icon: MapPinCheck, tone: 'success' },
   outsideArea: { icon: MapPinOff, tone: 'warning' },
   pending: { icon: CircleDashed, tone: 'neutral' },
@@ -42,10 +52,17 @@ const VISIT_STATUS_NAMES = {
   cancelled: 'cancelled',
 } as const;
 
+interface VisitProgress {
+  visit: Visit;
+  responses: Pick<SurveyResponse, 'templateId'>[];
+  missedVisitReports?: MissedVisitReport[];
+}
+
 export function getVisitStatus(
   t: TFunction,
-  { visit, responses }: { visit: Visit; responses: Pick<SurveyResponse, 'templateId'>[] },
+  { visit, responses, missedVisitReports = [] }: VisitProgress,
 ): Status {
+  if (findMissedVisitReport(visit, missedVisitReports)) return getStatus(t, 'notVisited');
   const isIncomplete =
     visit.status === 'checked_out' && listPendingTemplateIds(visit, responses).length > 0;
   return getStatus(t, isIncomplete ? 'incomplete' : VISIT_STATUS_NAMES[visit.status]);

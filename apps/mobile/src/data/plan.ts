@@ -67,12 +67,16 @@ function mergeCaptures(snapshot: Snapshot<Plan> | null, local: PlanSources) {
     permanenceSamples = [],
     responses = [],
     mediaItems = [],
+    missedVisitReports = [],
   } = snapshot?.body ?? {};
   return {
     attendances: groupByVisit(mergeRecords('attendances', attendances, counter, local)),
     samples: groupByVisit(mergeRecords('permanence_samples', permanenceSamples, counter, local)),
     responses: groupByVisit(mergeRecords('survey_responses', responses, counter, local)),
     mediaItems: groupByVisit(mergeRecords('media_items', mediaItems, counter, local)),
+    missedVisitReports: groupByVisit(
+      mergeRecords('missed_visit_reports', missedVisitReports, counter, local),
+    ),
   };
 }
 
@@ -115,6 +119,7 @@ export function mergePlan(
       attendances,
       permanenceSamples: captures.samples.get(visit.id) ?? [],
       responses,
+      missedVisitReports: captures.missedVisitReports.get(visit.id) ?? [],
       mediaItems: (captures.mediaItems.get(visit.id) ?? []).sort(
         (first, second) => Date.parse(first.capturedAt) - Date.parse(second.capturedAt),
       ),

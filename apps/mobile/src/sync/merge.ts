@@ -9,6 +9,7 @@ const CAPTURE_TABLES: readonly SyncTable[] = [
   'permanence_samples',
   'survey_responses',
   'media_items',
+  'missed_visit_reports',
 ];
 
 export type LocalChanges = Pick<LocalState, 'outbox' | 'acknowledged'>;

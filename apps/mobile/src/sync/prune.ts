@@ -12,7 +12,10 @@ function listVisitIdsInUse(state: LocalState, plan: Snapshot<Plan>): Set<string 
   return new Set([
     // The plan contains every visit in its date range, and every open one.
     ...plan.body.visits.map((visit) => visit.id),
-    ...[...state.outbox.values(), ...changesAfterPlan].map(findVisitId),
+    ...[...state.outbox.values(), ...changesAfterPlan].map((change) =>
+      // An unplanned visit that the plan does not contain yet reads its store from its copy.
+      change.table === 'visits' ? change.record.id : findVisitId(change),
+    ),
     ...[...state.drafts.values()].map((draft) => draft.visitId),
   ]);
 }

@@ -3,6 +3,7 @@ import type {
   Attendance,
   AttendanceType,
   MediaItem,
+  MissedVisitReport,
   NotificationContent,
   PermanenceSample,
   Store,
@@ -44,7 +45,7 @@ interface SurveyTemplateVersionTable extends Omit<SurveyTemplate, 'id' | 'archiv
   templateId: string;
 }
 
-interface VisitTable extends WithDefaults<Omit<Visit, 'status'>, 'updatedAt'> {
+interface VisitTable extends WithDefaults<Omit<Visit, 'status'>, 'isUnplanned' | 'updatedAt'> {
   isCancelled: Generated<boolean>;
   lastAttendanceType: AttendanceType | null;
 }
@@ -101,5 +102,6 @@ export interface Tables {
   surveyResponses: SurveyResponse;
   supersededSubmissions: SupersededSubmissionTable;
   mediaItems: MediaItemTable;
+  missedVisitReports: MissedVisitReport;
   alerts: WithDefaults<Alert, 'id' | 'createdAt'>;
 }

@@ -1,6 +1,7 @@
 import { VISIT_STATUSES } from '../entities';
 import { MAX_TEMPLATES_PER_VISIT } from '../limits';
 import {
+  booleanSchema,
   buildArraySchema,
   buildEnumSchema,
   buildObjectSchema,
@@ -32,4 +33,5 @@ export const visitSchema = buildObjectSchema({
   /** Only `cancelled` has an effect; every other status is derived from the attendances. */
   status: buildEnumSchema(VISIT_STATUSES),
   replacesVisitId: uuidSchema.nullable(),
+  isUnplanned: booleanSchema.nullable(),
 });

@@ -31,6 +31,8 @@ export function describeEntry(
     }
     case 'permanence_samples':
       return { title: t('syncQueue.entry.sample'), icon: MapPin };
+    case 'missed_visit_reports':
+      return { title: t('syncQueue.entry.missedVisit'), icon: CalendarX };
     case 'survey_responses': {
       const template = templateCopies.get(
         getTemplateKey(entry.record.templateId, entry.record.templateVersion),
@@ -56,9 +58,10 @@ export function describeEntry(
       };
     case 'visits': {
       const context = formatDate(entry.record.planDate, 'short');
+      const titleKey = entry.record.isUnplanned ? 'unplannedVisit' : 'assignment';
       return entry.record.status === 'cancelled'
         ? { title: t('syncQueue.entry.cancellation'), context, icon: CalendarX }
-        : { title: t('syncQueue.entry.assignment'), context, icon: CalendarPlus };
+        : { title: t(`syncQueue.entry.${titleKey}`), context, icon: CalendarPlus };
     }
   }
 }

@@ -5,6 +5,7 @@ import { format } from './format';
 import { library } from './library';
 import { location } from './location';
 import { media } from './media';
+import { missedVisit } from './missed-visit';
 import { profile } from './profile';
 import { signIn } from './sign-in';
 import { status } from './status';
@@ -23,6 +24,7 @@ export const en = {
   library,
   location,
   media,
+  missedVisit,
   profile,
   signIn,
   status,

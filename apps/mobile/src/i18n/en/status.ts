@@ -5,6 +5,8 @@ export const status = {
   incomplete: 'Incomplete',
   cancelled: 'Cancelled',
   cancelledBySupervisor: 'Cancelled by supervisor',
+  notVisited: 'Not visited',
+  unplanned: 'Unplanned',
   insideArea: 'Inside area',
   outsideArea: 'Outside area',
   pending: 'Pending',

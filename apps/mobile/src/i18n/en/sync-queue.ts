@@ -27,6 +27,8 @@ export const syncQueue = {
   entry: {
     check_in: 'Check-in',
     check_out: 'Check-out',
+    missedVisit: 'Reason for not visiting',
+    unplannedVisit: 'Unplanned visit',
     sample: 'Time on site',
     survey: 'Survey',
     file: '{{kind}}, {{size}}',

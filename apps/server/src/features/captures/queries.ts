@@ -2,6 +2,7 @@ import type { VisitCaptures } from '@field-visit/domain';
 import type { Database } from '../../database/connection';
 import { anyOf } from '../../database/expressions';
 import { listMediaItems } from '../media/queries';
+import { listMissedVisitReports } from './missed-visit-reports';
 
 /** Every list has a total order, so that unchanged data gives an unchanged ETag. */
 export async function listCaptures(database: Database, visitIds: string[]): Promise<VisitCaptures> {
@@ -29,6 +30,7 @@ export async function listCaptures(database: Database, visitIds: string[]): Prom
       .orderBy('id')
       .execute(),
     mediaItems: await listMediaItems(database, visitIds),
+    missedVisitReports: await listMissedVisitReports(database, visitIds),
   };
 }
 

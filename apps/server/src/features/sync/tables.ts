@@ -1,6 +1,7 @@
 import { ApiError, type SyncEntry } from '@field-visit/domain';
 import { attendanceTable } from '../captures/attendances';
 import type { CaptureTable } from '../captures/capture-table';
+import { missedVisitReportTable } from '../captures/missed-visit-reports';
 import { permanenceSampleTable } from '../captures/permanence-samples';
 import { surveyResponseTable } from '../captures/survey-responses';
 import type { EditHandler } from '../edits/edit-handler';
@@ -13,6 +14,7 @@ export const CAPTURE_TABLES: CaptureTable[] = [
   attendanceTable,
   permanenceSampleTable,
   surveyResponseTable,
+  missedVisitReportTable,
 ];
 
 /** Keyed by `op` and `table`. */

@@ -7,8 +7,9 @@ import { notifyRefusedReassignment } from '../../notifications/refused-reassignm
 import type { EditContext, EditHandler } from '../edits/edit-handler';
 import { applyPlanEdit } from '../edits/plan-edits';
 import type { VisitRow } from './queries';
+import { createUnplannedVisit, isUnplannedVisitCreation } from './unplanned-visits';
 
-type VisitEdit = Omit<VisitRow, 'updatedAt' | 'lastAttendanceType'>;
+type VisitEdit = Omit<VisitRow, 'updatedAt' | 'lastAttendanceType' | 'isUnplanned'>;
 
 function parseVisitEdit(record: unknown): VisitEdit {
   const visit = parseInput(visitSchema, record);
@@ -134,6 +135,7 @@ async function updateVisit(context: EditContext, edit: VisitEdit, stored: VisitR
 }
 
 export const upsertVisit: EditHandler = async (context, entry) => {
+  if (isUnplannedVisitCreation(context.actor, entry)) return createUnplannedVisit(context, entry);
   requireSupervisor(context.actor);
   const edit = parseVisitEdit(entry.record);
   await applyPlanEdit(context, entry, {
