@@ -8,6 +8,7 @@ import { registerAccountRoutes, registerSignInRoutes } from './features/auth/rou
 import { registerHealthRoutes } from './features/health/routes';
 import { registerMediaRoutes } from './features/media/routes';
 import { registerPlanRoutes } from './features/plan/routes';
+import { registerProductRoutes } from './features/products/routes';
 import { registerStoreRoutes } from './features/stores/routes';
 import { registerSyncRoutes } from './features/sync/routes';
 import { registerTeamRoutes } from './features/team/routes';
@@ -50,6 +51,7 @@ export async function buildServer(
     registerPlanRoutes(authenticatedScope, dependencies);
     registerVisitRoutes(authenticatedScope, dependencies);
     registerStoreRoutes(authenticatedScope, dependencies);
+    registerProductRoutes(authenticatedScope, dependencies);
     registerTemplateRoutes(authenticatedScope, dependencies);
     registerTeamRoutes(authenticatedScope, dependencies);
     await registerMediaRoutes(authenticatedScope, dependencies);

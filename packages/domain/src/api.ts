@@ -4,6 +4,7 @@ import type {
   MediaItem,
   MissedVisitReport,
   PermanenceSample,
+  Product,
   Store,
   SurveyResponse,
   SurveyTemplate,
@@ -33,6 +34,7 @@ export interface SyncRecords {
   survey_responses: SurveyResponse;
   media_items: MediaItem;
   missed_visit_reports: MissedVisitReport;
+  products: Product;
   stores: Store;
   survey_templates: SurveyTemplate;
   visits: Visit;

@@ -18,6 +18,7 @@ export * from './responses';
 export * from './schemas/captures';
 export * from './schemas/fields';
 export * from './schemas/missed-visit';
+export * from './schemas/product';
 export * from './schemas/requests';
 export * from './schemas/store';
 export * from './schemas/template';

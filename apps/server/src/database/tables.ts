@@ -6,6 +6,7 @@ import type {
   MissedVisitReport,
   NotificationContent,
   PermanenceSample,
+  Product,
   Store,
   SurveyResponse,
   SurveyTemplate,
@@ -91,6 +92,7 @@ export interface Tables {
   users: UserTable;
   sessions: SessionTable;
   stores: WithDefaults<Store, 'createdAt' | 'updatedAt'>;
+  products: WithDefaults<Product, 'archived' | 'updatedAt'>;
   surveyTemplates: SurveyTemplateTable;
   surveyTemplateVersions: SurveyTemplateVersionTable;
   visits: VisitTable;

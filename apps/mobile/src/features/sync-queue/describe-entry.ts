@@ -5,6 +5,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Package from 'lucide-react-native/icons/package';
 import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash';
 import type { Formatters } from '@/i18n/use-format';
@@ -48,6 +49,8 @@ export function describeEntry(
       });
       return { title, icon: Trash };
     }
+    case 'products':
+      return { title: entry.record.name, context: t('syncQueue.entry.product'), icon: Package };
     case 'stores':
       return { title: entry.record.name, context: t('syncQueue.entry.store'), icon: Store };
     case 'survey_templates':

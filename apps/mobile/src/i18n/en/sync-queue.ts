@@ -33,6 +33,7 @@ export const syncQueue = {
     survey: 'Survey',
     file: '{{kind}}, {{size}}',
     removal: '{{kind}} removal',
+    product: 'Product',
     store: 'Store',
     template: 'Survey template',
     assignment: 'Assignment',

@@ -6,6 +6,7 @@ import { permanenceSampleTable } from '../captures/permanence-samples';
 import { surveyResponseTable } from '../captures/survey-responses';
 import type { EditHandler } from '../edits/edit-handler';
 import { deleteMediaItem } from '../media/edits';
+import { upsertProduct } from '../products/edits';
 import { upsertStore } from '../stores/edits';
 import { upsertTemplate } from '../templates/edits';
 import { upsertVisit } from '../visits/edits';
@@ -19,6 +20,7 @@ export const CAPTURE_TABLES: CaptureTable[] = [
 
 /** Keyed by `op` and `table`. */
 export const EDIT_HANDLERS = new Map<string, EditHandler>([
+  ['upsert products', upsertProduct],
   ['upsert stores', upsertStore],
   ['upsert survey_templates', upsertTemplate],
   ['upsert visits', upsertVisit],

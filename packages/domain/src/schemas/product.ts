@@ -1,0 +1,4 @@
+import { booleanSchema } from './fields';
+import { questionProductSchema } from './template';
+
+export const productSchema = questionProductSchema.shape({ archived: booleanSchema });
