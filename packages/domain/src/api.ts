@@ -14,6 +14,7 @@ import type {
 } from './entities';
 import type { ErrorBody } from './errors';
 import type { VisitFlag } from './flags';
+import type { PreviousAnswers } from './previous-answers';
 
 export interface SessionUser extends User {
   supervisorName: string | null;
@@ -83,6 +84,8 @@ export interface Plan extends VisitCaptures {
   visits: Visit[];
   stores: Store[];
   templates: SurveyTemplate[];
+  /** For the visits that can still be answered. */
+  previousAnswers: PreviousAnswers[];
 }
 
 export interface VisitReview extends VisitCaptures {
@@ -92,4 +95,6 @@ export interface VisitReview extends VisitCaptures {
   templates: SurveyTemplate[];
   alerts: Alert[];
   flags: VisitFlag[];
+  /** At most one per template: the store's response before this visit's. */
+  previousAnswers: PreviousAnswers[];
 }

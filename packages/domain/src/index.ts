@@ -13,6 +13,7 @@ export * from './limits';
 export * from './notifications';
 export * from './missed-visits';
 export * from './numbers';
+export * from './previous-answers';
 export * from './questions';
 export * from './responses';
 export * from './schemas/captures';

@@ -22,6 +22,19 @@ describe('syncing a survey response', () => {
     expect(result).toMatchObject({ status: 400, error: { details: { field: 'answers.price' } } });
   });
 
+  it("does not store a hidden question's answer", async () => {
+    const questions = [
+      buildQuestion({ id: 'isSetUp', type: 'yesno' }),
+      buildQuestion({ condition: { questionId: 'isSetUp', answer: true } }),
+    ];
+    const { promoter, visit } = await createPlannedVisit(api, { template: { questions } });
+    const answers = { isSetUp: false, price: 10 };
+
+    await promoter.saveRecords('survey_responses', [buildResponse({ visit, answers })]);
+
+    expect((await getReview(promoter, visit)).responses[0].answers).toEqual({ isSetUp: false });
+  });
+
   it('keeps the higher revision current when the lower one arrives late', async () => {
     const { promoter, visit } = await createPlannedVisit(api);
     const [first, second] = buildRevisions(visit);

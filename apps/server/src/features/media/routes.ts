@@ -4,12 +4,15 @@ import staticPlugin from '@fastify/static';
 import { ApiError, buildObjectSchema, idParamsSchema, uuidSchema } from '@field-visit/domain';
 import type { FastifyReply } from 'fastify';
 import { requireOwnVisit, requireReadableMediaItem } from '../../authorization/access-rules';
+import { getCurrentDate } from '../../current-date';
 import type { Dependencies } from '../../dependencies';
 import type { Server } from '../../http/validation';
+import { requirePreviousPhoto } from '../previous-answers/access';
 import { findVisitOwner } from '../visits/queries';
 import { receiveUpload } from './upload';
 
 const uploadParamsSchema = buildObjectSchema({ visitId: uuidSchema.required() });
+const previousPhotoParamsSchema = uploadParamsSchema.shape({ mediaId: uuidSchema.required() });
 
 const FILE_HEADERS = {
   'cache-control': 'private, max-age=31536000, immutable',
@@ -43,6 +46,16 @@ export async function registerMediaRoutes(server: Server, dependencies: Dependen
     const item = await requireReadableMediaItem(database, request.user, request.params.id);
     return sendMediaFile(reply, mediaStorage.getFilePath(item));
   });
+
+  server.get(
+    '/visits/:visitId/previous-photos/:mediaId',
+    { schema: { params: previousPhotoParamsSchema } },
+    async ({ user, params }, reply) => {
+      const today = getCurrentDate(dependencies.config.timeZone);
+      const item = await requirePreviousPhoto(database, user, { ...params, today });
+      return sendMediaFile(reply, mediaStorage.getFilePath(item));
+    },
+  );
 
   server.get(
     '/media/:id/thumbnail',

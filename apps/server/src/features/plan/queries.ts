@@ -1,6 +1,8 @@
 import type { CalendarDate, Plan } from '@field-visit/domain';
 import type { Database } from '../../database/connection';
 import { listCaptures } from '../captures/queries';
+import { canStillBeAnswered } from '../previous-answers/access';
+import { listPreviousAnswers } from '../previous-answers/queries';
 import { listStoresByIds } from '../stores/queries';
 import { listTemplatesOfVisits } from '../templates/queries';
 import { selectPromoterVisits, toVisit } from '../visits/queries';
@@ -10,6 +12,7 @@ export async function getPlan(
   database: Database,
   promoterId: string,
   { startDate, endDate }: { startDate: CalendarDate; endDate: CalendarDate },
+  today: CalendarDate,
 ): Promise<Plan> {
   const rows = await selectPromoterVisits(database, promoterId)
     .where((where) =>
@@ -20,10 +23,16 @@ export async function getPlan(
   const visitIds = visits.map((visit) => visit.id);
   const storeIds = visits.map((visit) => visit.storeId);
   const captures = await listCaptures(database, visitIds);
+  const templates = await listTemplatesOfVisits(database, visits, captures.responses);
   return {
     visits,
     stores: await listStoresByIds(database, storeIds),
-    templates: await listTemplatesOfVisits(database, visits, captures.responses),
+    templates,
+    previousAnswers: await listPreviousAnswers(database, {
+      visits: rows.filter((row) => canStillBeAnswered(row, today)).map(toVisit),
+      templates,
+      responses: captures.responses,
+    }),
     ...captures,
   };
 }

@@ -1,6 +1,7 @@
 import { listVisitFlags, type VisitReview } from '@field-visit/domain';
 import type { Database } from '../../database/connection';
 import { listCaptures } from '../captures/queries';
+import { listPreviousAnswers } from '../previous-answers/queries';
 import { getStore } from '../stores/queries';
 import { listTemplatesOfVisits } from '../templates/queries';
 import { getUser } from '../users/queries';
@@ -9,11 +10,17 @@ import { toVisit, type VisitRow } from './queries';
 export async function getVisitReview(database: Database, row: VisitRow): Promise<VisitReview> {
   const visit = toVisit(row);
   const captures = await listCaptures(database, [visit.id]);
+  const templates = await listTemplatesOfVisits(database, [visit], captures.responses);
   return {
     visit,
     promoter: await getUser(database, visit.promoterId),
     store: await getStore(database, visit.storeId),
-    templates: await listTemplatesOfVisits(database, [visit], captures.responses),
+    templates,
+    previousAnswers: await listPreviousAnswers(database, {
+      visits: [visit],
+      templates,
+      responses: captures.responses,
+    }),
     ...captures,
     alerts: await database
       .selectFrom('alerts')
