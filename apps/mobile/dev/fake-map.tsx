@@ -11,11 +11,11 @@ const MAP_BACKGROUND = require('./assets/map-background.png') as number;
 /** Draws the real shapes over a schematic street plan, and reports which store it is showing. */
 export function createFakeMapView(onShowStore: (coordinates: Coordinates) => void) {
   return function FakeMapView(props: MapViewProps) {
-    const { region, circle, onCenterChange } = props;
+    const { region, circle, onRegionChange } = props;
     const { scheme } = useTheme();
     const [size, setSize] = useState({ width: 1, height: 1 });
     const lastPointRef = useRef({ pageX: 0, pageY: 0 });
-    const { lat, lng } = circle.center;
+    const { lat, lng } = circle?.center ?? region.center;
     useEffect(() => {
       onShowStore({ lat, lng });
     }, [lat, lng]);
@@ -25,7 +25,7 @@ export function createFakeMapView(onShowStore: (coordinates: Coordinates) => voi
       const northM = (pageY - lastPointRef.current.pageY) / scale;
       const eastM = (lastPointRef.current.pageX - pageX) / scale;
       lastPointRef.current = { pageX, pageY };
-      onCenterChange?.(offsetCoordinates(region.center, northM, eastM));
+      onRegionChange?.({ ...region, center: offsetCoordinates(region.center, northM, eastM) });
     }
 
     return (
@@ -33,7 +33,7 @@ export function createFakeMapView(onShowStore: (coordinates: Coordinates) => voi
         testID="map"
         style={StyleSheet.absoluteFill}
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-        onStartShouldSetResponder={() => onCenterChange !== undefined}
+        onStartShouldSetResponder={() => onRegionChange !== undefined}
         onResponderGrant={({ nativeEvent: { pageX, pageY } }) => {
           lastPointRef.current = { pageX, pageY };
         }}

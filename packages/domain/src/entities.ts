@@ -25,6 +25,8 @@ export interface Store extends Coordinates {
   id: string;
   name: string;
   chain: string | null;
+  /** The organization's own identifier, unique among stores that are not deleted. */
+  code: string | null;
   address: string;
   radiusM: number;
   createdBy: string;

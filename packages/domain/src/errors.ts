@@ -13,6 +13,8 @@ export const ERROR_STATUSES = {
   record_conflict: 409,
   edit_conflict: 409,
   store_deleted: 409,
+  store_code_taken: 409,
+  store_has_future_visits: 409,
   visit_started: 409,
   visit_cancelled: 409,
   limit_exceeded: 413,

@@ -1,5 +1,5 @@
 import { offsetCoordinates, type Coordinates } from '@field-visit/domain';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, Polyline, type LatLng, type Region } from 'react-native-maps';
 import type { MapMarker, MapRegion, MapViewProps } from '@/services/map';
@@ -22,6 +22,15 @@ function toNativeRegion({ center, spanM }: MapRegion): Region {
   };
 }
 
+function toMapRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): MapRegion {
+  const center = { lat: latitude, lng: longitude };
+  const oneMetre = toNativeRegion({ center, spanM: 1 });
+  const heightM = latitudeDelta / oneMetre.latitudeDelta;
+  // The longitude delta is negative when the map spans the antimeridian.
+  const widthM = Math.abs(longitudeDelta) / oneMetre.longitudeDelta;
+  return { center, spanM: Math.min(heightM, widthM) };
+}
+
 /** Android redraws a marker on every frame while it tracks changes, so it stops once drawn. */
 function DrawnMarker({ coordinates, content }: Omit<MapMarker, 'key'>) {
   const [isDrawing, setIsDrawing] = useState(true);
@@ -36,29 +45,39 @@ function DrawnMarker({ coordinates, content }: Omit<MapMarker, 'key'>) {
   );
 }
 
-export function NativeMapView({ region, circle, lines, markers, onCenterChange }: MapViewProps) {
+export function NativeMapView({ region, circle, lines, markers, onRegionChange }: MapViewProps) {
   const { scheme } = useTheme();
   const mapRef = useRef<MapView>(null);
-  // `isGesture` is reported by Google Maps only, so a drag is tracked here.
-  const isDraggedRef = useRef(false);
+  // `isGesture` is reported by Google Maps only, and `onPanDrag` misses a zoom.
+  const isTouchedRef = useRef(false);
+  const reportedRegionRef = useRef<MapRegion>(null);
   const [isReady, setIsReady] = useState(false);
   const { center, spanM } = region;
   const { lat, lng } = center;
-  const nativeRegion = useMemo(
-    () => toNativeRegion({ center: { lat, lng }, spanM }),
-    [lat, lng, spanM],
-  );
-  const isMovable = onCenterChange !== undefined;
+  const isMovable = onRegionChange !== undefined;
 
   useEffect(() => {
-    if (isReady) mapRef.current?.animateToRegion(nativeRegion);
-  }, [isReady, nativeRegion]);
+    const reported = reportedRegionRef.current;
+    // Animating to where the user has just put the map would interrupt their next gesture.
+    const isShown =
+      reported?.center.lat === lat && reported.center.lng === lng && reported.spanM === spanM;
+    if (!isReady || isShown) return;
+    isTouchedRef.current = false;
+    reportedRegionRef.current = null;
+    mapRef.current?.animateToRegion(toNativeRegion({ center: { lat, lng }, spanM }));
+  }, [isReady, lat, lng, spanM]);
+
+  function reportGesture(nativeRegion: Region): void {
+    if (!isTouchedRef.current) return;
+    reportedRegionRef.current = toMapRegion(nativeRegion);
+    onRegionChange?.(reportedRegionRef.current);
+  }
 
   return (
     <MapView
       ref={mapRef}
       style={StyleSheet.absoluteFill}
-      initialRegion={nativeRegion}
+      initialRegion={toNativeRegion(region)}
       userInterfaceStyle={scheme}
       scrollEnabled={isMovable}
       zoomEnabled={isMovable}
@@ -67,20 +86,20 @@ export function NativeMapView({ region, circle, lines, markers, onCenterChange }
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
-      onPanDrag={() => (isDraggedRef.current = true)}
-      onRegionChangeComplete={({ latitude, longitude }) => {
-        if (isDraggedRef.current) onCenterChange?.({ lat: latitude, lng: longitude });
-        isDraggedRef.current = false;
-      }}
+      onTouchStart={() => (isTouchedRef.current = true)}
+      onPanDrag={() => (isTouchedRef.current = true)}
+      onRegionChangeComplete={reportGesture}
     >
-      <Circle
-        center={toLatLng(circle.center)}
-        radius={circle.radiusM}
-        fillColor={circle.fillColor}
-        strokeColor={circle.strokeColor}
-        strokeWidth={1.5}
-        lineDashPattern={DASH_PATTERN}
-      />
+      {circle && (
+        <Circle
+          center={toLatLng(circle.center)}
+          radius={circle.radiusM}
+          fillColor={circle.fillColor}
+          strokeColor={circle.strokeColor}
+          strokeWidth={1.5}
+          lineDashPattern={DASH_PATTERN}
+        />
+      )}
       {lines.map(({ start, end, color }, index) => (
         <Polyline
           key={index}

@@ -15,12 +15,19 @@ export interface MapMarker {
   content: ReactNode;
 }
 
+export interface MapCircle {
+  center: Coordinates;
+  radiusM: number;
+  fillColor: string;
+  strokeColor: string;
+}
+
 /** The map fills its parent. It moves to `region` whenever the region's values change. */
 export interface MapViewProps {
   region: MapRegion;
-  circle: { center: Coordinates; radiusM: number; fillColor: string; strokeColor: string };
+  circle?: MapCircle;
   lines: { start: Coordinates; end: Coordinates; color: string }[];
   markers: MapMarker[];
-  /** Makes the map movable, and is called when the user has moved it. */
-  onCenterChange?: (center: Coordinates) => void;
+  /** Makes the map movable, and reports the user's pan or zoom. Pass the result as `region`. */
+  onRegionChange?: (region: MapRegion) => void;
 }

@@ -13,6 +13,7 @@ export const storeSchema = buildObjectSchema({
   id: uuidSchema.required(),
   name: buildRequiredTextSchema(MAX_NAME_LENGTH),
   chain: buildTextSchema(MAX_NAME_LENGTH).nullable(),
+  code: buildTextSchema(MAX_NAME_LENGTH).nullable(),
   address: buildRequiredTextSchema(MAX_LABEL_LENGTH),
   lat: latitudeSchema.required(),
   lng: longitudeSchema.required(),

@@ -1,16 +1,16 @@
 import { calculateDistanceM, type Coordinates, type Geofence } from '@field-visit/domain';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/services/context';
-import type { MapMarker, MapRegion, MapViewProps } from '@/services/map';
+import type { MapMarker, MapRegion } from '@/services/map';
 import { useTheme } from '@/ui/theme';
+import { buildGeofenceCircle, frameCircle } from './geofence-shapes';
 import { MapDiagram } from './map-diagram';
 import { StorePin } from './markers';
 
-const REGION_MARGIN_FACTOR = 1.6;
 // Beyond this the store would shrink to a dot, so the distance is left to the text.
 const MAX_FRAMED_DISTANCE_M = 20_000;
 
-interface GeofenceMapProps extends Pick<MapViewProps, 'onCenterChange'> {
+interface GeofenceMapProps {
   geofence: Geofence;
   markers?: MapMarker[];
   /** Points to keep in view. One outside the circle is joined to the store by a line. */
@@ -28,32 +28,26 @@ function calculateRegion(geofence: Geofence, outsidePoints: Coordinates[]): MapR
     calculateDistanceM(center, geofence) + geofence.radiusM,
     ...outsidePoints.map((point) => calculateDistanceM(center, point)),
   );
-  return { center: { lat: center.lat, lng: center.lng }, spanM: 2 * reachM * REGION_MARGIN_FACTOR };
+  return frameCircle({ ...center, radiusM: reachM });
 }
 
 /** Fills its parent. Screen readers skip it, so repeat what it shows in text. */
-export function GeofenceMap({
-  geofence,
-  markers = [],
-  points = [],
-  onCenterChange,
-}: GeofenceMapProps) {
+export function GeofenceMap({ geofence, markers = [], points = [] }: GeofenceMapProps) {
   const MapView = useServices().MapView ?? MapDiagram;
-  const { colors, scheme } = useTheme();
-  const strokeColor = scheme === 'dark' ? colors.onBrand : colors.brand;
-  const center = { lat: geofence.lat, lng: geofence.lng };
+  const theme = useTheme();
+  const circle = buildGeofenceCircle(geofence, theme);
+  const { center, strokeColor } = circle;
   const outsidePoints = points.filter((point) => {
     const distanceM = calculateDistanceM(point, center);
     return distanceM > geofence.radiusM && distanceM <= MAX_FRAMED_DISTANCE_M;
   });
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: colors.surface }]}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: theme.colors.surface }]}>
       <MapView
         region={calculateRegion(geofence, outsidePoints)}
-        circle={{ center, radiusM: geofence.radiusM, fillColor: colors.geofence, strokeColor }}
+        circle={circle}
         lines={outsidePoints.map((end) => ({ start: center, end, color: strokeColor }))}
         markers={[{ key: 'store', coordinates: center, content: <StorePin /> }, ...markers]}
-        onCenterChange={onCenterChange}
       />
     </View>
   );

@@ -29,19 +29,20 @@ function projectCoordinates({ lat, lng }: Coordinates, region: MapRegion, size: 
 export function MapDiagram({ region, circle, lines, markers }: MapViewProps) {
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const project = (coordinates: Coordinates) => projectCoordinates(coordinates, region, size);
-  const center = project(circle.center);
   return (
     <View style={styles.diagram} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       <Svg width={size.width} height={size.height}>
-        <Circle
-          cx={center.x}
-          cy={center.y}
-          r={circle.radiusM * calculatePixelsPerMetre(region, size)}
-          fill={circle.fillColor}
-          stroke={circle.strokeColor}
-          strokeWidth={1.5}
-          strokeDasharray="5 4"
-        />
+        {circle && (
+          <Circle
+            cx={project(circle.center).x}
+            cy={project(circle.center).y}
+            r={circle.radiusM * calculatePixelsPerMetre(region, size)}
+            fill={circle.fillColor}
+            stroke={circle.strokeColor}
+            strokeWidth={1.5}
+            strokeDasharray="5 4"
+          />
+        )}
         {lines.map(({ start, end, color }, index) => (
           <Line
             key={index}

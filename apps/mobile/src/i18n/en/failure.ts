@@ -17,6 +17,8 @@ export const failure = {
   missing_parent: 'Its visit, store or survey has not reached the server yet.',
   record_conflict: 'The server already has a different version of this.',
   edit_conflict: 'Someone else changed this first. Their version was kept.',
+  store_code_taken: 'Another store already has this code.',
+  store_has_future_visits: 'This store still has visits planned.',
   store_deleted: 'This store has been deleted.',
   visit_started: 'This visit has already started, so it can’t be changed.',
   visit_cancelled: 'This visit has been cancelled, so it can’t be changed.',

@@ -9,6 +9,7 @@ import { missedVisit } from './missed-visit';
 import { profile } from './profile';
 import { signIn } from './sign-in';
 import { status } from './status';
+import { stores } from './stores';
 import { survey } from './survey';
 import { syncQueue } from './sync-queue';
 import { tabs } from './tabs';
@@ -28,6 +29,7 @@ export const en = {
   profile,
   signIn,
   status,
+  stores,
   survey,
   syncQueue,
   tabs,

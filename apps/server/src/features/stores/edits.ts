@@ -1,7 +1,12 @@
 import { ApiError, DEFAULT_RADIUS_M, parseInput, storeSchema } from '@field-visit/domain';
+import pg from 'pg';
 import { requireSupervisor } from '../../authorization/access-rules';
 import type { EditHandler } from '../edits/edit-handler';
 import { applyPlanEdit } from '../edits/plan-edits';
+
+function isCodeViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.constraint === 'active_store_codes';
+}
 
 export const upsertStore: EditHandler = async (context, entry) => {
   const { transaction, actor } = context;
@@ -10,6 +15,7 @@ export const upsertStore: EditHandler = async (context, entry) => {
   const fields = {
     name: store.name.trim(),
     chain: store.chain?.trim() || null,
+    code: store.code?.trim() || null,
     address: store.address.trim(),
     lat: store.lat,
     lng: store.lng,
@@ -32,7 +38,12 @@ export const upsertStore: EditHandler = async (context, entry) => {
         .values({ id, createdBy: actor.id, ...fields })
         .onConflict((conflict) => conflict.column('id').doUpdateSet(fields))
         .returning('updatedAt')
-        .executeTakeFirstOrThrow();
+        .executeTakeFirstOrThrow()
+        .catch((error: unknown) => {
+          if (!isCodeViolation(error)) throw error;
+          const message = `code "${fields.code}" belongs to another store`;
+          throw new ApiError('store_code_taken', message, { field: 'code' });
+        });
     },
   });
 };

@@ -1,0 +1,1 @@
+export { NewStoreScreen as default } from '@/features/stores/store-editor-screen';

@@ -1,0 +1,29 @@
+import { ApiError, type Store } from '@field-visit/domain';
+import { getRecordKey } from '@/sync/local-state';
+import type { UserRuntime } from '../user-runtime';
+
+/** Deletes on the server, not through the outbox, so that a refusal is known at once. */
+export async function deleteStore(
+  { api, localStore, refreshSnapshots }: UserRuntime,
+  store: Store,
+): Promise<void> {
+  await api.request(`/stores/${store.id}`, { method: 'DELETE' }).catch((error: unknown) => {
+    // A store whose creation was rejected exists only on this device.
+    if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+  });
+  await localStore.transact((transaction) => {
+    const change = { table: 'stores', op: 'delete', record: store } as const;
+    for (const entry of transaction.state.outbox.values()) {
+      if (getRecordKey(entry) === getRecordKey(change)) transaction.remove('outbox', entry.id);
+    }
+    // Hides the store until a snapshot without it arrives.
+    const counter = transaction.incrementCounter();
+    transaction.put('acknowledged', getRecordKey(change), {
+      ...change,
+      sequenceNumber: counter,
+      acknowledgedAt: transaction.now.toISOString(),
+      acknowledgedAtCounter: counter,
+    });
+  });
+  void refreshSnapshots();
+}

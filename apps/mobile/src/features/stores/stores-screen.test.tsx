@@ -1,0 +1,158 @@
+import { randomUUID } from 'node:crypto';
+import { calculateDistanceM } from '@field-visit/domain';
+import { buildStore, STORE_COORDINATES } from '@field-visit/domain/test';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createDevice } from '../../../test/create-device';
+import {
+  renderSignedInApp,
+  setConditions,
+  tap,
+  typeInto,
+  waitUntilGone,
+} from '../../../test/render-app';
+import { api, createTeam } from '../../../test/server';
+
+const SEARCH_LABEL = 'Search name, chain or address';
+
+async function findStoredStore(supervisor, name) {
+  return (await supervisor.getJson('/stores')).stores.find((store) => store.name === name);
+}
+
+/** Shows the list, filtered to one new store and to any other whose name contains `suffix`. */
+async function renderStoreList(device = createDevice()) {
+  const { supervisor } = await createTeam(api);
+  const suffix = randomUUID().slice(-12);
+  const store = buildStore({ name: `Súper Nopal ${suffix}`, code: suffix });
+  await supervisor.saveRecords('stores', [store]);
+  await renderSignedInApp(supervisor, '/library', device);
+  await typeInto(SEARCH_LABEL, suffix);
+  await screen.findByText(store.name);
+  return { supervisor, store, suffix, device };
+}
+
+async function fillNewStore(name) {
+  await tap('New store');
+  await typeInto('Name', name);
+  await typeInto('Address', 'Liverpool 88');
+}
+
+async function dragMap() {
+  const map = screen.getByTestId('map', { includeHiddenElements: true });
+  await act(async () =>
+    map.props.onLayout({ nativeEvent: { layout: { width: 350, height: 250 } } }),
+  );
+  await act(async () => map.props.onResponderMove({ nativeEvent: { pageX: 30, pageY: 0 } }));
+}
+
+it('finds a store whatever the case and accents of the search', async () => {
+  const { store, suffix } = await renderStoreList();
+  await typeInto(SEARCH_LABEL, `absent ${suffix}`);
+  await screen.findByText('No stores match');
+
+  await typeInto(SEARCH_LABEL, `SUPER ${suffix}`);
+
+  expect(await screen.findByText(store.name)).toBeOnTheScreen();
+});
+
+it('sends a store created offline when the connection returns', async () => {
+  const { supervisor, suffix, device } = await renderStoreList();
+  const name = `Alba ${suffix}`;
+  await setConditions(device, { isAirplaneMode: true });
+  await fillNewStore(name);
+  await typeInto('Pin position', '19,42620; -99,16110');
+  await act(async () => fireEvent(screen.getByLabelText('Check-in radius'), 'valueChange', 200));
+  await tap('Save store');
+  await screen.findByRole('button', { name: `${name}, Liverpool 88, Queued` });
+
+  await setConditions(device, { isAirplaneMode: false });
+
+  await waitUntilGone('Queued');
+  expect(await findStoredStore(supervisor, name)).toMatchObject({
+    lat: 19.4262,
+    lng: -99.1611,
+    radiusM: 200,
+  });
+});
+
+it('explains an edit that conflicts with another supervisor’s, and overwrites nothing', async () => {
+  const { store } = await renderStoreList();
+  await tap(new RegExp(store.name));
+  await typeInto('Address', 'My address');
+  const { supervisor: otherSupervisor } = await createTeam(api);
+  const { updatedAt } = await findStoredStore(otherSupervisor, store.name);
+  await otherSupervisor.sendEntries([
+    { table: 'stores', record: { ...store, address: 'Their address' }, baseUpdatedAt: updatedAt },
+  ]);
+
+  await tap('Save store');
+
+  expect(await screen.findByText(/Someone else changed this first/)).toBeOnTheScreen();
+  expect((await findStoredStore(otherSupervisor, store.name)).address).toBe('Their address');
+});
+
+it('shows each error beside its field', async () => {
+  const { store } = await renderStoreList();
+  await tap('New store');
+  await typeInto('Store code', store.code);
+
+  await tap('Save store');
+
+  expect(screen.getAllByText('Fill this in.')).toHaveLength(2);
+  expect(screen.getByText(`${store.name} already has this code.`)).toBeOnTheScreen();
+  expect(screen.getByText(/Place the pin, use your position/)).toBeOnTheScreen();
+});
+
+it('places the pin at the current position on a build with no map provider', async () => {
+  const device = createDevice({ distanceM: 40 });
+  device.services.MapView = null;
+  const { supervisor, suffix } = await renderStoreList(device);
+  await fillNewStore(`Alba ${suffix}`);
+
+  await tap('Use my position');
+  await screen.findByDisplayValue(/^19\.39/);
+  await tap('Save store');
+
+  await waitFor(async () => {
+    const stored = await findStoredStore(supervisor, `Alba ${suffix}`);
+    expect(calculateDistanceM(stored, STORE_COORDINATES)).toBeCloseTo(40, 0);
+  });
+});
+
+it('does not place the pin while the map is zoomed out', async () => {
+  await renderStoreList();
+  await tap('New store');
+
+  await dragMap();
+
+  expect(screen.getByLabelText('Pin position')).toHaveDisplayValue('');
+});
+
+it('moves the pin with the map', async () => {
+  const { store } = await renderStoreList();
+  await tap(new RegExp(store.name));
+  const initialText = (await screen.findByLabelText('Pin position')).props.value;
+
+  await dragMap();
+
+  expect(screen.getByLabelText('Pin position')).not.toHaveDisplayValue(initialText);
+});
+
+it('asks before discarding changes', async () => {
+  await renderStoreList();
+  await fillNewStore('Alba Juárez');
+
+  await tap('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('removes a deleted store from the list', async () => {
+  const { supervisor, store } = await renderStoreList();
+  await tap(new RegExp(store.name));
+
+  await tap('Delete store');
+  await tap('Delete');
+
+  expect(await screen.findByText('No stores match')).toBeOnTheScreen();
+  expect(await findStoredStore(supervisor, store.name)).toBeUndefined();
+});

@@ -1,0 +1,25 @@
+import { createDemoDay, defineScreens } from '../support/screenshots';
+
+defineScreens('stores', async (phone, capture) => {
+  const { supervisor } = await createDemoDay();
+  await phone.signIn(supervisor);
+  await phone.tap('Library', 'tab');
+  await phone.waitForText('Alba Roma Norte');
+  await capture('stores');
+  await phone.getByRole('searchbox', 'Search name, chain or address').fill('alba roma');
+  await phone.tap(/^Alba Roma Norte/);
+  await capture('store-editor');
+  await phone.tap('Delete store');
+  await capture('store-deletion');
+  await phone.tap('Delete');
+  await phone.waitForText('This store can’t be deleted yet');
+  await capture('store-deletion-blocked');
+  await phone.tap('Close');
+  await phone.page.getByRole('dialog').waitFor({ state: 'detached' });
+  await phone.tap('Close');
+  await phone.getByRole('searchbox', 'Search name, chain or address').fill('no such store');
+  await capture('stores-no-match');
+  await phone.tap('New store');
+  await phone.tap('Save store');
+  await capture('store-new-errors');
+});
