@@ -28,6 +28,7 @@ describe('the Android manifest', () => {
       'ACCESS_FINE_LOCATION',
       'CAMERA',
       'INTERNET',
+      'RECORD_AUDIO',
       'VIBRATE',
     ]);
   });
@@ -56,6 +57,7 @@ describe('the iOS Info.plist', () => {
     expect(keys.sort()).toEqual([
       'NSCameraUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMicrophoneUsageDescription',
     ]);
   });
 

@@ -19,6 +19,8 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSCameraUsageDescription: 'Field Visit uses the camera to capture evidence of your visits.',
+      NSMicrophoneUsageDescription:
+        'Field Visit uses the microphone to record sound in your videos.',
     },
   },
   android: {
@@ -26,7 +28,7 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: BRAND_COLOR },
     // A restored outbox would share its device id and sequence numbers with the original phone.
     allowBackup: false,
-    permissions: ['android.permission.CAMERA'],
+    permissions: ['android.permission.CAMERA', 'android.permission.RECORD_AUDIO'],
     blockedPermissions: [
       'android.permission.ACCESS_BACKGROUND_LOCATION',
       'android.permission.READ_EXTERNAL_STORAGE',

@@ -4,6 +4,8 @@ import type { LocationPermission } from '@/services/location';
 /** The simulated state of the phone, set by the preview's panel or by a test. */
 export interface DeviceConditions {
   isAirplaneMode: boolean;
+  /** Otherwise the connection is mobile data. */
+  isWifi: boolean;
   /** From the store. Null when no fix ever arrives. */
   distanceM: number | null;
   accuracyM: number;
@@ -11,17 +13,22 @@ export interface DeviceConditions {
   /** An `undetermined` permission is granted when the app asks for it. */
   locationPermission: LocationPermission;
   isCameraAllowed: boolean;
+  isMicrophoneAllowed: boolean;
+  isStorageLow: boolean;
 }
 
 export type DeviceControls = StoreApi<DeviceConditions>;
 
 export const DEFAULT_CONDITIONS: DeviceConditions = {
   isAirplaneMode: false,
+  isWifi: false,
   distanceM: 40,
   accuracyM: 18,
   isLocationEnabled: true,
   locationPermission: 'granted',
   isCameraAllowed: true,
+  isMicrophoneAllowed: true,
+  isStorageLow: false,
 };
 
 export function createDeviceControls(conditions: Partial<DeviceConditions> = {}): DeviceControls {

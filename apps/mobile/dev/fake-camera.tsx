@@ -1,7 +1,12 @@
 import { Image, type ImageProps } from 'expo-image';
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CameraService, CameraViewProps } from '@/services/camera';
+import type {
+  CameraService,
+  CameraViewProps,
+  RecordingOptions,
+  VideoRecording,
+} from '@/services/camera';
 import type { DeviceControls } from './device-controls';
 
 /** What the simulated camera is pointed at. */
@@ -9,20 +14,38 @@ export interface CameraScene {
   getViewfinderSource(): ImageProps['source'];
   /** Resolves to the URI of a JPEG. */
   capturePhoto(): Promise<string>;
+  /** Resolves to the URI of an MP4. */
+  captureVideo(): Promise<string>;
 }
 
 export function createFakeCamera(controls: DeviceControls): CameraService {
   const hasPermission = () => controls.getState().isCameraAllowed;
-  return { hasPermission, requestPermission: () => Promise.resolve(hasPermission()) };
+  return {
+    hasPermission,
+    requestPermission: () => Promise.resolve(hasPermission()),
+    requestMicrophonePermission: () => Promise.resolve(controls.getState().isMicrophoneAllowed),
+  };
+}
+
+function startFakeRecording(scene: CameraScene, options: RecordingOptions): VideoRecording {
+  const limitTimer = setTimeout(stop, options.maxDurationS * 1000);
+  function stop(): void {
+    clearTimeout(limitTimer);
+    scene.captureVideo().then(options.onFinish, options.onError);
+  }
+  return { stop };
 }
 
 export function createFakeCameraView(scene: CameraScene) {
-  return function FakeCameraView({ ref, onReady }: CameraViewProps) {
-    useImperativeHandle(ref, () => ({ capturePhoto: () => scene.capturePhoto() }));
+  return function FakeCameraView({ ref, mode, onReady }: CameraViewProps) {
+    useImperativeHandle(ref, () => ({
+      capturePhoto: () => scene.capturePhoto(),
+      startRecording: (options) => Promise.resolve(startFakeRecording(scene, options)),
+    }));
     const reportReady = useEffectEvent(() => onReady({ hasFlash: true }));
     useEffect(() => {
       reportReady();
-    }, []);
+    }, [mode]);
     return <Image source={scene.getViewfinderSource()} style={StyleSheet.absoluteFill} />;
   };
 }

@@ -1,4 +1,8 @@
 import type { FileStorage } from '@/services/storage';
+import type { DeviceControls } from './device-controls';
+
+const LOW_FREE_BYTES = 164 * 1024 ** 2;
+const AMPLE_FREE_BYTES = 32 * 1024 ** 3;
 
 /** A durable map from names to contents. */
 export interface BlobStore {
@@ -13,7 +17,11 @@ export interface BlobUris {
   readUri(uri: string): Promise<Blob>;
 }
 
-export function createFakeFiles(blobs: BlobStore, uris: BlobUris): FileStorage {
+export function createFakeFiles(
+  controls: DeviceControls,
+  blobs: BlobStore,
+  uris: BlobUris,
+): FileStorage {
   return {
     async keepFile(temporaryUri, fileName) {
       const blob = await uris.readUri(temporaryUri);
@@ -27,5 +35,7 @@ export function createFakeFiles(blobs: BlobStore, uris: BlobUris): FileStorage {
     async deleteFile(fileName) {
       await blobs.delete(fileName);
     },
+    getFreeBytes: () =>
+      Promise.resolve(controls.getState().isStorageLow ? LOW_FREE_BYTES : AMPLE_FREE_BYTES),
   };
 }

@@ -1,13 +1,19 @@
-import type { MediaUploader, NetworkMonitor } from '@/services/network';
-import type { DeviceControls } from './device-controls';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { MediaUploader, NetworkMonitor, NetworkStatus } from '@/services/network';
+import type { DeviceConditions, DeviceControls } from './device-controls';
+
+function toNetworkStatus({ isAirplaneMode, isWifi }: DeviceConditions): NetworkStatus {
+  return { isConnected: !isAirplaneMode, isWifi: isWifi && !isAirplaneMode };
+}
 
 export function createFakeNetwork(controls: DeviceControls): NetworkMonitor {
   return {
+    getStatus: () => Promise.resolve(toNetworkStatus(controls.getState())),
     subscribe(listener) {
-      const reportStatus = () => listener({ isConnected: !controls.getState().isAirplaneMode });
-      reportStatus();
+      listener(toNetworkStatus(controls.getState()));
       return controls.subscribe((conditions, previousConditions) => {
-        if (conditions.isAirplaneMode !== previousConditions.isAirplaneMode) reportStatus();
+        const status = toNetworkStatus(conditions);
+        if (!shallow(status, toNetworkStatus(previousConditions))) listener(status);
       });
     },
   };

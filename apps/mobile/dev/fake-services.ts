@@ -13,7 +13,7 @@ import { createFakeSecureStorage } from './fake-storage';
 /** What a browser or a test runner provides in place of a phone. */
 export interface FakeHost extends Pick<
   Services,
-  'apiUrl' | 'fetch' | 'storage' | 'clock' | 'createId'
+  'apiUrl' | 'fetch' | 'storage' | 'clock' | 'createId' | 'videos' | 'VideoPlayer'
 > {
   controls: DeviceControls;
   blobs: BlobStore;
@@ -38,15 +38,17 @@ export function createFakeServices(host: FakeHost): Services {
     mediaUploader: createFetchUploader(fetch, (uri) => blobUris.readUri(uri)),
     network: createFakeNetwork(controls),
     secureStorage: createFakeSecureStorage(storage),
-    files: createFakeFiles(host.blobs, blobUris),
+    files: createFakeFiles(controls, host.blobs, blobUris),
     location: createFakeLocation(controls, clock, () => currentStore.coordinates),
     camera: createFakeCamera(controls),
     // The scene's photos are already below the size limit.
     images: { resizePhoto: (uri) => Promise.resolve(uri) },
+    videos: host.videos,
     // Stands for a user who grants every permission in the system settings.
     openAppSettings: () =>
       Promise.resolve(controls.setState({ locationPermission: 'granted', isCameraAllowed: true })),
     CameraView: createFakeCameraView(host.cameraScene),
+    VideoPlayer: host.VideoPlayer,
     MapView: createFakeMapView((coordinates) => (currentStore.coordinates = coordinates)),
   };
 }

@@ -4,9 +4,11 @@ import { STORE_COORDINATES } from '@field-visit/domain/test';
 import { createDeviceControls } from '../dev/device-controls';
 import { createFakeServices } from '../dev/fake-services';
 import { createFakeStorage } from '../dev/fake-storage';
+import { fakeVideos, FakeVideoPlayer } from './fake-video';
 import { api } from './server';
 
 const SHELF_PHOTO = readFileSync(require.resolve('../../../demo-assets/shelf-1.jpg'));
+const SHELF_VIDEO = readFileSync(require.resolve('../../../demo-assets/shelf-pan.mp4'));
 
 /**
  * A simulated phone that talks to the real server. Its storage and files outlive any runtime
@@ -26,6 +28,7 @@ export function createDevice(conditions = {}, hostOverrides = {}) {
   }
 
   const capturePhoto = async () => createUri(new Blob([SHELF_PHOTO, randomUUID()]));
+  const captureVideo = async () => createUri(new Blob([SHELF_VIDEO]));
   const services = createFakeServices({
     apiUrl: api.apiUrl,
     fetch: api.fetch,
@@ -35,7 +38,9 @@ export function createDevice(conditions = {}, hostOverrides = {}) {
     controls,
     blobs: files,
     blobUris: { createUri, readUri: async (uri) => blobsByUri.get(uri) },
-    cameraScene: { getViewfinderSource: () => undefined, capturePhoto },
+    cameraScene: { getViewfinderSource: () => undefined, capturePhoto, captureVideo },
+    videos: fakeVideos,
+    VideoPlayer: FakeVideoPlayer,
     currentStore: { coordinates: STORE_COORDINATES },
     ...hostOverrides,
   });
@@ -45,6 +50,7 @@ export function createDevice(conditions = {}, hostOverrides = {}) {
     storedValues,
     files,
     capturePhoto,
+    captureVideo,
     setConditions: controls.setState,
     advanceClock: (durationMs) => (clockOffsetMs += durationMs),
   };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildPosition } from '@field-visit/domain/test';
-import { keepPhoto } from '@/data/actions/media';
+import { keepMedia } from '@/data/actions/media';
 import { mergePlan, PLAN_RESOURCE } from '@/data/plan';
 import { createRuntime } from '@/data/runtime';
 import { listEntries } from '@/sync/outbox';
@@ -46,7 +46,7 @@ export async function openUserSession(device, user) {
         capturedAt: new Date().toISOString(),
         temporaryUri: await device.capturePhoto(),
       };
-      await keepPhoto(userRuntime, getDetail(visit), capture);
+      await keepMedia(userRuntime, getDetail(visit), capture);
       return id;
     },
   };

@@ -6,7 +6,9 @@ import type { Services } from '@/services/services';
 import type { DeviceControls } from '../../mobile/dev/device-controls';
 import type { CameraScene } from '../../mobile/dev/fake-camera';
 import type { BlobUris } from '../../mobile/dev/fake-files';
+import { createFakeFetch } from '../../mobile/dev/fake-network';
 import { createFakeServices } from '../../mobile/dev/fake-services';
+import { createBrowserVideoPlayer, createBrowserVideos } from './browser-video';
 
 const STORE_KEY = 'storeCoordinates';
 const DEFAULT_STORE_COORDINATES = '{ "lat": 19.3941, "lng": -99.1557 }';
@@ -16,6 +18,7 @@ const SHELF_PHOTOS = [
   require('../../../demo-assets/shelf-2.jpg'),
   require('../../../demo-assets/shelf-3.jpg'),
 ] as number[];
+const SHELF_VIDEO = require('../../../demo-assets/shelf-pan.mp4') as number;
 
 const blobUris: BlobUris = {
   createUri: (blob) => URL.createObjectURL(blob),
@@ -34,11 +37,14 @@ function createShelfScene(): CameraScene {
       // The bytes after the end marker make each file distinct, as real photos are.
       return blobUris.createUri(new Blob([shelf, crypto.randomUUID()], { type: 'image/jpeg' }));
     },
+    captureVideo: async () =>
+      blobUris.createUri(await blobUris.readUri(Asset.fromModule(SHELF_VIDEO).uri)),
   };
 }
 
 /** The `apiUrl` item of local storage overrides the bundled address, for tests on a free port. */
 export function createBrowserServices(controls: DeviceControls): Services {
+  const downloadFile = createFakeFetch(controls, (input, init) => fetch(input, init));
   return createFakeServices({
     apiUrl: localStorage.getItem('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? '',
     fetch: (input, init) => fetch(input, init),
@@ -49,6 +55,8 @@ export function createBrowserServices(controls: DeviceControls): Services {
     blobs: { get: (name) => get<Blob>(name), set, delete: del },
     blobUris,
     cameraScene: createShelfScene(),
+    videos: createBrowserVideos(downloadFile),
+    VideoPlayer: createBrowserVideoPlayer(downloadFile),
     currentStore: {
       get coordinates() {
         return JSON.parse(

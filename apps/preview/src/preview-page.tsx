@@ -28,7 +28,10 @@ const POSITIONS = [
 
 const SWITCHES = [
   { label: 'Airplane mode', condition: 'isAirplaneMode' },
+  { label: 'Wi-Fi', condition: 'isWifi' },
   { label: 'Camera allowed', condition: 'isCameraAllowed' },
+  { label: 'Microphone allowed', condition: 'isMicrophoneAllowed' },
+  { label: 'Low storage', condition: 'isStorageLow' },
 ] as const;
 
 function matchesConditions(

@@ -11,10 +11,12 @@ interface DiscardGuardProps {
   hasChanges: boolean;
   /** Set it once the form has been saved, and the guard closes the screen without asking. */
   isFinished: boolean;
+  /** Replaces the wording, which by default is about a form. */
+  texts?: { title: string; message: string; stayLabel: string };
 }
 
 /** Asks before a form with unsaved changes is left by any route: button, gesture or Back key. */
-export function DiscardGuard({ hasChanges, isFinished }: DiscardGuardProps) {
+export function DiscardGuard({ hasChanges, isFinished, texts }: DiscardGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -33,12 +35,12 @@ export function DiscardGuard({ hasChanges, isFinished }: DiscardGuardProps) {
     <BottomSheet isOpen={blockedAction !== null} onClose={keepEditing}>
       <SheetHeading
         icon={PencilOff}
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
+        title={texts?.title ?? t('common.discardTitle')}
+        message={texts?.message ?? t('common.discardMessage')}
       />
       <ButtonRow>
         <Button variant="destructive" label={t('common.discard')} onPress={discardChanges} />
-        <Button label={t('common.keepEditing')} onPress={keepEditing} />
+        <Button label={texts?.stayLabel ?? t('common.keepEditing')} onPress={keepEditing} />
       </ButtonRow>
     </BottomSheet>
   );

@@ -43,6 +43,6 @@ export function createRuntime(services: Services) {
 
     /** Always the same instance for a user, so that one store serializes all of their writes. */
     getUserRuntime: (userId: string) =>
-      getOrStart(userRuntimes, userId, () => openUserRuntime(services, sessions, userId)),
+      getOrStart(userRuntimes, userId, () => openUserRuntime(services, sessions, settings, userId)),
   };
 }

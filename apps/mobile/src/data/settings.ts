@@ -4,13 +4,18 @@ import type { KeyValueStorage } from '@/services/storage';
 const SETTINGS_KEY = 'settings';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
+export const DATA_SAVER_MODES = ['off', 'videos', 'media'] as const;
 
 /** Preferences of the phone, shared by everyone who signs in on it. */
 export interface Settings {
   appearance: (typeof APPEARANCES)[number];
+  /** Which files are sent on Wi-Fi only. */
+  dataSaver: (typeof DATA_SAVER_MODES)[number];
 }
 
-const DEFAULT_SETTINGS: Settings = { appearance: 'system' };
+const DEFAULT_SETTINGS: Settings = { appearance: 'system', dataSaver: 'off' };
+
+export type SettingsStore = ReturnType<typeof createSettingsStore>;
 
 export function createSettingsStore(storage: KeyValueStorage) {
   const state = createStore<Settings>(() => DEFAULT_SETTINGS);

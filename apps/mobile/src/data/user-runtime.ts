@@ -6,6 +6,8 @@ import { openLocalStore } from '@/sync/local-store';
 import { isCaptureTable } from '@/sync/merge';
 import { openSnapshotStore } from '@/sync/snapshot-store';
 import { createSyncEngine } from '@/sync/sync-engine';
+import { listDeferredKinds } from './data-saver';
+import type { SettingsStore } from './settings';
 
 export const SNAPSHOT_QUERY_KEY = 'snapshot';
 
@@ -17,6 +19,7 @@ export type UserRuntime = Awaited<ReturnType<typeof openUserRuntime>>;
 export async function openUserRuntime(
   services: Services,
   sessions: SessionManager,
+  settings: SettingsStore,
   userId: string,
 ) {
   const api = createApiClient(services, sessions, userId);
@@ -39,6 +42,8 @@ export async function openUserRuntime(
     services,
     localStore,
     api,
+    listDeferredKinds: async () =>
+      listDeferredKinds(settings.state.getState(), await services.network.getStatus()),
     // The server decides a plan edit's version and side effects, and may have refused it.
     onEntriesSent: (entries) => {
       if (entries.some(({ table }) => !isCaptureTable(table))) void refreshSnapshots();

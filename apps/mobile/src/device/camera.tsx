@@ -5,25 +5,45 @@ import {
   CommonResolutions,
   useCameraDevice,
   usePhotoOutput,
+  useVideoOutput,
   VisionCamera,
 } from 'react-native-vision-camera';
 import type { CameraService, CameraViewProps } from '@/services/camera';
+import { startVideoRecording } from './video-recording';
 
 // The device is undefined while the cameras are being listed, and stays so if there is none.
 const DEVICE_TIMEOUT_MS = 5000;
+const VIDEO_BITS_PER_SECOND = 1_500_000;
 
 export const deviceCamera: CameraService = {
   hasPermission: () => VisionCamera.cameraPermissionStatus === 'authorized',
   requestPermission: async () =>
     deviceCamera.hasPermission() || VisionCamera.requestCameraPermission(),
+  requestMicrophonePermission: async () =>
+    VisionCamera.microphonePermissionStatus === 'authorized' ||
+    VisionCamera.requestMicrophonePermission(),
 };
 
-export function NativeCameraView({ ref, isActive, facing, onReady, onError }: CameraViewProps) {
+export function NativeCameraView({
+  ref,
+  isActive,
+  facing,
+  mode,
+  isAudioEnabled,
+  onReady,
+  onError,
+}: CameraViewProps) {
   const device = useCameraDevice(facing);
   // iOS defaults to HEIC. A resolution near the stored size keeps cheap phones responsive.
   const photoOutput = usePhotoOutput({
     containerFormat: 'jpeg',
     targetResolution: CommonResolutions.QHD_4_3,
+  });
+  const videoOutput = useVideoOutput({
+    fileType: 'mp4',
+    targetResolution: CommonResolutions.HD_16_9,
+    targetBitRate: VIDEO_BITS_PER_SECOND,
+    enableAudio: isAudioEnabled,
   });
   const hasFlash = device?.hasFlash ?? false;
 
@@ -33,6 +53,7 @@ export function NativeCameraView({ ref, isActive, facing, onReady, onError }: Ca
       const { filePath } = await photoOutput.capturePhotoToFile({ flashMode }, {});
       return `file://${filePath}`;
     },
+    startRecording: (options) => startVideoRecording(videoOutput, options),
   }));
 
   const reportMissingDevice = useEffectEvent(() =>
@@ -49,7 +70,7 @@ export function NativeCameraView({ ref, isActive, facing, onReady, onError }: Ca
     <Camera
       style={StyleSheet.absoluteFill}
       device={device}
-      outputs={[photoOutput]}
+      outputs={[mode === 'photo' ? photoOutput : videoOutput]}
       isActive={isActive}
       enableNativeZoomGesture
       enableNativeTapToFocusGesture

@@ -11,6 +11,7 @@ import { NativeMapView } from './map';
 import { deviceMediaUploader } from './media-uploader';
 import { createNetworkMonitor } from './network';
 import { deviceSecureStorage } from './secure-storage';
+import { deviceVideos, NativeVideoPlayer } from './video';
 
 export function createDeviceServices(
   apiUrl: string,
@@ -29,10 +30,12 @@ export function createDeviceServices(
     location: deviceLocation,
     camera: deviceCamera,
     images: deviceImages,
+    videos: deviceVideos,
     clock: { getNow: () => new Date() },
     createId: randomUUID,
     openAppSettings: () => Linking.openSettings(),
     CameraView: NativeCameraView,
+    VideoPlayer: NativeVideoPlayer,
     MapView: hasMapProvider ? NativeMapView : null,
   };
 }

@@ -15,7 +15,9 @@ function runAsPromise<Result>(action: () => Result): Promise<Result> {
 export const deviceFiles: FileStorage = {
   async keepFile(temporaryUri, fileName) {
     new Directory(Paths.document, DIRECTORY_NAME).create({ idempotent: true });
-    await new File(temporaryUri).move(getKeptFile(fileName), { overwrite: true });
+    const temporaryFile = new File(temporaryUri);
+    const isAlreadyMoved = !temporaryFile.exists && getKeptFile(fileName).exists;
+    if (!isAlreadyMoved) await temporaryFile.move(getKeptFile(fileName), { overwrite: true });
     return getKeptFile(fileName).size;
   },
 
@@ -30,4 +32,6 @@ export const deviceFiles: FileStorage = {
       const file = getKeptFile(fileName);
       if (file.exists) file.delete();
     }),
+
+  getFreeBytes: () => runAsPromise(() => Paths.availableDiskSpace),
 };

@@ -1,5 +1,10 @@
-import NetInfo from '@react-native-community/netinfo';
-import type { NetworkMonitor } from '@/services/network';
+import NetInfo, { NetInfoStateType, type NetInfoState } from '@react-native-community/netinfo';
+import type { NetworkMonitor, NetworkStatus } from '@/services/network';
+
+/** An unknown state counts as connected, so that requests are tried, and never as Wi-Fi. */
+function toNetworkStatus({ isConnected, type }: NetInfoState): NetworkStatus {
+  return { isConnected: isConnected !== false, isWifi: type === NetInfoStateType.wifi };
+}
 
 export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
   // By default iOS polls a third party's address. `configure` drops existing subscriptions.
@@ -8,9 +13,7 @@ export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
     reachabilityTest: (response) => Promise.resolve(response.status === 200),
   });
   return {
-    subscribe: (listener) =>
-      NetInfo.addEventListener(({ isConnected }) =>
-        listener({ isConnected: isConnected !== false }),
-      ),
+    getStatus: async () => toNetworkStatus(await NetInfo.fetch()),
+    subscribe: (listener) => NetInfo.addEventListener((state) => listener(toNetworkStatus(state))),
   };
 }

@@ -91,6 +91,10 @@ function createFormatters(t: TFunction, language: string) {
         .map(({ value, unit }) => `${value} ${unit}`)
         .join(' '),
 
+    /** Minutes and seconds, as a video player shows them: `0:24`. */
+    formatVideoDuration: (durationS: number) =>
+      `${Math.floor(durationS / 60)}:${padTwoDigits(Math.floor(durationS) % 60)}`,
+
     formatDistance: (distanceM: number) =>
       Math.round(distanceM) <= 1000
         ? t('format.metres', { value: numberFormat.format(Math.round(distanceM)) })

@@ -2,10 +2,12 @@ import type { SessionResponse } from '@field-visit/domain';
 
 export interface NetworkStatus {
   isConnected: boolean;
+  isWifi: boolean;
 }
 
 /** The system's opinion, which can be wrong either way. Only an API response is proof. */
 export interface NetworkMonitor {
+  getStatus(): Promise<NetworkStatus>;
   /** Calls `listener` with the current status and on every change. Returns an unsubscribe. */
   subscribe(listener: (status: NetworkStatus) => void): () => void;
 }

@@ -4,6 +4,7 @@ import type { LocationService } from './location';
 import type { MapViewProps } from './map';
 import type { AuthClient, MediaUploader, NetworkMonitor } from './network';
 import type { FileStorage, KeyValueStorage, SecureStorage } from './storage';
+import type { VideoPlayerProps, VideoProcessor } from './video';
 
 export interface Clock {
   getNow(): Date;
@@ -23,10 +24,12 @@ export interface Services {
   location: LocationService;
   camera: CameraService;
   images: ImageProcessor;
+  videos: VideoProcessor;
   clock: Clock;
   createId: () => string;
   openAppSettings: () => Promise<void>;
   CameraView: ComponentType<CameraViewProps>;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
   /** Null on a build that has no map provider. */
   MapView: ComponentType<MapViewProps> | null;
 }

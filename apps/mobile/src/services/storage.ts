@@ -14,10 +14,12 @@ export interface SecureStorage {
 
 /** Kept captures, addressed by name because iOS changes the container path on update. */
 export interface FileStorage {
-  /** Moves a temporary file into durable storage, and returns its size in bytes. */
+  /** Moves a temporary file into durable storage, and returns its size in bytes. Repeatable. */
   keepFile(temporaryUri: string, fileName: string): Promise<number>;
   /** Resolves to undefined if there is no such file. */
   findFileUri(fileName: string): Promise<string | undefined>;
   /** Succeeds if there is no such file. */
   deleteFile(fileName: string): Promise<void>;
+  /** Resolves to null if the system does not report it. */
+  getFreeBytes(): Promise<number | null>;
 }

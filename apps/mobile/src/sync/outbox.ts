@@ -1,4 +1,4 @@
-import type { MediaItem, Timestamp } from '@field-visit/domain';
+import type { MediaItem, MediaKind, Timestamp } from '@field-visit/domain';
 import {
   getRecordKey,
   type Failure,
@@ -18,6 +18,10 @@ export function getMediaFileName({ id, kind }: Pick<MediaItem, 'id' | 'kind'>): 
 
 export function isFileEntry(entry: OutboxEntry): entry is OutboxEntry<'media_items'> {
   return entry.table === 'media_items' && entry.op === 'upsert';
+}
+
+export function isDeferredEntry(entry: OutboxEntry, deferredKinds: readonly MediaKind[]): boolean {
+  return isFileEntry(entry) && deferredKinds.includes(entry.record.kind);
 }
 
 /** In creation order. */

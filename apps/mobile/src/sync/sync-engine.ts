@@ -1,10 +1,18 @@
+import type { MediaKind } from '@field-visit/domain';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '@/api/api-client';
 import { ConnectionError, SessionError } from '@/api/errors';
 import type { Services } from '@/services/services';
 import type { OutboxEntry } from './local-state';
 import type { LocalStore } from './local-store';
-import { applyOutcomes, isFileEntry, listEntries, requeueEntries, type Outcome } from './outbox';
+import {
+  applyOutcomes,
+  isDeferredEntry,
+  isFileEntry,
+  listEntries,
+  requeueEntries,
+  type Outcome,
+} from './outbox';
 import { calculateWaitMs, classifyError } from './retry-schedule';
 import { selectFile, sendFile } from './send-file';
 import { selectBatch, sendRecords } from './send-records';
@@ -22,6 +30,8 @@ interface SyncDependencies {
   services: Pick<Services, 'clock' | 'files' | 'mediaUploader'>;
   localStore: LocalStore;
   api: ApiClient;
+  /** Files of these kinds are neither sent nor scheduled. Flush when the result changes. */
+  listDeferredKinds: () => Promise<readonly MediaKind[]>;
   /** Called after the outcome of a request has been stored. */
   onEntriesSent: (entries: OutboxEntry[]) => void;
 }
@@ -29,7 +39,13 @@ interface SyncDependencies {
 export type SyncEngine = ReturnType<typeof createSyncEngine>;
 
 /** Sends the outbox through two queues, records and files, each with one request in flight. */
-export function createSyncEngine({ services, localStore, api, onEntriesSent }: SyncDependencies) {
+export function createSyncEngine({
+  services,
+  localStore,
+  api,
+  listDeferredKinds,
+  onEntriesSent,
+}: SyncDependencies) {
   const activity = createStore<SyncActivity>(() => ({ sendingRecordIds: new Set(), upload: null }));
   let isStarted = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -39,6 +55,11 @@ export function createSyncEngine({ services, localStore, api, onEntriesSent }: S
     return listEntries(localStore.state.getState().outbox).filter(
       ({ delivery }) => calculateWaitMs(delivery, now) === 0,
     );
+  }
+
+  async function omitDeferredEntries(entries: OutboxEntry[]): Promise<OutboxEntry[]> {
+    const deferredKinds = await listDeferredKinds();
+    return entries.filter((entry) => !isDeferredEntry(entry, deferredKinds));
   }
 
   /** Rethrows an error that is not the entries' fault, so that it uses none of their attempts. */
@@ -77,7 +98,7 @@ export function createSyncEngine({ services, localStore, api, onEntriesSent }: S
 
   const flushFiles = createCoalescingRunner(async () => {
     for (;;) {
-      const entry = selectFile(listDueEntries().filter(isFileEntry));
+      const entry = selectFile((await omitDeferredEntries(listDueEntries())).filter(isFileEntry));
       if (!entry) return;
       const reportProgress = (fraction: number) =>
         activity.setState({ upload: { entryId: entry.id, fraction } });
@@ -113,7 +134,7 @@ export function createSyncEngine({ services, localStore, api, onEntriesSent }: S
       // A record's retry must not wait for a long upload.
       scheduleFlush(calculateNextWaitMs(listAllEntries().filter((entry) => !isFileEntry(entry))));
       await flushFiles();
-      scheduleFlush(calculateNextWaitMs(listAllEntries()));
+      scheduleFlush(calculateNextWaitMs(await omitDeferredEntries(listAllEntries())));
     } catch {
       scheduleFlush(BLOCKED_RETRY_DELAY_MS);
     }

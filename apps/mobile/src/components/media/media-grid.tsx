@@ -10,6 +10,7 @@ import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { CAPPED_FONT_SCALE, radii, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { DurationBadge } from './duration-badge';
 import { MediaThumbnail } from './media-thumbnail';
 
 /** For example "2 photos, 1 video". Empty when there are no items. */
@@ -41,6 +42,7 @@ export function MediaTile({ item, onPress }: { item: MediaItem; onPress: () => v
     <MediaCell>
       <Touchable aria-label={label} onPress={onPress} style={styles.tile}>
         <MediaThumbnail item={item} />
+        {item.kind === 'video' && <DurationBadge durationS={item.durationS} />}
       </Touchable>
     </MediaCell>
   );

@@ -1,58 +1,19 @@
 import type { MediaItem } from '@field-visit/domain';
-import { Image } from 'expo-image';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useMediaSource } from '@/data/use-media-source';
 import { useFormat } from '@/i18n/use-format';
 import { ActionBar } from '@/ui/action-bar';
-import { IconButton, TextButton } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
+import { IconButton } from '@/ui/button';
 import { AppBar } from '@/ui/headers';
 import { Screen } from '@/ui/screen';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { ThemeProvider, useTheme } from '@/ui/theme';
+import { ThemeProvider } from '@/ui/theme';
 import { MessageScreen } from '../message-screen';
-
-function FullPhoto({ item, label }: { item: MediaItem; label: string }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { source, isError, reload } = useMediaSource(item, 'original');
-  const [loadState, setLoadState] = useState<'loading' | 'loaded' | 'failed'>('loading');
-
-  if (isError || loadState === 'failed') {
-    return (
-      <EmptyState
-        icon={ImageOff}
-        title={t('media.unavailableTitle')}
-        message={t('media.unavailableMessage')}
-      >
-        <TextButton
-          label={t('common.tryAgain')}
-          onPress={() => void reload().then(() => setLoadState('loading'))}
-        />
-      </EmptyState>
-    );
-  }
-  return (
-    <View style={styles.photo}>
-      {loadState === 'loading' && <ActivityIndicator color={colors.textSecondary} />}
-      <Image
-        accessible
-        accessibilityLabel={label}
-        source={source}
-        contentFit="contain"
-        onLoad={() => setLoadState('loaded')}
-        onError={() => setLoadState('failed')}
-        style={StyleSheet.absoluteFill}
-      />
-    </View>
-  );
-}
+import { FullMedia } from './full-media';
 
 interface MediaViewerProps {
   title: string;
@@ -88,7 +49,7 @@ function ViewerContent({
   return (
     <Screen>
       <AppBar title={title} subtitle={caption} navigation="close" trailing={renderAction?.(item)} />
-      <FullPhoto key={item.id} item={item} label={caption} />
+      <FullMedia key={item.id} item={item} label={caption} />
       <ActionBar hasDivider={false}>
         <Row justify="space-between">
           <IconButton
@@ -122,5 +83,3 @@ export function MediaViewer(props: MediaViewerProps) {
     </ThemeProvider>
   );
 }
-
-const styles = StyleSheet.create({ photo: { flex: 1, justifyContent: 'center' } });

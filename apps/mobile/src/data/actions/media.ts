@@ -13,7 +13,7 @@ export interface CapturedMedia extends Omit<MediaItem, 'visitId' | 'sizeBytes'> 
 }
 
 /** The file is durable before its entry exists. After a failure, the same capture can be kept. */
-export async function keepPhoto(
+export async function keepMedia(
   { services, localStore }: MediaRuntime,
   detail: VisitDetail,
   { temporaryUri, ...fields }: CapturedMedia,
@@ -22,8 +22,11 @@ export async function keepPhoto(
     listLocalRecords('media_items', localStore.state.getState()).some(({ id }) => id === fields.id);
   if (isKept()) return;
 
-  const resizedUri = await services.images.resizePhoto(temporaryUri, MAX_PHOTO_SIDE_PX);
-  const sizeBytes = await services.files.keepFile(resizedUri, getMediaFileName(fields));
+  const finalUri =
+    fields.kind === 'photo'
+      ? await services.images.resizePhoto(temporaryUri, MAX_PHOTO_SIDE_PX)
+      : temporaryUri;
+  const sizeBytes = await services.files.keepFile(finalUri, getMediaFileName(fields));
   await localStore.transact((transaction) => {
     if (isKept()) return;
     const record = { ...fields, visitId: detail.visit.id, sizeBytes };

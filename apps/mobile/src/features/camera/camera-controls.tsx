@@ -1,53 +1,66 @@
-import type { MediaItem } from '@field-visit/domain';
+import type { MediaItem, MediaKind } from '@field-visit/domain';
+import Camera from 'lucide-react-native/icons/camera';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
+import Video from 'lucide-react-native/icons/video';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MediaThumbnail } from '@/components/media/media-thumbnail';
 import { IconButton } from '@/ui/button';
+import { SegmentedControl } from '@/ui/option-group';
 import { Row } from '@/ui/stack';
-import { useTheme } from '@/ui/theme';
-import { radii, spacing } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { spacing } from '@/ui/tokens';
 
-const SHUTTER_SIZE = 92;
 const SIDE_SIZE = 52;
+
+interface ModeSwitchProps {
+  mode: MediaKind;
+  /** The switch keeps its space, so that the viewfinder does not change size. */
+  isHidden: boolean;
+  onSelect: (mode: MediaKind) => void;
+}
+
+export function ModeSwitch({ mode, isHidden, onSelect }: ModeSwitchProps) {
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden={isHidden} style={[styles.modeSwitch, isHidden && styles.hidden]}>
+      <SegmentedControl<MediaKind>
+        label={t('camera.mode')}
+        options={[
+          { value: 'photo', label: t('media.kind.photo'), icon: Camera },
+          { value: 'video', label: t('media.kind.video'), icon: Video },
+        ]}
+        value={mode}
+        onSelect={onSelect}
+      />
+    </View>
+  );
+}
 
 interface CameraControlsProps {
   latestItem: MediaItem | undefined;
-  isShutterDisabled: boolean;
-  onShutter: () => void;
+  isBusy: boolean;
   onSwitchCamera: () => void;
 }
 
+/** The row around the shutter, which is its child. */
 export function CameraControls({
   latestItem,
-  isShutterDisabled,
-  onShutter,
+  isBusy,
   onSwitchCamera,
-}: CameraControlsProps) {
+  children,
+}: PropsWithChildren<CameraControlsProps>) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
     <Row justify="space-between" style={styles.controls}>
       <View style={styles.side}>{latestItem && <MediaThumbnail item={latestItem} />}</View>
-      <Touchable
-        aria-label={t('camera.takePhoto')}
-        disabled={isShutterDisabled}
-        onPress={onShutter}
-        style={[styles.shutter, { borderColor: colors.borderStrong }]}
-      >
-        <View
-          style={[
-            styles.shutterCore,
-            { backgroundColor: isShutterDisabled ? colors.borderStrong : colors.onBrand },
-          ]}
-        />
-      </Touchable>
+      {children}
       <View style={[styles.side, styles.centered]}>
         <IconButton
           variant="tonal"
           icon={SwitchCamera}
           label={t('camera.switchCamera')}
+          isDisabled={isBusy}
           onPress={onSwitchCamera}
         />
       </View>
@@ -56,15 +69,9 @@ export function CameraControls({
 }
 
 const styles = StyleSheet.create({
-  controls: { padding: spacing.lg },
+  modeSwitch: { alignSelf: 'center', width: 232, marginTop: spacing.xs },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  controls: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   side: { width: SIDE_SIZE, height: SIDE_SIZE },
   centered: { alignItems: 'center', justifyContent: 'center' },
-  shutter: {
-    width: SHUTTER_SIZE,
-    height: SHUTTER_SIZE,
-    padding: 6,
-    borderWidth: 6,
-    borderRadius: radii.pill,
-  },
-  shutterCore: { flex: 1, borderRadius: radii.pill },
 });

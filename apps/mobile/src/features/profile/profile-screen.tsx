@@ -20,6 +20,7 @@ import { OptionSheet } from '@/ui/select';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
+import { DataSaverRow } from './data-saver-row';
 import { SettingRow } from './setting-row';
 import { SignOutSheet } from './sign-out-sheet';
 
@@ -61,6 +62,7 @@ export function ProfileScreen() {
           hasDivider={user.supervisorName !== null}
           onPress={() => router.push('/sync-queue')}
         />
+        <DataSaverRow />
         <SettingRow
           icon={SunMoon}
           title={t('profile.appearance')}

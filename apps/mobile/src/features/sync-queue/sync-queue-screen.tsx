@@ -1,3 +1,4 @@
+import type { MediaKind } from '@field-visit/domain';
 import { FlashList } from '@shopify/flash-list';
 import type { TFunction } from 'i18next';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
@@ -14,7 +15,7 @@ import { useAction } from '@/data/use-action';
 import { useToday } from '@/data/use-clock';
 import { isFailedEntry, useIsOnline } from '@/data/use-sync-status';
 import type { OutboxEntry } from '@/sync/local-state';
-import { listEntries } from '@/sync/outbox';
+import { isDeferredEntry, listEntries } from '@/sync/outbox';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
 import { AppBar, SectionHeader } from '@/ui/headers';
@@ -25,6 +26,7 @@ import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import { DiscardSheet, type DiscardCandidate } from './discard-sheet';
 import { EntryRow } from './entry-row';
+import { useDeferredKinds } from './use-deferred-kinds';
 
 type QueueItem =
   | { type: 'section'; key: string; title: string; trailing: string }
@@ -43,9 +45,15 @@ function buildSection(title: string, trailing: string, entries: OutboxEntry[]): 
   ];
 }
 
-function buildItems(t: TFunction, entries: OutboxEntry[]): QueueItem[] {
+function buildItems(
+  t: TFunction,
+  entries: OutboxEntry[],
+  deferredKinds: readonly MediaKind[],
+): QueueItem[] {
   const failedEntries = entries.filter(isFailedEntry);
-  const queuedEntries = entries.filter((entry) => !isFailedEntry(entry));
+  const waitingEntries = entries.filter((entry) => !isFailedEntry(entry));
+  const deferredEntries = waitingEntries.filter((entry) => isDeferredEntry(entry, deferredKinds));
+  const queuedEntries = waitingEntries.filter((entry) => !isDeferredEntry(entry, deferredKinds));
   const countItems = ({ length }: OutboxEntry[]) => t('common.itemCount', { count: length });
   return [
     ...buildSection(t('syncQueue.failedSection'), countItems(failedEntries), failedEntries),
@@ -54,6 +62,7 @@ function buildItems(t: TFunction, entries: OutboxEntry[]): QueueItem[] {
       t('syncQueue.oldestFirst', { items: countItems(queuedEntries) }),
       queuedEntries,
     ),
+    ...buildSection(t('dataSaver.waitingSection'), countItems(deferredEntries), deferredEntries),
   ];
 }
 
@@ -62,6 +71,7 @@ export function SyncQueueScreen() {
   const { syncEngine } = useUserRuntime();
   const entries = listEntries(useLocalState((state) => state.outbox));
   const isOnline = useIsOnline();
+  const deferredKinds = useDeferredKinds();
   const today = useToday();
   const [discardCandidate, setDiscardCandidate] = useState<DiscardCandidate | null>(null);
   const retryAll = useAction(syncEngine.retryAll);
@@ -88,7 +98,7 @@ export function SyncQueueScreen() {
     <Screen>
       <AppBar {...appBar} />
       <FlashList
-        data={buildItems(t, entries)}
+        data={buildItems(t, entries, deferredKinds)}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         renderItem={({ item }) =>
@@ -111,6 +121,9 @@ export function SyncQueueScreen() {
             <Text color="textSecondary">
               {t(isOnline ? 'syncQueue.onlineMessage' : 'syncQueue.offlineMessage')}
             </Text>
+            {entries.some((entry) => isDeferredEntry(entry, deferredKinds)) && (
+              <Text color="textSecondary">{t('dataSaver.waitingMessage')}</Text>
+            )}
           </Column>
         }
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,5 +1,6 @@
 import { camera } from './camera';
 import { common } from './common';
+import { dataSaver } from './data-saver';
 import { failure } from './failure';
 import { format } from './format';
 import { library } from './library';
@@ -20,6 +21,7 @@ import { visit } from './visit';
 export const en = {
   camera,
   common,
+  dataSaver,
   failure,
   format,
   library,

@@ -1,0 +1,12 @@
+export const dataSaver = {
+  title: 'Data saver',
+  message: 'Choose what waits for Wi-Fi. Check-ins and answers are always sent at once.',
+  value: { off: 'Off', videos: 'Videos', media: 'All media' },
+  option: {
+    off: 'Send everything on any connection',
+    videos: 'Send videos on Wi-Fi only',
+    media: 'Send photos and videos on Wi-Fi only',
+  },
+  waitingSection: 'Waiting for Wi-Fi',
+  waitingMessage: 'Data saver is on, so some files wait for Wi-Fi. You can change it in Profile.',
+};
