@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -11,6 +12,16 @@ export default defineConfig({
           globalSetup: 'apps/server/test/global-setup.ts',
           testTimeout: 60_000,
           hookTimeout: 60_000,
+        },
+      },
+      {
+        // The path alias of apps/mobile/tsconfig.json.
+        resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) } },
+        test: {
+          name: 'simulation',
+          include: ['apps/mobile/test/simulation/*.simulation.ts'],
+          globalSetup: 'apps/server/test/global-setup.ts',
+          testTimeout: 900_000,
         },
       },
       { test: { name: 'release', include: ['scripts/**/*.test.ts'], testTimeout: 120_000 } },

@@ -2,7 +2,7 @@ import type { Store } from '@field-visit/domain';
 import type { SnapshotResource } from '@/sync/snapshot-store';
 import { useMergedRecords, useSnapshot } from './use-snapshot';
 
-const STORES_RESOURCE: SnapshotResource<{ stores: Store[] }> = {
+export const STORES_RESOURCE: SnapshotResource<{ stores: Store[] }> = {
   key: 'stores',
   getPath: () => '/stores',
   expectedField: 'stores',
