@@ -1,27 +1,12 @@
-import { saveCheckIn, saveCheckOut } from '@/data/actions/attendances';
+import { saveCheckOut } from '@/data/actions/attendances';
 import { submitResponse } from '@/data/actions/responses';
-import { createDevice } from '../../test/create-device';
+import {
+  buildJsonResponse,
+  createCheckedInPhone,
+  listDeliveries,
+} from '../../test/checked-in-phone';
 import { buildFix, openUserSession } from '../../test/open-user-session';
-import { api, createPlannedVisit, getReview } from '../../test/server';
-
-/** A phone with one queued check-in. `interceptRequest` may answer in place of the server. */
-async function createCheckedInPhone(interceptRequest = () => undefined) {
-  const context = await createPlannedVisit(api);
-  const fetch = async (url, init) => (await interceptRequest(url, init)) ?? api.fetch(url, init);
-  const device = createDevice({}, { fetch });
-  const session = await openUserSession(device, context.promoter);
-  await session.downloadPlan();
-  await saveCheckIn(session.localStore, session.getDetail(context.visit), buildFix());
-  return { ...context, device, session };
-}
-
-function buildJsonResponse(status, body) {
-  return { status, headers: new Map(), text: async () => JSON.stringify(body) };
-}
-
-function listDeliveries(session) {
-  return session.listEntries().map(({ delivery }) => delivery);
-}
+import { api, getReview } from '../../test/server';
 
 describe('the sync engine', () => {
   it('sends what was saved before a restart', async () => {

@@ -1,0 +1,160 @@
+import { randomUUID } from 'node:crypto';
+import { buildStore } from '@field-visit/domain/test';
+import { pruneOldVisits } from '@/data/actions/maintenance';
+import { keepPhoto } from '@/data/actions/media';
+import { saveCheckIn, saveCheckOut } from '@/data/actions/attendances';
+import { saveDraft, submitResponse } from '@/data/actions/responses';
+import { STORES_RESOURCE } from '@/data/stores';
+import { buildJsonResponse, createCheckedInPhone } from '../checked-in-phone';
+import { buildFix, openUserSession } from '../open-user-session';
+import { getReview } from '../server';
+
+const DAY_MS = 86_400_000;
+
+/** The same action that a screen would run twice for a double tap, with one rendered `detail`. */
+async function listSaveActions({ device, session, visit, template }) {
+  const { localStore } = session;
+  const detail = session.getDetail(visit);
+  const capture = {
+    id: randomUUID(),
+    kind: 'photo',
+    capturedAt: new Date().toISOString(),
+    temporaryUri: await device.capturePhoto(),
+  };
+  return {
+    'Check out': () => saveCheckOut(localStore, detail, buildFix()),
+    Submit: () => submitResponse(localStore, { detail, template }, { price: 1 }),
+    Keep: () => keepPhoto(session, detail, capture),
+  };
+}
+
+describe('saving on the phone', () => {
+  it.each(['Check out', 'Submit', 'Keep'])(
+    'saves one record when %s is tapped twice',
+    async (label) => {
+      const phone = await createCheckedInPhone();
+      await phone.session.syncEngine.flush();
+      const save = (await listSaveActions(phone))[label];
+
+      await Promise.all([save(), save()]);
+
+      expect(phone.session.listEntries()).toHaveLength(1);
+    },
+  );
+
+  it('saves one check-in and one sample when Check in is tapped twice', async () => {
+    const { session, visit } = await createCheckedInPhone();
+
+    await saveCheckIn(
+      session.localStore,
+      { ...session.getDetail(visit), attendances: [] },
+      buildFix(),
+    );
+
+    expect(session.listEntries()).toHaveLength(2);
+  });
+
+  it.each(['Check out', 'Submit', 'Keep'])(
+    'reports no success for %s when the disk is full',
+    async (label) => {
+      const phone = await createCheckedInPhone();
+      const save = (await listSaveActions(phone))[label];
+      phone.device.services.storage.setMany = () => Promise.reject(new Error('The disk is full'));
+
+      await expect(save()).rejects.toThrow('The disk is full');
+
+      expect(phone.session.listEntries()).toHaveLength(2);
+    },
+  );
+
+  it('sends once more, and stores once, when the process dies before recording an acknowledgement', async () => {
+    const { device, session, promoter, visit } = await createCheckedInPhone();
+    const { setMany } = device.services.storage;
+    device.services.storage.setMany = () => Promise.reject(new Error('The process has died'));
+    await session.syncEngine.flush();
+    device.services.storage.setMany = setMany;
+    const restartedSession = await openUserSession(device, promoter);
+
+    await restartedSession.syncEngine.flush();
+
+    const { attendances } = await getReview(promoter, visit);
+    expect([restartedSession.listEntries().length, attendances.length]).toEqual([0, 1]);
+  });
+
+  it('keeps the outbox when the query cache is cleared and the user signs out', async () => {
+    const { device, session, promoter } = await createCheckedInPhone();
+
+    session.queryClient.clear();
+    await session.sessions.signOut();
+
+    expect((await openUserSession(device, promoter)).listEntries()).toHaveLength(2);
+  });
+
+  it('reads back 30 offline days and 5,000 stores, with no stored value above 1 MB', async () => {
+    const stores = Array.from({ length: 5000 }, () =>
+      buildStore({ address: 'Álvaro Obregón '.repeat(10) }),
+    );
+    const phone = await createCheckedInPhone(
+      (url) => url.endsWith('/stores') && buildJsonResponse(200, { stores }),
+    );
+    const { device, session, promoter, visit } = phone;
+    await session.snapshots.fetchSnapshot(STORES_RESOURCE, null);
+    for (let visitIndex = 0; visitIndex < 30 * 9; visitIndex++) {
+      await saveCheckOut(session.localStore, session.getDetail(visit), buildFix());
+      await saveCheckIn(session.localStore, session.getDetail(visit), buildFix());
+    }
+
+    const restartedSession = await openUserSession(device, promoter);
+
+    expect(restartedSession.listEntries()).toHaveLength(session.listEntries().length);
+    expect(
+      (await restartedSession.snapshots.readSnapshot(STORES_RESOURCE)).body.stores,
+    ).toHaveLength(5000);
+    expect(
+      Math.max(...[...device.storedValues.values()].map((value) => Buffer.byteLength(value))),
+    ).toBeLessThan(1e6);
+  });
+});
+
+describe('pruning a visit that has left the plan', () => {
+  async function countFilesAfterPruning(prepareVisit) {
+    const phone = await createCheckedInPhone();
+    const { device, session, visit } = phone;
+    await session.keepPhoto(visit);
+    await prepareVisit(phone);
+    device.advanceClock(8 * DAY_MS);
+    await pruneOldVisits(session, await session.downloadPlan());
+    return device.files.size;
+  }
+
+  async function closeAndSend({ session, visit }) {
+    await saveCheckOut(session.localStore, session.getDetail(visit), buildFix());
+    await session.syncEngine.flush();
+  }
+
+  it('deletes its files once it is closed and sent', async () => {
+    expect(await countFilesAfterPruning(closeAndSend)).toBe(0);
+  });
+
+  it('keeps it while it has unsent entries', async () => {
+    expect(await countFilesAfterPruning(() => undefined)).toBe(1);
+  });
+
+  it('keeps it while it is open', async () => {
+    expect(await countFilesAfterPruning(({ session }) => session.syncEngine.flush())).toBe(1);
+  });
+
+  it('keeps it while it has a draft', async () => {
+    const fileCount = await countFilesAfterPruning(async (phone) => {
+      const { session, visit, template } = phone;
+      await saveDraft(
+        session.localStore,
+        { detail: session.getDetail(visit), template },
+        { price: '1' },
+      );
+      await closeAndSend(phone);
+    });
+
+    expect(fileCount).toBe(1);
+  });
+});
