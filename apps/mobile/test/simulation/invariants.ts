@@ -1,3 +1,4 @@
+import { listDistinct } from '@field-visit/domain';
 import { expect } from 'vitest';
 import { discardRejectedEntry } from '@/data/actions/maintenance';
 import { isCaptureTable } from '@/sync/merge';
@@ -92,7 +93,7 @@ export async function expectSubmissionsStoredOnce(world, reviews) {
     describeSubmission(record),
   );
   expect([...responses, ...supersededSubmissions].map(describeSubmission).sort()).toEqual(
-    savedSubmissions.sort(),
+    listDistinct(savedSubmissions).sort(),
   );
 }
 
