@@ -92,7 +92,7 @@ const conditionSchema = buildObjectSchema({
     return sourceAnswers.length === 0 || sourceAnswers.includes(condition.answer);
   });
 
-const questionSchema = buildObjectSchema({
+export const questionSchema = buildObjectSchema({
   id: questionIdSchema.required(),
   type: buildEnumSchema(QUESTION_TYPES).required(),
   label: buildRequiredTextSchema(MAX_LABEL_LENGTH),

@@ -1,3 +1,4 @@
+import { archive } from './archive';
 import { camera } from './camera';
 import { common } from './common';
 import { dataSaver } from './data-saver';
@@ -7,6 +8,7 @@ import { library } from './library';
 import { location } from './location';
 import { media } from './media';
 import { missedVisit } from './missed-visit';
+import { products } from './products';
 import { profile } from './profile';
 import { signIn } from './sign-in';
 import { status } from './status';
@@ -14,11 +16,13 @@ import { stores } from './stores';
 import { survey } from './survey';
 import { syncQueue } from './sync-queue';
 import { tabs } from './tabs';
+import { templates } from './templates';
 import { today } from './today';
 import { validation } from './validation';
 import { visit } from './visit';
 
 export const en = {
+  archive,
   camera,
   common,
   dataSaver,
@@ -28,6 +32,7 @@ export const en = {
   location,
   media,
   missedVisit,
+  products,
   profile,
   signIn,
   status,
@@ -35,6 +40,7 @@ export const en = {
   survey,
   syncQueue,
   tabs,
+  templates,
   today,
   validation,
   visit,

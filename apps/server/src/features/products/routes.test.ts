@@ -1,4 +1,4 @@
-import { buildProduct } from '@field-visit/domain/test';
+import { buildQuestionProduct } from '@field-visit/domain/test';
 import { describe, expect, it } from 'vitest';
 import { createTeam, sendRecord } from '../../../test/factories';
 import { setUpTestServer } from '../../../test/set-up-test-server';
@@ -13,7 +13,7 @@ async function findProduct(supervisor, productId) {
 describe('the product catalog', () => {
   it('stores trimmed text, and blank text as null', async () => {
     const { supervisor } = await createTeam(api);
-    const product = buildProduct({ name: ' Brisal Lime ', code: '  ', barcode: '0012345' });
+    const product = buildQuestionProduct({ name: ' Brisal Lime ', code: '  ', barcode: '0012345' });
 
     await supervisor.saveRecords('products', [product]);
 
@@ -27,7 +27,7 @@ describe('the product catalog', () => {
 
   it('still lists a product after it is archived', async () => {
     const { supervisor } = await createTeam(api);
-    const product = buildProduct();
+    const product = buildQuestionProduct();
     await supervisor.saveRecords('products', [product]);
 
     await supervisor.saveRecords('products', [{ ...product, archived: true }]);
@@ -43,14 +43,18 @@ describe('the product catalog', () => {
   ])('names %s when it is invalid', async (field, value) => {
     const { supervisor } = await createTeam(api);
 
-    const result = await sendRecord(supervisor, 'products', buildProduct({ [field]: value }));
+    const result = await sendRecord(
+      supervisor,
+      'products',
+      buildQuestionProduct({ [field]: value }),
+    );
 
     expect(result).toMatchObject({ status: 400, error: { details: { field } } });
   });
 
   it('refuses an edit that would overwrite another supervisor’s', async () => {
     const [first, second] = [await createTeam(api), await createTeam(api)];
-    const product = buildProduct();
+    const product = buildQuestionProduct();
     await first.supervisor.saveRecords('products', [product]);
 
     const result = await sendRecord(second.supervisor, 'products', { ...product, name: 'Other' });
@@ -61,7 +65,7 @@ describe('the product catalog', () => {
   it('refuses a promoter’s edit', async () => {
     const { promoter } = await createTeam(api);
 
-    expect((await sendRecord(promoter, 'products', buildProduct())).status).toBe(403);
+    expect((await sendRecord(promoter, 'products', buildQuestionProduct())).status).toBe(403);
   });
 
   it('refuses a promoter’s read', async () => {

@@ -1,0 +1,1 @@
+export { ProductEditor as default } from '@/features/products/product-editor';

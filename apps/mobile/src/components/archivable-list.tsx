@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SectionHeader } from '@/ui/headers';
+import { LIST_CONTENT_STYLE } from '@/ui/screen';
+import { spacing } from '@/ui/tokens';
+import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
+
+interface Archivable {
+  id: string;
+  archived: boolean;
+}
+
+const SECTION_ITEM = 'archived-section';
+
+interface ArchivableListProps<Item> {
+  records: readonly Item[];
+  renderRow: (record: Item, hasDivider: boolean) => ReactElement;
+  describeCount: (count: number) => string;
+  emptyState: ReactElement;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** The active records, then the archived ones under a heading. */
+export function ArchivableList<Item extends Archivable>({
+  records,
+  renderRow,
+  describeCount,
+  emptyState,
+  onRefresh,
+}: ArchivableListProps<Item>) {
+  const { t } = useTranslation();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const { items, archivedCount } = useMemo(() => {
+    const archivedRecords = records.filter((record) => record.archived);
+    const listItems: (Item | typeof SECTION_ITEM)[] = records.filter((record) => !record.archived);
+    if (archivedRecords.length > 0) listItems.push(SECTION_ITEM);
+    return { items: listItems.concat(archivedRecords), archivedCount: archivedRecords.length };
+  }, [records]);
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => (item === SECTION_ITEM ? item : item.id)}
+      getItemType={(item) => typeof item}
+      renderItem={({ item, index }) =>
+        item === SECTION_ITEM ? (
+          <View style={index > 0 && styles.section}>
+            <SectionHeader title={t('archive.section')} trailing={describeCount(archivedCount)} />
+          </View>
+        ) : (
+          renderRow(item, index > 0 && items[index - 1] !== SECTION_ITEM)
+        )
+      }
+      ListEmptyComponent={emptyState}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={LIST_CONTENT_STYLE}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ section: { paddingTop: spacing.md } });

@@ -1,0 +1,58 @@
+import type { Question } from '@field-visit/domain';
+import Camera from 'lucide-react-native/icons/camera';
+import Check from 'lucide-react-native/icons/check';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { PhotoHandlers } from '@/components/survey-form/answer-input';
+import { createFormStore } from '@/components/survey-form/form-store';
+import { SurveyForm } from '@/components/survey-form/survey-form';
+import { Banner } from '@/ui/banner';
+import { SheetHeading } from '@/ui/bottom-sheet';
+import { Button, ButtonRow } from '@/ui/button';
+import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { GUTTER } from '@/ui/tokens';
+
+const NOTICE_ICONS = { photoNote: Camera, valid: Check };
+
+interface TemplatePreviewProps {
+  title: string;
+  questions: Question[];
+  onClose: () => void;
+}
+
+/** The promoter's own form, with answers that are never saved. */
+export function TemplatePreview({ title, questions, onClose }: TemplatePreviewProps) {
+  const { t } = useTranslation();
+  const [form] = useState(() => createFormStore({ questions, values: {}, mediaItems: [] }));
+  const [notice, setNotice] = useState<keyof typeof NOTICE_ICONS | null>(null);
+  const photoHandlers = useMemo((): PhotoHandlers => {
+    const showPhotoNote = () => setNotice('photoNote');
+    return { onAdd: showPhotoNote, onOpen: showPhotoNote };
+  }, []);
+
+  return (
+    <Column isFlexible gap="md">
+      <Column>
+        <SheetHeading title={title} />
+        <Text variant="bodySmall" color="textSecondary">
+          {t('templates.preview.note')}
+        </Text>
+      </Column>
+      <Column isFlexible style={styles.form}>
+        <SurveyForm form={form} photoHandlers={photoHandlers} />
+      </Column>
+      {notice && <Banner icon={NOTICE_ICONS[notice]} title={t(`templates.preview.${notice}`)} />}
+      <ButtonRow emphasis="last">
+        <Button variant="tonal" label={t('templates.preview.close')} onPress={onClose} />
+        <Button
+          label={t('templates.preview.check')}
+          onPress={() => setNotice(form.validateAnswers() ? 'valid' : null)}
+        />
+      </ButtonRow>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ form: { marginHorizontal: -GUTTER } });
