@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createHttpAuthClient } from '@/api/http-auth-client';
+import { createWebSocketChannel } from '@/api/websocket-channel';
 import { App } from '@/app-root';
 import { createRuntime } from '@/data/runtime';
 import { createDeviceServices } from '@/device/device-services';
@@ -12,6 +13,7 @@ const runtime = createRuntime({
   ...endpoint,
   ...createDeviceServices(apiUrl),
   authClient: createHttpAuthClient(endpoint),
+  notificationChannel: createWebSocketChannel(apiUrl, (url) => new WebSocket(url)),
 });
 
 registerRootComponent(() => <App runtime={runtime} />);

@@ -1,4 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import type { OpenSocket } from '@/api/websocket-channel';
 import type { MediaUploader, NetworkMonitor, NetworkStatus } from '@/services/network';
 import type { DeviceConditions, DeviceControls } from './device-controls';
 
@@ -41,5 +42,21 @@ export function createFetchUploader(
       onProgress(1);
       return { status: response.status, body: await response.text() };
     },
+  };
+}
+
+/** `openRealSocket`, except that airplane mode closes its sockets. */
+export function createFakeSocketOpener(
+  controls: DeviceControls,
+  openRealSocket: OpenSocket,
+): OpenSocket {
+  return (url) => {
+    if (controls.getState().isAirplaneMode) throw new TypeError('Network request failed');
+    const socket = openRealSocket(url);
+    const unsubscribe = controls.subscribe(({ isAirplaneMode }) => {
+      if (isAirplaneMode) socket.close();
+    });
+    socket.addEventListener('close', unsubscribe);
+    return socket;
   };
 }

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@field-visit/domain';
 import { createHttpAuthClient } from '@/api/http-auth-client';
+import { createWebSocketChannel, type OpenSocket } from '@/api/websocket-channel';
 import type { Services } from '@/services/services';
 import { version } from '../package.json';
 import type { DeviceControls } from './device-controls';
@@ -7,7 +8,12 @@ import { createFakeCamera, createFakeCameraView, type CameraScene } from './fake
 import { createFakeFiles, type BlobStore, type BlobUris } from './fake-files';
 import { createFakeLocation } from './fake-location';
 import { createFakeMapView } from './fake-map';
-import { createFakeFetch, createFakeNetwork, createFetchUploader } from './fake-network';
+import {
+  createFakeFetch,
+  createFakeNetwork,
+  createFakeSocketOpener,
+  createFetchUploader,
+} from './fake-network';
 import { createFakeSecureStorage } from './fake-storage';
 
 /** What a browser or a test runner provides in place of a phone. */
@@ -15,6 +21,7 @@ export interface FakeHost extends Pick<
   Services,
   'apiUrl' | 'fetch' | 'storage' | 'clock' | 'createId' | 'videos' | 'VideoPlayer'
 > {
+  openSocket: OpenSocket;
   controls: DeviceControls;
   blobs: BlobStore;
   blobUris: BlobUris;
@@ -37,6 +44,10 @@ export function createFakeServices(host: FakeHost): Services {
     authClient: createHttpAuthClient({ apiUrl, fetch }),
     mediaUploader: createFetchUploader(fetch, (uri) => blobUris.readUri(uri)),
     network: createFakeNetwork(controls),
+    notificationChannel: createWebSocketChannel(
+      apiUrl,
+      createFakeSocketOpener(controls, host.openSocket),
+    ),
     secureStorage: createFakeSecureStorage(storage),
     files: createFakeFiles(controls, host.blobs, blobUris),
     location: createFakeLocation(controls, clock, () => currentStore.coordinates),

@@ -32,6 +32,7 @@ export function createDevice(conditions = {}, hostOverrides = {}) {
   const services = createFakeServices({
     apiUrl: api.apiUrl,
     fetch: api.fetch,
+    openSocket: (url) => new globalThis.nodeGlobals.WebSocket(url),
     storage: createFakeStorage(storedValues),
     clock: { getNow: () => new Date(Date.now() + clockOffsetMs) },
     createId: randomUUID,

@@ -48,6 +48,7 @@ export function createBrowserServices(controls: DeviceControls): Services {
   return createFakeServices({
     apiUrl: localStorage.getItem('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? '',
     fetch: (input, init) => fetch(input, init),
+    openSocket: (url) => new WebSocket(url),
     storage: createAsyncStorage('field-visit'),
     clock: { getNow: () => new Date() },
     createId: () => crypto.randomUUID(),

@@ -16,6 +16,7 @@ import { registerTemplateRoutes } from './features/templates/routes';
 import { registerVisitRoutes } from './features/visits/routes';
 import { handleError, handleUnknownRoute } from './http/error-handler';
 import { compileValidator, type Server, type YupTypeProvider } from './http/validation';
+import { registerNotificationRoutes, registerNotificationSocket } from './notifications/routes';
 
 const MAX_BODY_BYTES = 64 * 1024;
 
@@ -41,6 +42,7 @@ export async function buildServer(
   await server.register(compressPlugin, { encodings: ['gzip'], globalDecompression: false });
   await server.register(jwtPlugin, { secret: dependencies.config.jwtSecret });
 
+  await registerNotificationSocket(server, dependencies);
   registerHealthRoutes(server, dependencies);
   registerSignInRoutes(server, dependencies);
 
@@ -48,6 +50,7 @@ export async function buildServer(
     authenticatedScope.addHook('onRequest', createAuthenticationHook(dependencies.database));
     registerAccountRoutes(authenticatedScope, dependencies);
     registerSyncRoutes(authenticatedScope, dependencies);
+    registerNotificationRoutes(authenticatedScope, dependencies);
     registerPlanRoutes(authenticatedScope, dependencies);
     registerVisitRoutes(authenticatedScope, dependencies);
     registerStoreRoutes(authenticatedScope, dependencies);

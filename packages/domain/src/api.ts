@@ -14,6 +14,7 @@ import type {
 } from './entities';
 import type { ErrorBody } from './errors';
 import type { VisitFlag } from './flags';
+import type { UserNotification } from './notifications';
 import type { PreviousAnswers } from './previous-answers';
 
 export interface SessionUser extends User {
@@ -36,6 +37,7 @@ export interface SyncRecords {
   media_items: MediaItem;
   missed_visit_reports: MissedVisitReport;
   products: Product;
+  notifications: UserNotification;
   stores: Store;
   survey_templates: SurveyTemplate;
   visits: Visit;

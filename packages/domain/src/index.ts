@@ -21,6 +21,7 @@ export * from './schemas/captures';
 export * from './schemas/fields';
 export * from './schemas/missed-visit';
 export * from './schemas/product';
+export * from './schemas/notifications';
 export * from './schemas/requests';
 export * from './schemas/store';
 export * from './schemas/template';

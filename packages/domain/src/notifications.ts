@@ -8,8 +8,6 @@ export interface PlanChangeData {
   storeName: string;
   planDate: CalendarDate;
   plannedTime: string | null;
-  /** The date of the latest changed visit. */
-  lastPlanDate: CalendarDate;
   addedCount: number;
   updatedCount: number;
   cancelledCount: number;
@@ -46,3 +44,13 @@ export type UserNotification = NotificationContent & {
   createdAt: Timestamp;
   readAt: Timestamp | null;
 };
+
+/** What the server sends on the socket. After `catch_up`, the client downloads what it missed. */
+export type SocketMessage = UserNotification | { type: 'pong' } | { type: 'catch_up' };
+
+export const SOCKET_CLOSE_CODES = {
+  unavailable: 1013,
+  invalidMessage: 4400,
+  unauthorized: 4401,
+  authenticationTimeout: 4408,
+} as const;

@@ -22,3 +22,7 @@ export function openOwnMediaItem({ id, visitId }: MediaItem): void {
 export function openImport(kind: 'stores' | 'products'): void {
   router.navigate({ pathname: '/import', params: { kind } });
 }
+
+export function openReview(visitId: string): void {
+  router.navigate(`/reviews/${visitId}`);
+}

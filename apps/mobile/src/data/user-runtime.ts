@@ -34,8 +34,16 @@ export async function openUserRuntime(
   });
 
   /** Downloads the snapshots that screens are showing, and marks the others as stale. */
-  function refreshSnapshots(): Promise<void> {
-    return queryClient.invalidateQueries({ queryKey: [SNAPSHOT_QUERY_KEY] });
+  async function refreshSnapshots(): Promise<void> {
+    const queryKey = [SNAPSHOT_QUERY_KEY];
+    // An invalidation does not restart a query's first download, which may predate the change.
+    const firstDownloads = queryClient
+      .getQueryCache()
+      .findAll({ queryKey, fetchStatus: 'fetching', predicate: ({ state }) => !state.data });
+    await queryClient.invalidateQueries({ queryKey });
+    await queryClient.invalidateQueries({
+      predicate: (query) => firstDownloads.includes(query) && query.state.status === 'success',
+    });
   }
 
   const syncEngine = createSyncEngine({

@@ -15,7 +15,7 @@ import { deviceVideos, NativeVideoPlayer } from './video';
 
 export function createDeviceServices(
   apiUrl: string,
-): Omit<Services, 'apiUrl' | 'fetch' | 'authClient'> {
+): Omit<Services, 'apiUrl' | 'fetch' | 'authClient' | 'notificationChannel'> {
   // Mounting a map on Android without an API key crashes the app.
   const hasMapProvider =
     Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasAndroidMapsKey === true;

@@ -3,6 +3,7 @@ import type { CameraService, CameraViewProps, ImageProcessor } from './camera';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map';
 import type { AuthClient, MediaUploader, NetworkMonitor } from './network';
+import type { NotificationChannel } from './notifications';
 import type { FileStorage, KeyValueStorage, SecureStorage } from './storage';
 import type { VideoPlayerProps, VideoProcessor } from './video';
 
@@ -18,6 +19,7 @@ export interface Services {
   authClient: AuthClient;
   mediaUploader: MediaUploader;
   network: NetworkMonitor;
+  notificationChannel: NotificationChannel;
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   files: FileStorage;

@@ -41,20 +41,21 @@ async function loadStoreNames(database: Database, changes: readonly VisitChange[
 }
 
 function buildPlanNotification(
-  sortedChanges: VisitChange[],
+  changes: VisitChange[],
   storeNames: Map<string, string>,
 ): NotificationContent {
-  const { visit } = sortedChanges[0]!;
+  const { visit } = changes.reduce((earliest, change) =>
+    buildSortKey(change) < buildSortKey(earliest) ? change : earliest,
+  );
   const countChanges = (kind: VisitChangeKind) =>
-    sortedChanges.filter((change) => change.kind === kind).length;
+    changes.filter((change) => change.kind === kind).length;
   return {
-    type: countChanges('added') === sortedChanges.length ? 'new_assignment' : 'plan_changed',
+    type: countChanges('added') === changes.length ? 'new_assignment' : 'plan_changed',
     data: {
       visitId: visit.id,
-      storeName: storeNames.get(visit.storeId)!,
+      storeName: storeNames.get(visit.storeId) ?? '',
       planDate: visit.planDate,
       plannedTime: visit.plannedTime,
-      lastPlanDate: sortedChanges.at(-1)!.visit.planDate,
       addedCount: countChanges('added'),
       updatedCount: countChanges('updated'),
       cancelledCount: countChanges('cancelled'),
@@ -71,13 +72,11 @@ export async function notifyVisitChanges(
   actorId: string | null,
   changes: readonly VisitChange[],
 ): Promise<void> {
-  const sortedChanges = listNetChanges(changes)
-    .filter(({ visit }) => visit.promoterId !== actorId)
-    .sort((first, second) => buildSortKey(first).localeCompare(buildSortKey(second)));
-  if (sortedChanges.length === 0) return;
+  const netChanges = listNetChanges(changes).filter(({ visit }) => visit.promoterId !== actorId);
+  if (netChanges.length === 0) return;
 
-  const storeNames = await loadStoreNames(transaction, sortedChanges);
-  const changesByPromoterId = groupBy(sortedChanges, ({ visit }) => visit.promoterId);
+  const storeNames = await loadStoreNames(transaction, netChanges);
+  const changesByPromoterId = groupBy(netChanges, ({ visit }) => visit.promoterId);
   await insertNotifications(
     transaction,
     [...changesByPromoterId].map(([userId, promoterChanges]) => ({

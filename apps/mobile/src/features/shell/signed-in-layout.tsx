@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { Session } from '@/api/session-manager';
 import { SessionContext, useRuntime, UserRuntimeContext } from '@/data/contexts';
@@ -9,6 +9,11 @@ import { PlanProvider } from '@/data/plan-provider';
 import { useAutomaticSync } from '@/data/use-automatic-sync';
 import { StorageGate } from './storage-gate';
 
+interface SignedInLayoutProps {
+  /** Drawn above every signed-in screen. */
+  overlay: ReactNode;
+}
+
 /** A component of its own, so that what these hooks observe does not re-render the navigator. */
 function BackgroundWork() {
   useAutomaticSync();
@@ -16,7 +21,7 @@ function BackgroundWork() {
   return null;
 }
 
-function UserScope({ session }: { session: Session }) {
+function UserScope({ session, overlay }: SignedInLayoutProps & { session: Session }) {
   const { getUserRuntime } = useRuntime();
   const userId = session.user.id;
   const loadUserRuntime = useCallback(() => getUserRuntime(userId), [getUserRuntime, userId]);
@@ -29,6 +34,7 @@ function UserScope({ session }: { session: Session }) {
               <PlanProvider>
                 <BackgroundWork />
                 <Stack screenOptions={{ headerShown: false }} />
+                {overlay}
               </PlanProvider>
             </QueryClientProvider>
           </UserRuntimeContext>
@@ -38,7 +44,7 @@ function UserScope({ session }: { session: Session }) {
   );
 }
 
-export function SignedInLayout() {
+export function SignedInLayout({ overlay }: SignedInLayoutProps) {
   const session = useStore(useRuntime().sessions.state, (state) => state.session);
-  return session && <UserScope key={session.user.id} session={session} />;
+  return session && <UserScope key={session.user.id} session={session} overlay={overlay} />;
 }

@@ -9,6 +9,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/data/contexts';
+import { useNotifications } from '@/data/notifications';
 import { TabBar } from '@/ui/tab-bar';
 
 const TAB_ICONS = {
@@ -30,12 +31,14 @@ const TAB_NAMES: Record<UserRole, (keyof typeof TAB_ICONS)[]> = {
 function RoleTabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { role } = useSession().user;
+  const { unreadNotifications } = useNotifications();
   return (
     <TabBar
       tabs={TAB_NAMES[role].map((name) => ({
         name,
         label: t(`tabs.${name}`),
         icon: TAB_ICONS[name],
+        badgeCount: name === 'inbox' ? unreadNotifications.length : 0,
       }))}
       activeName={state.routes[state.index]?.name}
       onSelect={(name) => navigation.navigate(name)}

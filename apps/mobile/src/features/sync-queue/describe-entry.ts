@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Inbox from 'lucide-react-native/icons/inbox';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -51,6 +52,12 @@ export function describeEntry(
     }
     case 'products':
       return { title: entry.record.name, context: t('syncQueue.entry.product'), icon: Package };
+    case 'notifications':
+      return {
+        title: t('notifications.readEntry'),
+        context: entry.record.data.storeName,
+        icon: Inbox,
+      };
     case 'stores':
       return { title: entry.record.name, context: t('syncQueue.entry.store'), icon: Store };
     case 'survey_templates':

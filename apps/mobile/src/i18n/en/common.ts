@@ -30,5 +30,6 @@ export const common = {
   crashTitle: 'Something went wrong',
   crashMessage: 'Everything you saved is still on this phone.',
   visitGoneTitle: 'This visit is not in your plan',
-  visitGoneMessage: 'Your supervisor may have moved it to another date.',
+  visitGoneMessage:
+    'This phone shows the past week and the next two. The visit is on another date, or your supervisor has moved it.',
 };

@@ -7,6 +7,7 @@ import { format } from './format';
 import { library } from './library';
 import { location } from './location';
 import { media } from './media';
+import { notifications } from './notifications';
 import { missedVisit } from './missed-visit';
 import { products } from './products';
 import { profile } from './profile';
@@ -31,6 +32,7 @@ export const en = {
   library,
   location,
   media,
+  notifications,
   missedVisit,
   products,
   profile,

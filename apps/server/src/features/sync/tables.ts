@@ -1,4 +1,5 @@
 import { ApiError, type SyncEntry } from '@field-visit/domain';
+import { markNotificationRead } from '../../notifications/edits';
 import { attendanceTable } from '../captures/attendances';
 import type { CaptureTable } from '../captures/capture-table';
 import { missedVisitReportTable } from '../captures/missed-visit-reports';
@@ -21,6 +22,7 @@ export const CAPTURE_TABLES: CaptureTable[] = [
 /** Keyed by `op` and `table`. */
 export const EDIT_HANDLERS = new Map<string, EditHandler>([
   ['upsert products', upsertProduct],
+  ['upsert notifications', markNotificationRead],
   ['upsert stores', upsertStore],
   ['upsert survey_templates', upsertTemplate],
   ['upsert visits', upsertVisit],
