@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { readConfig } from './config';
+import { readConfig, readMailConfig } from './config';
 
 const ENVIRONMENT = {
   DATABASE_URL: 'postgres://localhost/field_visit',
@@ -17,5 +17,14 @@ describe('readConfig', () => {
     ['CURRENCY', 'pesos'],
   ])('names %s when its value is %s', (name, value) => {
     expect(() => readConfig({ ...ENVIRONMENT, [name]: value })).toThrow(name);
+  });
+});
+
+describe('readMailConfig', () => {
+  it.each([
+    ['SMTP_URL', { SMTP_URL: 'mail.example.com:587', MAIL_FROM: 'no-reply@example.com' }],
+    ['MAIL_FROM', { SMTP_URL: 'smtps://mail.example.com' }],
+  ])('names %s in %o', (name, environment) => {
+    expect(() => readMailConfig(environment)).toThrow(name);
   });
 });

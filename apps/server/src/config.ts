@@ -13,6 +13,11 @@ export interface Config {
   currency: string;
 }
 
+export interface MailConfig {
+  smtpUrl: string;
+  from: string;
+}
+
 export function getRequiredVariable(environment: NodeJS.ProcessEnv, name: string): string {
   const value = environment[name];
   if (!value) throw new Error(`The environment variable ${name} is required`);
@@ -49,6 +54,16 @@ function readCurrency({ CURRENCY = 'USD' }: NodeJS.ProcessEnv): string {
     throw new Error(`CURRENCY must be an ISO 4217 code such as MXN, received "${CURRENCY}"`);
   }
   return CURRENCY;
+}
+
+/** Null when `SMTP_URL` is not set. The error omits the value, which may hold a password. */
+export function readMailConfig(environment: NodeJS.ProcessEnv): MailConfig | null {
+  const smtpUrl = environment.SMTP_URL;
+  if (!smtpUrl) return null;
+  if (!/^smtps?:\/\/./.test(smtpUrl) || !URL.canParse(smtpUrl)) {
+    throw new Error('SMTP_URL must be a URL that starts with smtp:// or smtps://');
+  }
+  return { smtpUrl, from: getRequiredVariable(environment, 'MAIL_FROM') };
 }
 
 export function readConfig(environment: NodeJS.ProcessEnv): Config {

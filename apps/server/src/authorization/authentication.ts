@@ -1,5 +1,5 @@
 import { ApiError, type UserRole } from '@field-visit/domain';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyContextConfig, FastifyInstance, FastifyRequest } from 'fastify';
 import type { Database } from '../database/connection';
 
 export interface AccessTokenClaims {
@@ -23,6 +23,13 @@ declare module '@fastify/jwt' {
   }
 }
 
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Opens the route to a user who has signed in with a code and not yet chosen a password. */
+    acceptsSignInCode?: boolean;
+  }
+}
+
 function verifyAccessToken(jwt: FastifyInstance['jwt'], accessToken: string): AccessTokenClaims {
   try {
     return jwt.verify<AccessTokenClaims>(accessToken);
@@ -36,22 +43,31 @@ export async function requireActor(
   database: Database,
   jwt: FastifyInstance['jwt'],
   accessToken: string,
+  { acceptsSignInCode = false }: FastifyContextConfig = {},
 ): Promise<Actor> {
   const claims = verifyAccessToken(jwt, accessToken);
   const user = await database
     .selectFrom('users')
     .leftJoin('sessions', (join) => join.on('sessions.id', '=', claims.sid))
-    .select(['users.role', 'users.active', 'sessions.id as sessionId'])
+    .select(['users.role', 'users.active', 'users.mustChangePassword', 'sessions.id as sessionId'])
     .where('users.id', '=', claims.sub)
     .executeTakeFirst();
   if (user?.active === false) throw new ApiError('account_disabled', 'The account is disabled');
   if (!user?.sessionId) throw new ApiError('unauthorized', 'The session has ended');
+  if (user.mustChangePassword && !acceptsSignInCode) {
+    throw new ApiError('password_change_required', 'Choose a password with POST /auth/password');
+  }
   return { id: claims.sub, role: user.role, sessionId: user.sessionId };
 }
 
 export function createAuthenticationHook(database: Database) {
   return async (request: FastifyRequest): Promise<void> => {
     const accessToken = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    request.user = await requireActor(database, request.server.jwt, accessToken);
+    request.user = await requireActor(
+      database,
+      request.server.jwt,
+      accessToken,
+      request.routeOptions.config,
+    );
   };
 }

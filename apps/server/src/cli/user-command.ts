@@ -1,14 +1,19 @@
 import { text } from 'node:stream/consumers';
+import type { User } from '@field-visit/domain';
 import { Command } from 'commander';
+import { readMailConfig } from '../config';
 import {
   createUser,
+  createUserWithSignInCode,
   disableUser,
   enableUser,
+  issueSignInCode,
   listAccounts,
   resetPassword,
   updateProfile,
   type Profile,
 } from '../features/users/administration';
+import { deliverSignInCode } from './deliver-sign-in-code';
 import { formatTable } from './format-table';
 import { runWithDatabase } from './run-with-database';
 
@@ -16,14 +21,35 @@ interface UsernameOption {
   username: string;
 }
 
+interface PasswordOptions extends UsernameOption {
+  passwordStdin?: boolean;
+}
+
+const PASSWORD_STDIN_HELP =
+  'read a password from standard input, instead of issuing a sign-in code';
+
 async function readPassword(): Promise<string> {
   return (await text(process.stdin)).replace(/\r?\n$/, '');
 }
 
-async function runCreate(options: UsernameOption & Profile): Promise<void> {
-  const password = await readPassword();
-  const user = await runWithDatabase((database) => createUser(database, { ...options, password }));
-  console.log(`Created ${user.role} ${user.username} with id ${user.id}`);
+function printCreatedUser({ role, username, id }: User): void {
+  console.log(`Created ${role} ${username} with id ${id}`);
+}
+
+async function runCreate({ passwordStdin, ...account }: PasswordOptions & Profile): Promise<void> {
+  if (passwordStdin) {
+    const password = await readPassword();
+    printCreatedUser(
+      await runWithDatabase((database) => createUser(database, { ...account, password })),
+    );
+    return;
+  }
+  const mailConfig = readMailConfig(process.env);
+  const issuedCode = await runWithDatabase((database) =>
+    createUserWithSignInCode(database, account),
+  );
+  printCreatedUser(issuedCode.user);
+  await deliverSignInCode(mailConfig, issuedCode);
 }
 
 async function runList(): Promise<void> {
@@ -59,9 +85,15 @@ async function runEnable({ username }: UsernameOption): Promise<void> {
   console.log(`Enabled ${username}`);
 }
 
-async function runResetPassword({ username }: UsernameOption): Promise<void> {
-  const password = await readPassword();
-  await runWithDatabase((database) => resetPassword(database, username, password));
+async function runResetPassword({ username, passwordStdin }: PasswordOptions): Promise<void> {
+  if (passwordStdin) {
+    const password = await readPassword();
+    await runWithDatabase((database) => resetPassword(database, username, password));
+  } else {
+    const mailConfig = readMailConfig(process.env);
+    const issuedCode = await runWithDatabase((database) => issueSignInCode(database, username));
+    await deliverSignInCode(mailConfig, issuedCode);
+  }
   console.log(`Reset the password of ${username} and ended their sessions`);
 }
 
@@ -78,7 +110,7 @@ export function buildUserCommand(): Command {
     .requiredOption('--role <role>', 'promoter or supervisor')
     .option('--supervisor <username>', 'who plans and reviews their visits')
     .option('--email <address>', 'their email address')
-    .requiredOption('--password-stdin', 'read the password from standard input')
+    .option('--password-stdin', PASSWORD_STDIN_HELP)
     .action(runCreate);
   userCommand.command('list').description('list all accounts').action(runList);
   addAccountCommand('update', 'change an account')
@@ -90,7 +122,7 @@ export function buildUserCommand(): Command {
   addAccountCommand('disable', 'block an account and end its sessions').action(runDisable);
   addAccountCommand('enable', 'unblock an account').action(runEnable);
   addAccountCommand('reset-password', 'replace a password and end its sessions')
-    .requiredOption('--password-stdin', 'read the password from standard input')
+    .option('--password-stdin', PASSWORD_STDIN_HELP)
     .action(runResetPassword);
   return userCommand;
 }

@@ -25,7 +25,14 @@ interface UserTable extends WithDefaults<User, 'id' | 'active'> {
   email: string | null;
   passwordHash: string;
   mustChangePassword: Generated<boolean>;
+  signInCodeExpiresAt: Timestamp | null;
   lastSyncAt: Timestamp | null;
+}
+
+interface PasswordFailureTable {
+  usernameHash: string;
+  failureCount: number;
+  windowEndsAt: Timestamp;
 }
 
 interface SessionTable {
@@ -91,6 +98,7 @@ interface PushTokenTable {
 export interface Tables {
   users: UserTable;
   sessions: SessionTable;
+  passwordFailures: PasswordFailureTable;
   stores: WithDefaults<Store, 'createdAt' | 'updatedAt'>;
   products: WithDefaults<Product, 'archived' | 'updatedAt'>;
   surveyTemplates: SurveyTemplateTable;

@@ -28,6 +28,8 @@ export function handleError(error: unknown, request: FastifyRequest, reply: Fast
   const apiError = isBodyTooLarge(error)
     ? new ApiError('limit_exceeded', `body must have at most ${limit} bytes`, { limit })
     : toApiError(error, request.log);
+  const retryAfterS = apiError.details?.retryAfterS;
+  if (retryAfterS !== undefined) void reply.header('retry-after', retryAfterS);
   void reply.status(apiError.status).type('application/json').send(apiError.toBody());
 }
 

@@ -26,7 +26,8 @@ export const newPasswordSchema = passwordSchema.test({
   name: 'minLength',
   message: `must have at least ${MIN_PASSWORD_LENGTH} characters`,
   params: { limit: MIN_PASSWORD_LENGTH },
-  test: (password) => password.length >= MIN_PASSWORD_LENGTH,
+  test: (password: string | undefined) =>
+    password === undefined || password.length >= MIN_PASSWORD_LENGTH,
 });
 
 export const loginRequestSchema = buildObjectSchema({
@@ -39,7 +40,8 @@ export const refreshRequestSchema = buildObjectSchema({
 });
 
 export const passwordRequestSchema = buildObjectSchema({
-  currentPassword: passwordSchema,
+  /** Not needed in a session that a sign-in code started. */
+  currentPassword: buildTextSchema(MAX_PASSWORD_LENGTH),
   newPassword: newPasswordSchema,
 });
 

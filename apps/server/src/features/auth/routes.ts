@@ -7,15 +7,9 @@ import {
 } from '@field-visit/domain';
 import type { Dependencies } from '../../dependencies';
 import type { Server } from '../../http/validation';
-import { findCredentials, getPasswordHash, getSessionUser, updateUser } from '../users/queries';
-import { hashPassword, verifyPassword } from './passwords';
-import {
-  createSession,
-  deleteSession,
-  deleteUserSessions,
-  extendSession,
-  type Session,
-} from './sessions';
+import { getSessionUser } from '../users/queries';
+import { changePassword, signIn } from './credentials';
+import { deleteSession, extendSession, type Session } from './sessions';
 
 const ACCESS_TOKEN_LIFETIME = '15m';
 
@@ -33,13 +27,7 @@ export function registerSignInRoutes(server: Server, { config, database }: Depen
   }
 
   server.post('/auth/login', { schema: { body: loginRequestSchema } }, async ({ body }) => {
-    const credentials = await findCredentials(database, body.username);
-    const isPasswordCorrect = await verifyPassword(credentials?.passwordHash, body.password);
-    if (!credentials || !isPasswordCorrect) {
-      throw new ApiError('invalid_credentials', 'Incorrect username or password.');
-    }
-    if (!credentials.active) throw new ApiError('account_disabled', 'Account disabled.');
-    return buildSessionResponse(await createSession(database, credentials.id));
+    return buildSessionResponse(await signIn(database, body.username, body.password));
   });
 
   server.post('/auth/refresh', { schema: { body: refreshRequestSchema } }, async ({ body }) => {
@@ -63,18 +51,9 @@ export function registerSignInRoutes(server: Server, { config, database }: Depen
 export function registerAccountRoutes(server: Server, { database }: Dependencies): void {
   server.post(
     '/auth/password',
-    { schema: { body: passwordRequestSchema } },
+    { schema: { body: passwordRequestSchema }, config: { acceptsSignInCode: true } },
     async ({ user, body }, reply) => {
-      if (!(await verifyPassword(await getPasswordHash(database, user.id), body.currentPassword))) {
-        throw new ApiError('incorrect_password', 'currentPassword is incorrect', {
-          field: 'currentPassword',
-        });
-      }
-      const passwordHash = await hashPassword(body.newPassword);
-      await database.transaction().execute(async (transaction) => {
-        await updateUser(transaction, user.id, { passwordHash, mustChangePassword: false });
-        await deleteUserSessions(transaction, user.id, user.sessionId);
-      });
+      await changePassword(database, user, body);
       return reply.status(204).send();
     },
   );

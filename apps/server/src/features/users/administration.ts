@@ -11,8 +11,17 @@ import {
 } from '@field-visit/domain';
 import type { Database } from '../../database/connection';
 import { hashPassword } from '../auth/passwords';
+import { clearPasswordFailures } from '../auth/rate-limit';
 import { deleteUserSessions } from '../auth/sessions';
-import { findCredentials, normalizeUsername, updateUser, USER_COLUMNS } from './queries';
+import { generateSignInCode, normalizeSignInCode, type SignInCode } from '../auth/sign-in-codes';
+import {
+  findCredentials,
+  getUser,
+  normalizeUsername,
+  updateUser,
+  USER_COLUMNS,
+  type Credentials,
+} from './queries';
 
 /** `supervisor` is a username. An empty `supervisor` or `email` clears the field. */
 export interface Profile {
@@ -21,6 +30,19 @@ export interface Profile {
   supervisor?: string;
   email?: string;
 }
+
+export type NewAccount = Profile & { username: string };
+
+/** Only its hash is stored, so this is the one chance to hand the code over. */
+export interface IssuedSignInCode extends SignInCode {
+  user: User;
+  email: string | null;
+}
+
+type SecretColumns = Pick<
+  Credentials,
+  'passwordHash' | 'mustChangePassword' | 'signInCodeExpiresAt'
+>;
 
 const profileSchema = buildObjectSchema({
   fullName: buildRequiredTextSchema(MAX_NAME_LENGTH),
@@ -47,14 +69,21 @@ async function findSupervisorId(database: Database, username: string | undefined
   return id;
 }
 
-function hashNewPassword(password: string): Promise<string> {
+async function buildPasswordColumns(password: string): Promise<SecretColumns> {
   parseInput(passwordSchema, { password });
-  return hashPassword(password);
+  const passwordHash = await hashPassword(password);
+  return { passwordHash, mustChangePassword: false, signInCodeExpiresAt: null };
 }
 
-export async function createUser(
+async function buildSignInCodeColumns({ code, expiresAt }: SignInCode): Promise<SecretColumns> {
+  const passwordHash = await hashPassword(normalizeSignInCode(code));
+  return { passwordHash, mustChangePassword: true, signInCodeExpiresAt: expiresAt };
+}
+
+async function insertUser(
   database: Database,
-  account: Profile & { username: string; password: string },
+  account: NewAccount,
+  secretColumns: SecretColumns,
 ): Promise<User> {
   const { username } = parseInput(usernameSchema, {
     username: normalizeUsername(account.username),
@@ -68,13 +97,29 @@ export async function createUser(
       role,
       email: email || null,
       supervisorId: await findSupervisorId(database, account.supervisor),
-      passwordHash: await hashNewPassword(account.password),
+      ...secretColumns,
     })
     .onConflict((conflict) => conflict.column('username').doNothing())
     .returning(USER_COLUMNS)
     .executeTakeFirst();
   if (!user) throw new Error(`The username "${username}" is already in use`);
   return user;
+}
+
+export async function createUser(
+  database: Database,
+  account: NewAccount & { password: string },
+): Promise<User> {
+  return insertUser(database, account, await buildPasswordColumns(account.password));
+}
+
+export async function createUserWithSignInCode(
+  database: Database,
+  account: NewAccount,
+): Promise<IssuedSignInCode> {
+  const signInCode = generateSignInCode();
+  const user = await insertUser(database, account, await buildSignInCodeColumns(signInCode));
+  return { ...signInCode, user, email: account.email || null };
 }
 
 export function listAccounts(database: Database) {
@@ -130,15 +175,30 @@ export async function disableUser(database: Database, username: string): Promise
   });
 }
 
+function replaceSecret(database: Database, account: Credentials, secretColumns: SecretColumns) {
+  return database.transaction().execute(async (transaction) => {
+    await updateUser(transaction, account.id, secretColumns);
+    await deleteUserSessions(transaction, account.id);
+    await clearPasswordFailures(transaction, account.username);
+  });
+}
+
 export async function resetPassword(
   database: Database,
   username: string,
   password: string,
 ): Promise<void> {
-  const { id } = await getAccount(database, username);
-  const passwordHash = await hashNewPassword(password);
-  await database.transaction().execute(async (transaction) => {
-    await updateUser(transaction, id, { passwordHash });
-    await deleteUserSessions(transaction, id);
-  });
+  const account = await getAccount(database, username);
+  await replaceSecret(database, account, await buildPasswordColumns(password));
+}
+
+/** Replaces the user's password, or their earlier code, and ends their sessions. */
+export async function issueSignInCode(
+  database: Database,
+  username: string,
+): Promise<IssuedSignInCode> {
+  const account = await getAccount(database, username);
+  const signInCode = generateSignInCode();
+  await replaceSecret(database, account, await buildSignInCodeColumns(signInCode));
+  return { ...signInCode, user: await getUser(database, account.id), email: account.email };
 }

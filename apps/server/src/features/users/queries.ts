@@ -17,21 +17,32 @@ export function normalizeUsername(username: string): string {
   return username.normalize('NFKC').trim().toLowerCase();
 }
 
+const CREDENTIAL_COLUMNS = [
+  'id',
+  'username',
+  'role',
+  'email',
+  'passwordHash',
+  'mustChangePassword',
+  'signInCodeExpiresAt',
+] as const;
+
+export type Credentials = Awaited<ReturnType<typeof getCredentials>>;
+
 export function findCredentials(database: Database, username: string) {
   return database
     .selectFrom('users')
-    .select(['id', 'role', 'active', 'passwordHash'])
+    .select(CREDENTIAL_COLUMNS)
     .where('username', '=', normalizeUsername(username))
     .executeTakeFirst();
 }
 
-export async function getPasswordHash(database: Database, userId: string): Promise<string> {
-  const { passwordHash } = await database
+export function getCredentials(database: Database, userId: string) {
+  return database
     .selectFrom('users')
-    .select('passwordHash')
+    .select(CREDENTIAL_COLUMNS)
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  return passwordHash;
 }
 
 export function getUser(database: Database, userId: string): Promise<User> {

@@ -1,0 +1,54 @@
+import { describe, expect, it } from 'vitest';
+import { signInUser } from '../../dev/api-client';
+import { createSignedInUser } from '../../test/factories';
+import { runAdmin } from '../../test/run-admin';
+import { setUpTestServer } from '../../test/set-up-test-server';
+import { startSmtpServer } from '../../test/smtp-server';
+
+const api = setUpTestServer();
+
+function runCreate(username, environment) {
+  const profile = ['--full-name', 'Iván Robles', '--role', 'promoter', '--email', 'i@example.com'];
+  return runAdmin(api, ['user', 'create', '--username', username, ...profile], { environment });
+}
+
+async function signInWithCode(username, text) {
+  const [code] = text.match(/\b[A-Z2-9]{4}-[A-Z2-9]{4}-[A-Z2-9]{4}\b/);
+  return (await signInUser(api, username, code)).session;
+}
+
+describe('admin user without --password-stdin', () => {
+  it('mails a new user a code that signs in', async () => {
+    const { messages, environment } = await startSmtpServer();
+
+    await runCreate('mailed', environment);
+
+    expect(messages.map(({ recipients }) => recipients)).toEqual([['i@example.com']]);
+    expect((await signInWithCode('mailed', messages[0].source)).mustChangePassword).toBe(true);
+  });
+
+  it('prints a valid code and exits with 1 when the mail is refused', async () => {
+    const { environment } = await startSmtpServer({
+      onRcptTo: (_address, _session, refuse) => refuse(new Error('No such mailbox')),
+    });
+
+    const { exitCode, stdout, stderr } = await runCreate('refused', environment);
+
+    expect([exitCode, stderr]).toEqual([1, expect.stringContaining('No such mailbox')]);
+    expect((await signInWithCode('refused', stdout)).mustChangePassword).toBe(true);
+  });
+
+  it('says that nothing was mailed when SMTP_URL is not set', async () => {
+    const { exitCode, stderr } = await runCreate('unmailed', { SMTP_URL: '' });
+
+    expect([exitCode, stderr]).toEqual([0, expect.stringContaining('SMTP_URL is not set')]);
+  });
+
+  it('prints a code for a password reset', async () => {
+    const { username } = await createSignedInUser(api);
+
+    const { stdout } = await runAdmin(api, ['user', 'reset-password', '--username', username]);
+
+    expect((await signInWithCode(username, stdout)).mustChangePassword).toBe(true);
+  });
+});
