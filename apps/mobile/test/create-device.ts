@@ -19,7 +19,14 @@ export function createDevice(conditions = {}, hostOverrides = {}) {
   const storedValues = new Map();
   const files = new Map();
   const blobsByUri = new Map();
+  const socketMessages = [];
   let clockOffsetMs = 0;
+
+  function openSocket(url) {
+    const socket = new globalThis.nodeGlobals.WebSocket(url);
+    socket.addEventListener('message', ({ data }) => socketMessages.push(JSON.parse(data)));
+    return socket;
+  }
 
   function createUri(blob) {
     const uri = `file:///${randomUUID()}`;
@@ -32,7 +39,7 @@ export function createDevice(conditions = {}, hostOverrides = {}) {
   const services = createFakeServices({
     apiUrl: api.apiUrl,
     fetch: api.fetch,
-    openSocket: (url) => new globalThis.nodeGlobals.WebSocket(url),
+    openSocket,
     storage: createFakeStorage(storedValues),
     clock: { getNow: () => new Date(Date.now() + clockOffsetMs) },
     createId: randomUUID,
@@ -49,6 +56,7 @@ export function createDevice(conditions = {}, hostOverrides = {}) {
   return {
     services,
     storedValues,
+    socketMessages,
     files,
     capturePhoto,
     captureVideo,

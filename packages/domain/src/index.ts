@@ -5,6 +5,7 @@ export * from './calendar';
 export * from './collections';
 export * from './coordinates';
 export * from './coverage';
+export * from './day-summary';
 export * from './drafts';
 export * from './entities';
 export * from './errors';

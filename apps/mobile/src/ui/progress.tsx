@@ -3,7 +3,7 @@ import type { ColorName } from './colors';
 import { useTheme } from './theme';
 import { radii, spacing } from './tokens';
 
-const MAX_SEGMENT_COUNT = 12;
+export const MAX_SEGMENT_COUNT = 12;
 
 /** Decorative, like `SegmentedProgress`: its figure is always beside it as text. */
 export function ProgressBar({ fraction, color }: { fraction: number; color: ColorName }) {

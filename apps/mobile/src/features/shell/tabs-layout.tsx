@@ -32,6 +32,8 @@ function RoleTabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { role } = useSession().user;
   const { unreadNotifications } = useNotifications();
+  const routeName = state.routes[state.index]?.name;
+  const isUnderToday = role === 'supervisor' && routeName === 'summary';
   return (
     <TabBar
       tabs={TAB_NAMES[role].map((name) => ({
@@ -40,7 +42,7 @@ function RoleTabBar({ state, navigation }: BottomTabBarProps) {
         icon: TAB_ICONS[name],
         badgeCount: name === 'inbox' ? unreadNotifications.length : 0,
       }))}
-      activeName={state.routes[state.index]?.name}
+      activeName={isUnderToday ? 'index' : routeName}
       onSelect={(name) => navigation.navigate(name)}
     />
   );

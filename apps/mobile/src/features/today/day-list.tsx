@@ -16,6 +16,7 @@ import { spacing } from '@/ui/tokens';
 import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
 import { CurrentVisitCard } from './current-visit-card';
 import { OfflineBanner } from './offline-banner';
+import { SummaryLink } from './summary-link';
 import { VisitRow } from './visit-row';
 
 interface DayListProps {
@@ -78,6 +79,7 @@ export function DayList({ dayPlan, date, today }: DayListProps) {
     return (
       <ScreenScrollView refreshControl={refreshControl}>
         <OfflineBanner today={today} />
+        {date === today && <SummaryLink />}
         <EmptyDay isToday={date === today} laterVisit={laterVisit} />
       </ScreenScrollView>
     );
@@ -99,6 +101,7 @@ export function DayList({ dayPlan, date, today }: DayListProps) {
         <>
           <OfflineBanner today={today} />
           <CoverageLine dayPlan={dayPlan} date={date} />
+          {date === today && <SummaryLink />}
         </>
       }
       maintainVisibleContentPosition={{ disabled: true }}

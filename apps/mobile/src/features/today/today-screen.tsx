@@ -5,7 +5,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadError } from '@/components/error-states';
 import { openOwnVisit } from '@/components/navigation';
+import { ProfileButton } from '@/components/profile-button';
 import { SyncBadge } from '@/components/sync-badge';
+import { useSession } from '@/data/contexts';
 import { buildDayPlan, type DayPlan } from '@/data/day-plan';
 import { usePlan, usePlanQuery } from '@/data/plan-provider';
 import { useToday } from '@/data/use-clock';
@@ -85,6 +87,7 @@ export function TodayScreen() {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { visits } = usePlan();
+  const { role } = useSession().user;
   const today = useToday();
   // Null follows the clock, so that the screen moves on at midnight.
   const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
@@ -100,7 +103,12 @@ export function TodayScreen() {
       <PageHeader
         overline={formatDate(date, 'long')}
         title={date === today ? t('today.title') : formatDate(date, 'weekday')}
-        trailing={<SyncBadge />}
+        trailing={
+          <>
+            <SyncBadge />
+            {role === 'supervisor' && <ProfileButton />}
+          </>
+        }
       />
       <WeekStrip
         selectedDate={date}

@@ -14,6 +14,7 @@ import { profile } from './profile';
 import { signIn } from './sign-in';
 import { status } from './status';
 import { stores } from './stores';
+import { summary } from './summary';
 import { survey } from './survey';
 import { syncQueue } from './sync-queue';
 import { tabs } from './tabs';
@@ -39,6 +40,7 @@ export const en = {
   signIn,
   status,
   stores,
+  summary,
   survey,
   syncQueue,
   tabs,

@@ -1,0 +1,119 @@
+import { calculateDaySummary, type CalendarDate } from '@field-visit/domain';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LoadError } from '@/components/error-states';
+import { openOwnVisit } from '@/components/navigation';
+import { SyncBadge } from '@/components/sync-badge';
+import { useSession, useUserRuntime } from '@/data/contexts';
+import { buildDayPlan } from '@/data/day-plan';
+import type { VisitDetail } from '@/data/plan';
+import { usePlan, usePlanQuery } from '@/data/plan-provider';
+import { useNow, useToday } from '@/data/use-clock';
+import { useFormat } from '@/i18n/use-format';
+import { ActionBar } from '@/ui/action-bar';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { AppBar, PageHeader, SummaryHeader } from '@/ui/headers';
+import { Screen, ScreenScrollView } from '@/ui/screen';
+import { Skeleton, SkeletonRows } from '@/ui/skeleton';
+import { Column } from '@/ui/stack';
+import { ThemeProvider, useTheme } from '@/ui/theme';
+import { GUTTER, spacing } from '@/ui/tokens';
+import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
+import { SummaryFigures } from './summary-figures';
+import { Timeline } from './timeline';
+import { UnfinishedVisits } from './unfinished-visits';
+
+const REFRESH_INTERVAL_MS = 30_000;
+
+/** A supervisor has no Summary tab, and comes here from Today. */
+function TitleBar({ today }: { today: CalendarDate }) {
+  const { t } = useTranslation();
+  const { role } = useSession().user;
+  const date = useFormat().formatDate(today, 'long');
+  return role === 'supervisor' ? (
+    <AppBar title={t('summary.title')} subtitle={date} trailing={<SyncBadge />} />
+  ) : (
+    <PageHeader title={t('summary.title')} overline={date} trailing={<SyncBadge />} />
+  );
+}
+
+function MissingSummary() {
+  const { t } = useTranslation();
+  const query = usePlanQuery();
+  if (!query.snapshot && query.error) {
+    return <LoadError title={t('today.errorTitle')} query={query} />;
+  }
+  return (
+    <ScreenScrollView>
+      {query.snapshot ? (
+        <EmptyState
+          icon={ChartPie}
+          title={t('summary.emptyTitle')}
+          message={t('summary.emptyMessage')}
+        />
+      ) : (
+        <Skeleton>
+          <SkeletonRows count={6} />
+        </Skeleton>
+      )}
+    </ScreenScrollView>
+  );
+}
+
+/** The figures scroll under the title bar, so that a small phone has room for the lists. */
+function SummaryContent({ details }: { details: VisitDetail[] }) {
+  const now = useNow(REFRESH_INTERVAL_MS);
+  const refreshControl = usePullToRefresh(useUserRuntime().refreshSnapshots);
+  return (
+    <ScreenScrollView refreshControl={refreshControl}>
+      <View style={styles.header}>
+        <SummaryHeader>
+          <SummaryFigures summary={calculateDaySummary(details, now)} />
+        </SummaryHeader>
+      </View>
+      <Column gap="md">
+        <Timeline details={details} now={now} />
+        <UnfinishedVisits details={details} />
+      </Column>
+    </ScreenScrollView>
+  );
+}
+
+export function SummaryScreen() {
+  const { t } = useTranslation();
+  const { baseColors } = useTheme();
+  const today = useToday();
+  const { visits, currentVisit } = buildDayPlan(usePlan().visits, today, today);
+  const details = visits.filter(
+    ({ visit, attendances }) =>
+      visit.planDate === today && (visit.status !== 'cancelled' || attendances.length > 0),
+  );
+  const hasSummary = details.length > 0;
+
+  return (
+    <Screen hasBrandHeader={hasSummary}>
+      <View style={hasSummary && { backgroundColor: baseColors.brand }}>
+        <ThemeProvider surface={hasSummary ? 'brand' : 'screen'}>
+          <TitleBar today={today} />
+        </ThemeProvider>
+      </View>
+      {hasSummary ? <SummaryContent details={details} /> : <MissingSummary />}
+      {currentVisit && (
+        <ActionBar>
+          <Button
+            icon={ArrowRight}
+            label={t(currentVisit.isOpen ? 'today.continueVisit' : 'today.openNextVisit')}
+            onPress={() => openOwnVisit(currentVisit.visit.id)}
+          />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginHorizontal: -GUTTER, marginBottom: spacing.sm },
+});
