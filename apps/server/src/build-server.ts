@@ -4,6 +4,7 @@ import jwtPlugin from '@fastify/jwt';
 import Fastify, { type FastifyServerOptions } from 'fastify';
 import { createAuthenticationHook } from './authorization/authentication';
 import type { Dependencies } from './dependencies';
+import { registerAlertRoutes } from './features/alerts/routes';
 import { registerAccountRoutes, registerSignInRoutes } from './features/auth/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerMediaRoutes } from './features/media/routes';
@@ -57,6 +58,7 @@ export async function buildServer(
     registerProductRoutes(authenticatedScope, dependencies);
     registerTemplateRoutes(authenticatedScope, dependencies);
     registerTeamRoutes(authenticatedScope, dependencies);
+    registerAlertRoutes(authenticatedScope, dependencies);
     await registerMediaRoutes(authenticatedScope, dependencies);
   });
 

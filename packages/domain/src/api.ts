@@ -13,8 +13,8 @@ import type {
   Visit,
 } from './entities';
 import type { ErrorBody } from './errors';
-import type { VisitFlag } from './flags';
 import type { UserNotification } from './notifications';
+import type { FlagObservation, PhotoMatch, VisitFlag } from './flags';
 import type { PreviousAnswers } from './previous-answers';
 
 export interface SessionUser extends User {
@@ -41,6 +41,7 @@ export interface SyncRecords {
   stores: Store;
   survey_templates: SurveyTemplate;
   visits: Visit;
+  alerts: Alert;
 }
 
 export type SyncTable = keyof SyncRecords;
@@ -97,6 +98,10 @@ export interface VisitReview extends VisitCaptures {
   templates: SurveyTemplate[];
   alerts: Alert[];
   flags: VisitFlag[];
+  flagObservations: FlagObservation[];
+  photoMatches: PhotoMatch[];
+  /** Files that the promoter removed. An answer may still name one. */
+  removedMediaIds: string[];
   /** At most one per template: the store's response before this visit's. */
   previousAnswers: PreviousAnswers[];
 }

@@ -199,7 +199,10 @@ export interface Alert {
   storeId: string;
   responseId: string;
   questionId: string;
+  /** Set when the question is asked per product. */
+  productId: string | null;
   type: 'zero_sales';
+  /** Renewed when the alert reopens. */
   createdAt: Timestamp;
   acknowledgedBy: string | null;
   resolvedAt: Timestamp | null;

@@ -1,10 +1,14 @@
-import type { MediaItem } from '@field-visit/domain';
+import type { CalendarDate, MediaItem } from '@field-visit/domain';
 import { router } from 'expo-router';
 
 // `navigate`, unlike `push`, opens one screen for a double tap.
 
 export function openOwnVisit(visitId: string): void {
   router.navigate(`/visits/${visitId}`);
+}
+
+export function openPromoterDay(promoterId: string, date: CalendarDate): void {
+  router.navigate({ pathname: `/promoters/${promoterId}`, params: { date } });
 }
 
 export function openSurvey(visitId: string, templateId: string): void {

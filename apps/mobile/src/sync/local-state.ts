@@ -87,7 +87,7 @@ export function getTemplateKey(templateId: string, version: number): string {
   return `${templateId}/${version}`;
 }
 
-/** The visit that a capture belongs to. Undefined for plan data. */
-export function findVisitId({ record }: RecordChange): string | undefined {
-  return 'visitId' in record ? record.visitId : undefined;
+/** The visit that a capture belongs to. Undefined for plan data and for another user's alert. */
+export function findVisitId({ table, record }: RecordChange): string | undefined {
+  return table !== 'alerts' && 'visitId' in record ? record.visitId : undefined;
 }

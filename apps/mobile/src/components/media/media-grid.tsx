@@ -31,12 +31,19 @@ export function MediaCell({ children }: PropsWithChildren) {
   return <View style={styles.cell}>{children}</View>;
 }
 
-export function MediaTile({ item, onPress }: { item: MediaItem; onPress: () => void }) {
+interface MediaTileProps {
+  item: MediaItem;
+  /** The clock that the capture time is announced on. Defaults to this phone's. */
+  utcOffsetMinutes?: number | null;
+  onPress: () => void;
+}
+
+export function MediaTile({ item, utcOffsetMinutes, onPress }: MediaTileProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const label = t('media.takenAt', {
     kind: t(`media.kind.${item.kind}`),
-    time: formatTime(item.capturedAt),
+    time: formatTime(item.capturedAt, utcOffsetMinutes),
   });
   return (
     <MediaCell>

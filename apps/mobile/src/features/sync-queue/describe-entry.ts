@@ -9,6 +9,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Package from 'lucide-react-native/icons/package';
 import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
 import type { Formatters } from '@/i18n/use-format';
 import { getTemplateKey, type LocalState, type OutboxEntry } from '@/sync/local-state';
 import type { IconSource } from '@/ui/icon';
@@ -58,6 +59,8 @@ export function describeEntry(
         context: entry.record.data.storeName,
         icon: Inbox,
       };
+    case 'alerts':
+      return { title: t('review.queueEntry'), context: t('flag.zeroSales'), icon: TrendingDown };
     case 'stores':
       return { title: entry.record.name, context: t('syncQueue.entry.store'), icon: Store };
     case 'survey_templates':

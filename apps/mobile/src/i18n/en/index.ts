@@ -3,6 +3,7 @@ import { camera } from './camera';
 import { common } from './common';
 import { dataSaver } from './data-saver';
 import { failure } from './failure';
+import { flag } from './flag';
 import { format } from './format';
 import { library } from './library';
 import { location } from './location';
@@ -11,6 +12,7 @@ import { notifications } from './notifications';
 import { missedVisit } from './missed-visit';
 import { products } from './products';
 import { profile } from './profile';
+import { review } from './review';
 import { signIn } from './sign-in';
 import { status } from './status';
 import { stores } from './stores';
@@ -19,6 +21,7 @@ import { survey } from './survey';
 import { syncQueue } from './sync-queue';
 import { tabs } from './tabs';
 import { templates } from './templates';
+import { team } from './team';
 import { today } from './today';
 import { validation } from './validation';
 import { visit } from './visit';
@@ -29,6 +32,7 @@ export const en = {
   common,
   dataSaver,
   failure,
+  flag,
   format,
   library,
   location,
@@ -37,6 +41,7 @@ export const en = {
   missedVisit,
   products,
   profile,
+  review,
   signIn,
   status,
   stores,
@@ -45,6 +50,7 @@ export const en = {
   syncQueue,
   tabs,
   templates,
+  team,
   today,
   validation,
   visit,

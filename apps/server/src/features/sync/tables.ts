@@ -1,5 +1,6 @@
 import { ApiError, type SyncEntry } from '@field-visit/domain';
 import { markNotificationRead } from '../../notifications/edits';
+import { acknowledgeAlert } from '../alerts/edits';
 import { attendanceTable } from '../captures/attendances';
 import type { CaptureTable } from '../captures/capture-table';
 import { missedVisitReportTable } from '../captures/missed-visit-reports';
@@ -23,6 +24,7 @@ export const CAPTURE_TABLES: CaptureTable[] = [
 export const EDIT_HANDLERS = new Map<string, EditHandler>([
   ['upsert products', upsertProduct],
   ['upsert notifications', markNotificationRead],
+  ['upsert alerts', acknowledgeAlert],
   ['upsert stores', upsertStore],
   ['upsert survey_templates', upsertTemplate],
   ['upsert visits', upsertVisit],

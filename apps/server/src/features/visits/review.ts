@@ -1,16 +1,40 @@
 import { listVisitFlags, type VisitReview } from '@field-visit/domain';
+import type { Actor } from '../../authorization/authentication';
 import type { Database } from '../../database/connection';
+import { listAlerts } from '../alerts/queries';
 import { listCaptures } from '../captures/queries';
+import { getFlagObservationsByVisit, listPhotoMatches } from '../flags/queries';
 import { listPreviousAnswers } from '../previous-answers/queries';
 import { getStore } from '../stores/queries';
 import { listTemplatesOfVisits } from '../templates/queries';
 import { getUser } from '../users/queries';
 import { toVisit, type VisitRow } from './queries';
 
-export async function getVisitReview(database: Database, row: VisitRow): Promise<VisitReview> {
+async function listRemovedMediaIds(database: Database, visitId: string): Promise<string[]> {
+  const tombstones = await database
+    .selectFrom('mediaItems')
+    .select('id')
+    .where('visitId', '=', visitId)
+    .where('deletedAt', 'is not', null)
+    .orderBy('id')
+    .execute();
+  return tombstones.map(({ id }) => id);
+}
+
+export async function getVisitReview(
+  database: Database,
+  actor: Actor,
+  row: VisitRow,
+): Promise<VisitReview> {
   const visit = toVisit(row);
   const captures = await listCaptures(database, [visit.id]);
   const templates = await listTemplatesOfVisits(database, [visit], captures.responses);
+  const visitQuery = database.selectFrom('visits').where('visits.id', '=', visit.id);
+  const flagObservations =
+    (await getFlagObservationsByVisit(database, visitQuery)).get(visit.id) ?? [];
+  const duplicatePhotoIds = flagObservations.flatMap((observation) =>
+    observation.flag === 'duplicate_photo' ? observation.mediaIds : [],
+  );
   return {
     visit,
     promoter: await getUser(database, visit.promoterId),
@@ -22,13 +46,10 @@ export async function getVisitReview(database: Database, row: VisitRow): Promise
       responses: captures.responses,
     }),
     ...captures,
-    alerts: await database
-      .selectFrom('alerts')
-      .selectAll()
-      .where('visitId', '=', visit.id)
-      .orderBy('createdAt')
-      .orderBy('id')
-      .execute(),
-    flags: listVisitFlags({ visit, attendances: captures.attendances }),
+    alerts: await listAlerts(database, [visit.id]),
+    flags: listVisitFlags(flagObservations),
+    flagObservations,
+    photoMatches: await listPhotoMatches(database, actor, duplicatePhotoIds),
+    removedMediaIds: await listRemovedMediaIds(database, visit.id),
   };
 }

@@ -10,7 +10,7 @@ export function registerVisitRoutes(server: Server, { database }: Dependencies):
   server.get('/visits/:id', { schema: { params: idParamsSchema } }, async (request, reply) => {
     const review = await readSnapshot(database, async (transaction) => {
       const visit = await requireReadableVisit(transaction, request.user, request.params.id);
-      return getVisitReview(transaction, visit);
+      return getVisitReview(transaction, request.user, visit);
     });
     return sendSnapshot(reply, review);
   });

@@ -1,0 +1,1 @@
+export { PromoterDayScreen as default } from '@/features/team/promoter-day-screen';

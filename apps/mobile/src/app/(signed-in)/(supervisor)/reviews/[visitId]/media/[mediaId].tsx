@@ -1,0 +1,1 @@
+export { ReviewMediaScreen as default } from '@/features/review/review-media-screen';

@@ -1,0 +1,39 @@
+import type { CalendarDate } from '@field-visit/domain';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { DateSheet } from '@/ui/date-sheet';
+import { Pill } from '@/ui/pill';
+
+interface DatePillProps {
+  date: CalendarDate;
+  today: CalendarDate;
+  onSelect: (date: CalendarDate) => void;
+}
+
+export function DatePill({ date, today, onSelect }: DatePillProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Pill
+        icon={Calendar}
+        trailingIcon={ChevronDown}
+        label={formatDate(date, 'short')}
+        accessibilityLabel={t('team.dateLabel', { date: formatDate(date, 'long') })}
+        onPress={() => setIsOpen(true)}
+      />
+      <DateSheet
+        title={t('team.chooseDate')}
+        value={date}
+        today={today}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        onSelect={onSelect}
+      />
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import type { CalendarDate, PromoterCoverage } from '@field-visit/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { openPromoterDay } from '@/components/navigation';
+import { useFormat } from '@/i18n/use-format';
+import { Avatar } from '@/ui/avatar';
+import { IconTile } from '@/ui/icon-tile';
+import { ListRow } from '@/ui/list-row';
+import { buildSegments, SegmentedProgress } from '@/ui/progress';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { describeLastSync, type AttentionItem } from './attention-items';
+
+const LEADING_COLUMN_WIDTH = 52;
+
+export function AttentionRow({ item, hasDivider }: { item: AttentionItem; hasDivider: boolean }) {
+  const { icon, tone, label, subtitle, note, time } = item;
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} tone={tone} />}
+      title={label}
+      subtitle={subtitle}
+      value={time}
+      hasDivider={hasDivider}
+      accessibilityLabel={[label, subtitle, note, time].filter(Boolean).join(', ')}
+      onPress={item.open}
+    >
+      {note !== undefined && (
+        <Text variant="bodySmall" color="textSecondary" numberOfLines={2} style={styles.note}>
+          {note}
+        </Text>
+      )}
+    </ListRow>
+  );
+}
+
+interface PromoterRowProps {
+  promoter: PromoterCoverage;
+  date: CalendarDate;
+  today: CalendarDate;
+  hasDivider: boolean;
+}
+
+export function PromoterRow({ promoter, date, today, hasDivider }: PromoterRowProps) {
+  const { t } = useTranslation();
+  const formatters = useFormat();
+  const { width } = useWindowDimensions();
+  const { promoterId, fullName, visitedCount, plannedCount, unplannedCount } = promoter;
+  const percent = formatters.formatPercent(promoter.percent);
+  const subtitle = [
+    describeLastSync(t, formatters, promoter.lastSyncAt, today),
+    unplannedCount > 0 && t('team.count.unplanned', { count: unplannedCount }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const visited = t('team.visitedCount', { visitedCount, plannedCount });
+  return (
+    <ListRow
+      leading={<Avatar name={fullName} />}
+      title={fullName}
+      subtitle={subtitle}
+      trailing={
+        <Column gap="xs" style={{ minWidth: width / 4 }}>
+          <Row gap="sm" justify="space-between">
+            <Text variant="bodySmall" color="textSecondary" isTabular>
+              {t('team.fraction', { visitedCount, plannedCount })}
+            </Text>
+            <Text variant="label" isTabular>
+              {percent}
+            </Text>
+          </Row>
+          <Row>
+            <SegmentedProgress segments={buildSegments(visitedCount, Math.max(1, plannedCount))} />
+          </Row>
+        </Column>
+      }
+      hasDivider={hasDivider}
+      accessibilityLabel={[fullName, visited, percent, subtitle].join(', ')}
+      onPress={() => openPromoterDay(promoterId, date)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ note: { marginTop: -4, marginLeft: LEADING_COLUMN_WIDTH } });
