@@ -1,6 +1,7 @@
 import { ApiError, type UserRole } from '@field-visit/domain';
 import type { FastifyContextConfig, FastifyInstance, FastifyRequest } from 'fastify';
 import type { Database } from '../database/connection';
+import { PREPARED } from '../database/prepared-statements';
 
 export interface AccessTokenClaims {
   sub: string;
@@ -51,6 +52,7 @@ export async function requireActor(
     .leftJoin('sessions', (join) => join.on('sessions.id', '=', claims.sid))
     .select(['users.role', 'users.active', 'users.mustChangePassword', 'sessions.id as sessionId'])
     .where('users.id', '=', claims.sub)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   if (user?.active === false) throw new ApiError('account_disabled', 'The account is disabled');
   if (!user?.sessionId) throw new ApiError('unauthorized', 'The session has ended');

@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { migrateDatabase } from './migrate';
+import { enablePreparedStatements } from './prepared-statements';
 import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -34,7 +35,7 @@ export function createDatabase(databaseUrl: string): Database {
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

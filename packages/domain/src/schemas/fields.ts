@@ -1,7 +1,5 @@
 // Field schemas for strict validation. Each message follows the field's path in an error:
 // "radiusM must be at least 50". Each test's name is the rule code that forms translate.
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import { array, boolean, number, object, string, type ISchema, type ObjectShape } from 'yup';
 
 export const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
@@ -10,12 +8,17 @@ export const MAX_INT32 = 2_147_483_647;
 const DATE_PATTERN = /^[12]\d{3}-\d{2}-\d{2}$/;
 const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 const TIMESTAMP_PATTERN =
-  /^[12]\d{3}-\d{2}-\d{2}T([01]\d|2[0-3]):\d{2}:\d{2}(\.\d{1,9})?(Z|[+-](0\d|1[0-5]):\d{2})$/;
+  /^[12]\d{3}-\d{2}-\d{2}T([01]\d|2[0-3])(:[0-5]\d){2}(\.\d{1,9})?(Z|[+-](0\d|1[0-5]):[0-5]\d)$/;
 const UNPAIRED_SURROGATE_PATTERN = /[\ud800-\udfff]/u;
 
 /** PostgreSQL stores neither a NUL character nor an unpaired surrogate. */
 export function isStorableText(text: string | null | undefined): boolean {
   return !text || !(text.includes('\0') || UNPAIRED_SURROGATE_PATTERN.test(text));
+}
+
+/** `Date` refuses month 13, and rolls 30 February over to another day of the month. */
+function startsWithExistingDate(text: string): boolean {
+  return new Date(text.slice(0, 10)).getUTCDate() === Number(text.slice(8, 10));
 }
 
 function buildFormatSchema(description: string, hasFormat: (text: string) => boolean) {
@@ -29,14 +32,14 @@ export const uuidSchema = buildFormatSchema('a lowercase UUID', (text) => UUID_P
 
 export const calendarDateSchema = buildFormatSchema(
   'a date as YYYY-MM-DD',
-  (text) => DATE_PATTERN.test(text) && isValid(parseISO(text)),
+  (text) => DATE_PATTERN.test(text) && startsWithExistingDate(text),
 );
 
 export const timeSchema = buildFormatSchema('a time as HH:mm', (text) => TIME_PATTERN.test(text));
 
 export const timestampSchema = buildFormatSchema(
   'an ISO 8601 timestamp with a time zone',
-  (text) => TIMESTAMP_PATTERN.test(text) && isValid(parseISO(text)),
+  (text) => TIMESTAMP_PATTERN.test(text) && startsWithExistingDate(text),
 );
 
 export const questionIdSchema = buildFormatSchema(

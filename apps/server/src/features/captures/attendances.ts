@@ -2,9 +2,9 @@ import {
   attendanceSchema,
   checkGeofence,
   isClockOffsetExcessive,
-  parseInput,
   type Attendance,
 } from '@field-visit/domain';
+import type { InferType } from 'yup';
 import { normalizeTimestamp, requireReplay, type CaptureTable } from './capture-table';
 
 const CLIENT_FIELDS = [
@@ -19,11 +19,11 @@ const CLIENT_FIELDS = [
   'isBackdated',
 ] as const;
 
-export const attendanceTable: CaptureTable<Attendance> = {
+export const attendanceTable: CaptureTable<Attendance, InferType<typeof attendanceSchema>> = {
   name: 'attendances',
+  schema: attendanceSchema,
 
-  buildRow(record, { geofence, receivedAt, clockOffsetMs }) {
-    const attendance = parseInput(attendanceSchema, record);
+  buildRow(attendance, { geofence, receivedAt, clockOffsetMs }) {
     const { lat = null, lng = null, accuracyM = null } = attendance;
     const hasFix = lat !== null && lng !== null && accuracyM !== null;
     // The device's own `distanceM` and `inside` are not trusted.

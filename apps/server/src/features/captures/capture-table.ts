@@ -1,4 +1,5 @@
 import { ApiError, type Geofence, type Timestamp } from '@field-visit/domain';
+import type { Schema } from 'yup';
 import { requireSameVisit } from '../../authorization/access-rules';
 import type { Database } from '../../database/connection';
 import type { AnswerValidatorCache } from './answer-validators';
@@ -17,11 +18,15 @@ export interface CaptureContext {
 }
 
 /** How the records of one capture table are validated and stored. */
-export interface CaptureTable<Row extends CaptureRow = CaptureRow> {
+export interface CaptureTable<
+  Row extends CaptureRow = CaptureRow,
+  Input extends CaptureRow = CaptureRow,
+> {
   /** The table's name in SQL and in a `/sync` entry. */
   name: string;
-  /** Validates a record of an authorized visit, and returns a value for every column. */
-  buildRow(record: unknown, context: CaptureContext): Row | Promise<Row>;
+  schema: Schema<Input>;
+  /** Takes a valid record of an authorized visit, and returns a value for every column. */
+  buildRow(record: Input, context: CaptureContext): Row | Promise<Row>;
   /** Handles a row whose id is already stored. */
   reconcileRow(database: Database, row: Row): Promise<void>;
 }

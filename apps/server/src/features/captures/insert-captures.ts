@@ -1,6 +1,7 @@
 import { groupBy } from '@field-visit/domain';
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
 import type { Database } from '../../database/connection';
+import { PREPARED_MARKER } from '../../database/prepared-statements';
 import type { CaptureRow, CaptureTable } from './capture-table';
 
 export interface Capture {
@@ -8,13 +9,34 @@ export interface Capture {
   row: CaptureRow;
 }
 
-function toColumnValues(row: CaptureRow): Record<string, unknown> {
-  return Object.fromEntries(
-    Object.entries(row).map(([field, value]) => [
-      field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
-      value,
-    ]),
+// Rows have a few dozen field names in all, and converting one costs more than looking it up.
+const columnNames = new Map<string, string>();
+
+function getColumnName(field: string): string {
+  let columnName = columnNames.get(field);
+  if (columnName === undefined) {
+    columnName = field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+    columnNames.set(field, columnName);
+  }
+  return columnName;
+}
+
+function toColumnValues({ row }: Capture): Record<string, unknown> {
+  const values: Record<string, unknown> = {};
+  for (const field in row) values[getColumnName(field)] = row[field as keyof CaptureRow];
+  return values;
+}
+
+/** `tableNames` come from the code. Parameter N holds the rows of table N as JSON. */
+function buildInsertStatement(tableNames: string[]): string {
+  const inserts = tableNames.map(
+    (table, index) => `new_${table} AS (
+      INSERT INTO ${table} SELECT * FROM json_populate_recordset(NULL::${table}, $${index + 1})
+      ON CONFLICT (id) DO NOTHING RETURNING id
+    )`,
   );
+  const idLists = tableNames.map((table) => `(SELECT json_agg(id) FROM new_${table})`);
+  return `WITH ${inserts.join(', ')} SELECT json_build_array(${idLists.join(', ')}) AS ids ${PREPARED_MARKER}`;
 }
 
 /**
@@ -25,26 +47,19 @@ export async function insertNewCaptures(
   database: Database,
   captures: Capture[],
 ): Promise<Set<Capture>> {
-  const capturesByTable = [...groupBy(captures, (capture) => capture.table.name)];
-  const inserts = capturesByTable.map(([tableName, tableCaptures]) => {
-    const table = sql.table(tableName);
-    const rowsJson = JSON.stringify(tableCaptures.map(({ row }) => toColumnValues(row)));
-    return sql`${sql.id(`new_${tableName}`)} AS (
-      INSERT INTO ${table} SELECT * FROM json_populate_recordset(NULL::${table}, ${rowsJson})
-      ON CONFLICT (id) DO NOTHING
-      RETURNING ${sql.lit(`${tableName}/`)} || id AS key
-    )`;
-  });
-  const selects = capturesByTable.map(
-    ([tableName]) => sql`SELECT key FROM ${sql.id(`new_${tableName}`)}`,
+  const capturesByTable = groupBy(captures, ({ table }) => table.name);
+  const tableNames = [...capturesByTable.keys()].sort();
+  const captureLists = tableNames.map((tableName) => capturesByTable.get(tableName) ?? []);
+  const parameters = captureLists.map((list) => JSON.stringify(list.map(toColumnValues)));
+  const { rows } = await database.executeQuery<{ ids: (string[] | null)[] }>(
+    CompiledQuery.raw(buildInsertStatement(tableNames), parameters),
   );
-  const { rows } = await sql<{ key: string }>`
-    WITH ${sql.join(inserts)} ${sql.join(selects, sql` UNION ALL `)}
-  `.execute(database);
 
-  // When a batch repeats an id, only its first capture was inserted; `delete` is true only once.
-  const insertedKeys = new Set(rows.map(({ key }) => key));
   return new Set(
-    captures.filter(({ table, row }) => insertedKeys.delete(`${table.name}/${row.id}`)),
+    captureLists.flatMap((list, tableIndex) => {
+      // When a batch repeats an id, only its first capture was inserted; `delete` is true once.
+      const insertedIds = new Set(rows[0]?.ids[tableIndex]);
+      return list.filter(({ row }) => insertedIds.delete(row.id));
+    }),
   );
 }

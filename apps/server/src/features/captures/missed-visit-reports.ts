@@ -1,13 +1,17 @@
-import { missedVisitReportSchema, parseInput, type MissedVisitReport } from '@field-visit/domain';
+import { missedVisitReportSchema, type MissedVisitReport } from '@field-visit/domain';
+import type { InferType } from 'yup';
 import type { Database } from '../../database/connection';
 import { anyOf } from '../../database/expressions';
 import { normalizeTimestamp, requireReplay, type CaptureTable } from './capture-table';
 
-export const missedVisitReportTable: CaptureTable<MissedVisitReport> = {
+export const missedVisitReportTable: CaptureTable<
+  MissedVisitReport,
+  InferType<typeof missedVisitReportSchema>
+> = {
   name: 'missed_visit_reports',
+  schema: missedVisitReportSchema,
 
-  buildRow(record) {
-    const { id, visitId, planDate, reason, note, at } = parseInput(missedVisitReportSchema, record);
+  buildRow({ id, visitId, planDate, reason, note, at }) {
     return { id, visitId, planDate, reason, note: note ?? null, at: normalizeTimestamp(at) };
   },
 

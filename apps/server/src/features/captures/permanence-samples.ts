@@ -1,11 +1,15 @@
-import { parseInput, permanenceSampleSchema, type PermanenceSample } from '@field-visit/domain';
+import { permanenceSampleSchema, type PermanenceSample } from '@field-visit/domain';
+import type { InferType } from 'yup';
 import { normalizeTimestamp, requireReplay, type CaptureTable } from './capture-table';
 
-export const permanenceSampleTable: CaptureTable<PermanenceSample> = {
+export const permanenceSampleTable: CaptureTable<
+  PermanenceSample,
+  InferType<typeof permanenceSampleSchema>
+> = {
   name: 'permanence_samples',
+  schema: permanenceSampleSchema,
 
-  buildRow(record) {
-    const { id, visitId, at, lat, lng, inside } = parseInput(permanenceSampleSchema, record);
+  buildRow({ id, visitId, at, lat, lng, inside }) {
     return { id, visitId, at: normalizeTimestamp(at), lat, lng, inside };
   },
 

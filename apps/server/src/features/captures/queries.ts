@@ -1,6 +1,7 @@
 import type { VisitCaptures } from '@field-visit/domain';
 import type { Database } from '../../database/connection';
 import { anyOf } from '../../database/expressions';
+import { PREPARED } from '../../database/prepared-statements';
 import { listMediaItems } from '../media/queries';
 import { listMissedVisitReports } from './missed-visit-reports';
 
@@ -40,5 +41,6 @@ export function listVisitGeofences(database: Database, visitIds: string[]) {
     .innerJoin('stores', 'stores.id', 'visits.storeId')
     .select(['visits.id', 'promoterId', 'lat', 'lng', 'radiusM'])
     .where('visits.id', '=', anyOf(visitIds))
+    .modifyEnd(PREPARED)
     .execute();
 }

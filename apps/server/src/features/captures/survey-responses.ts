@@ -3,11 +3,11 @@ import {
   ApiError,
   isNewerSubmission,
   MAX_TEXT_ANSWER_LENGTH,
-  parseInput,
   surveyResponseSchema,
   type AnswerProblems,
   type SurveyResponse,
 } from '@field-visit/domain';
+import type { InferType } from 'yup';
 import type { Database } from '../../database/connection';
 import { normalizeTimestamp, requireReplay, type CaptureTable } from './capture-table';
 
@@ -54,11 +54,14 @@ async function storeResubmission(transaction: Database, received: SurveyResponse
   }
 }
 
-export const surveyResponseTable: CaptureTable<SurveyResponse> = {
+export const surveyResponseTable: CaptureTable<
+  SurveyResponse,
+  InferType<typeof surveyResponseSchema>
+> = {
   name: 'survey_responses',
+  schema: surveyResponseSchema,
 
-  async buildRow(record, { receivedAt, answerValidators }) {
-    const response = parseInput(surveyResponseSchema, record);
+  async buildRow(response, { receivedAt, answerValidators }) {
     const { id, visitId, templateId, templateVersion, revision, status } = response;
     const validateAnswers = await answerValidators.getValidator(templateId, templateVersion);
     const { answers, problems } = validateAnswers(response.answers);

@@ -1,11 +1,14 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { createWriteStream, existsSync } from 'node:fs';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import type { MediaKind } from '@field-visit/domain';
 import sharp from 'sharp';
 
 const THUMBNAIL_SIDE_PX = 320;
+// `flush` calls fsync before closing. The large buffer joins a photo's chunks into few writes.
+const WRITE_OPTIONS = { flags: 'wx', flush: true, highWaterMark: 512 * 1024 };
 const FILE_EXTENSIONS = { photo: 'jpg', video: 'mp4' } as const;
 
 /** The hash is part of the file name, so different bytes under one id never overwrite a file. */
@@ -57,15 +60,11 @@ export async function openMediaStorage(rootDirectory: string) {
         yield chunk;
       }
     }
-    const handle = await open(filePath, 'wx');
     try {
-      await writeFile(handle, measureChunks());
-      await handle.sync();
+      await pipeline(measureChunks, createWriteStream(filePath, WRITE_OPTIONS));
     } catch (error) {
       await rm(filePath, { force: true });
       throw error;
-    } finally {
-      await handle.close();
     }
     return { path: filePath, sizeBytes, sha256: hash.digest('hex') };
   }

@@ -4,16 +4,18 @@ import { readSnapshot } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { sendSnapshot } from '../../http/snapshot';
 import type { Server } from '../../http/validation';
-import { recordSync } from '../users/queries';
+import { createSyncRecorder } from '../users/sync-recorder';
 import { getPlan } from './queries';
 
 export function registerPlanRoutes(server: Server, { database, config }: Dependencies): void {
+  const recordSync = createSyncRecorder(database);
+
   server.get('/plan', { schema: { querystring: dateRangeSchema } }, async (request, reply) => {
     const { user, query } = request;
     const plan = await readSnapshot(database, (transaction) =>
       getPlan(transaction, user.id, query, getCurrentDate(config.timeZone)),
     );
-    await recordSync(database, user.id);
+    await recordSync(user.id);
     return sendSnapshot(reply, plan);
   });
 }

@@ -7,14 +7,14 @@ import {
 import type { Dependencies } from '../../dependencies';
 import { toApiError } from '../../http/error-handler';
 import type { Server } from '../../http/validation';
-import { createAnswerValidatorCache } from '../captures/answer-validators';
-import { recordSync } from '../users/queries';
+import { createSyncRecorder } from '../users/sync-recorder';
 import { applyEdits } from './apply-edits';
-import { storeCaptures } from './store-captures';
+import { createCaptureWriter } from './store-captures';
 import { isCaptureEntry } from './tables';
 
 export function registerSyncRoutes(server: Server, { database, mediaStorage }: Dependencies): void {
-  const answerValidators = createAnswerValidatorCache(database);
+  const recordSync = createSyncRecorder(database);
+  const storeCaptures = createCaptureWriter(database);
 
   server.post(
     '/sync',
@@ -28,10 +28,10 @@ export function registerSyncRoutes(server: Server, { database, mediaStorage }: D
         entries.filter((entry) => !isCaptureEntry(entry)),
       );
       const captureFailures = await storeCaptures(
-        { database, answerValidators, actor, sentAt },
+        { actor, sentAt },
         entries.filter(isCaptureEntry),
       );
-      await recordSync(database, actor.id);
+      await recordSync(actor.id);
 
       const results = entries.map((entry): SyncResult => {
         const failure = editFailures.get(entry) ?? captureFailures.get(entry);

@@ -1,99 +1,103 @@
-import {
-  captureKeySchema,
-  indexById,
-  listDistinct,
-  parseInput,
-  type SyncEntry,
-  type Timestamp,
-} from '@field-visit/domain';
+import { indexById, parseInput, type SyncEntry, type Timestamp } from '@field-visit/domain';
 import { requireOwnVisit } from '../../authorization/access-rules';
 import type { Actor } from '../../authorization/authentication';
+import { createBatcher } from '../../database/batcher';
 import type { Database } from '../../database/connection';
-import type { AnswerValidatorCache } from '../captures/answer-validators';
+import { createAnswerValidatorCache } from '../captures/answer-validators';
+import type { CaptureRow, CaptureTable } from '../captures/capture-table';
 import { insertNewCaptures, type Capture } from '../captures/insert-captures';
 import { listVisitGeofences } from '../captures/queries';
 import type { EntryFailures } from './entry-failures';
 import { getCaptureTable } from './tables';
 
-export interface CaptureRequest {
-  database: Database;
-  answerValidators: AnswerValidatorCache;
+interface CaptureRequest {
   actor: Actor;
   sentAt: Timestamp;
+}
+
+interface ParsedEntry {
+  entry: SyncEntry;
+  table: CaptureTable;
+  record: CaptureRow;
 }
 
 interface EntryCapture extends Capture {
   entry: SyncEntry;
 }
 
-async function buildCaptures(
-  { database, answerValidators, actor, sentAt }: CaptureRequest,
-  entries: SyncEntry[],
-  failures: EntryFailures,
-): Promise<EntryCapture[]> {
-  const visitIdsByEntry = new Map<SyncEntry, string>();
+function parseEntries(entries: SyncEntry[], failures: EntryFailures): ParsedEntry[] {
+  const parsedEntries: ParsedEntry[] = [];
   for (const entry of entries) {
     try {
-      visitIdsByEntry.set(entry, parseInput(captureKeySchema, entry.record).visitId);
-    } catch (error) {
-      failures.set(entry, error);
-    }
-  }
-
-  const now = new Date();
-  const clockOffsetMs = Date.parse(sentAt) - now.getTime();
-  const requestContext = { receivedAt: now.toISOString(), clockOffsetMs, answerValidators };
-  const visitIds = listDistinct(visitIdsByEntry.values());
-  const visits = indexById(await listVisitGeofences(database, visitIds));
-
-  const captures: EntryCapture[] = [];
-  for (const [entry, visitId] of visitIdsByEntry) {
-    try {
-      const geofence = requireOwnVisit(actor, visitId, visits.get(visitId));
       const table = getCaptureTable(entry);
-      const row = await table.buildRow(entry.record, { ...requestContext, geofence });
-      captures.push({ entry, table, row });
+      parsedEntries.push({ entry, table, record: parseInput(table.schema, entry.record) });
     } catch (error) {
       failures.set(entry, error);
     }
   }
-  return captures;
+  return parsedEntries;
 }
 
-/** Writes the captures together. After a database error it retries each alone. */
-async function writeCaptures(
-  database: Database,
-  captures: EntryCapture[],
-  failures: EntryFailures,
-): Promise<void> {
-  let insertedCaptures: Set<Capture>;
-  try {
-    insertedCaptures = await insertNewCaptures(database, captures);
-  } catch (error) {
+/** Returns the function that validates, authorizes and stores the captures of one request. */
+export function createCaptureWriter(database: Database) {
+  const answerValidators = createAnswerValidatorCache(database);
+  const loadVisits = createBatcher(async (visitIdLists: string[][]) =>
+    indexById(await listVisitGeofences(database, [...new Set(visitIdLists.flat())])),
+  );
+  const insertTogether = createBatcher((captureLists: Capture[][]) =>
+    insertNewCaptures(database, captureLists.flat()),
+  );
+
+  async function buildCaptures(
+    { actor, sentAt }: CaptureRequest,
+    entries: ParsedEntry[],
+    failures: EntryFailures,
+  ) {
+    const now = new Date();
+    const receivedAt = now.toISOString();
+    const clockOffsetMs = Date.parse(sentAt) - now.getTime();
+    const visits = await loadVisits(entries.map(({ record }) => record.visitId));
+
+    const captures: EntryCapture[] = [];
+    for (const { entry, table, record } of entries) {
+      try {
+        const geofence = requireOwnVisit(actor, record.visitId, visits.get(record.visitId));
+        const row = await table.buildRow(record, {
+          geofence,
+          receivedAt,
+          clockOffsetMs,
+          answerValidators,
+        });
+        captures.push({ entry, table, row });
+      } catch (error) {
+        failures.set(entry, error);
+      }
+    }
+    return captures;
+  }
+
+  /** After a database error each capture is inserted alone, so that one cannot fail another. */
+  async function writeCaptures(captures: EntryCapture[], failures: EntryFailures): Promise<void> {
+    const insertedTogether = await insertTogether(captures).catch(() => undefined);
     for (const capture of captures) {
-      if (captures.length === 1) failures.set(capture.entry, error);
-      else await writeCaptures(database, [capture], failures);
-    }
-    return;
-  }
-
-  for (const capture of captures) {
-    if (insertedCaptures.has(capture)) continue;
-    try {
-      await capture.table.reconcileRow(database, capture.row);
-    } catch (error) {
-      failures.set(capture.entry, error);
+      try {
+        const insertedCaptures = insertedTogether ?? (await insertNewCaptures(database, [capture]));
+        if (!insertedCaptures.has(capture)) await capture.table.reconcileRow(database, capture.row);
+      } catch (error) {
+        failures.set(capture.entry, error);
+      }
     }
   }
-}
 
-export async function storeCaptures(
-  request: CaptureRequest,
-  entries: SyncEntry[],
-): Promise<EntryFailures> {
-  const failures: EntryFailures = new Map();
-  if (entries.length === 0) return failures;
-  const captures = await buildCaptures(request, entries, failures);
-  if (captures.length > 0) await writeCaptures(request.database, captures, failures);
-  return failures;
+  return async function storeCaptures(
+    request: CaptureRequest,
+    entries: SyncEntry[],
+  ): Promise<EntryFailures> {
+    const failures: EntryFailures = new Map();
+    const parsedEntries = parseEntries(entries, failures);
+    if (parsedEntries.length === 0) return failures;
+    const captures = await buildCaptures(request, parsedEntries, failures);
+    if (captures.length > 0) await writeCaptures(captures, failures);
+    return failures;
+  };
 }

@@ -1,5 +1,5 @@
 import type { User } from '@field-visit/domain';
-import { sql, type Updateable } from 'kysely';
+import type { Updateable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 
@@ -68,14 +68,4 @@ export async function updateUser(
   changes: Updateable<Tables['users']>,
 ): Promise<void> {
   await database.updateTable('users').set(changes).where('id', '=', userId).execute();
-}
-
-/** Writes at most once a minute per user, which is the precision that supervisors see. */
-export async function recordSync(database: Database, userId: string): Promise<void> {
-  await database
-    .updateTable('users')
-    .set({ lastSyncAt: sql`now()` })
-    .where('id', '=', userId)
-    .where(sql<boolean>`coalesce(last_sync_at < now() - interval '1 minute', true)`)
-    .execute();
 }
