@@ -1,4 +1,5 @@
 import type { Coordinates } from '@field-visit/domain';
+import { Linking } from 'react-native';
 import { createHttpAuthClient } from '@/api/http-auth-client';
 import { createWebSocketChannel, type OpenSocket } from '@/api/websocket-channel';
 import type { Services } from '@/services/services';
@@ -58,6 +59,10 @@ export function createFakeServices(host: FakeHost): Services {
     // Stands for a user who grants every permission in the system settings.
     openAppSettings: () =>
       Promise.resolve(controls.setState({ locationPermission: 'granted', isCameraAllowed: true })),
+    // A web map stands for the phone's maps app.
+    openDirections: async ({ lat, lng }) => {
+      await Linking.openURL(`https://www.openstreetmap.org/directions?to=${lat},${lng}`);
+    },
     CameraView: createFakeCameraView(host.cameraScene),
     VideoPlayer: host.VideoPlayer,
     MapView: createFakeMapView((coordinates) => (currentStore.coordinates = coordinates)),

@@ -10,6 +10,7 @@ export * from './drafts';
 export * from './entities';
 export * from './errors';
 export * from './flags';
+export * from './forgotten-check-out';
 export * from './geofence';
 export * from './limits';
 export * from './notifications';

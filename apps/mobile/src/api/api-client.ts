@@ -46,6 +46,9 @@ export function createApiClient(endpoint: Endpoint, sessions: SessionManager, us
       return result;
     } catch (error) {
       if (isSessionRefusal(error)) throw new SessionError('A new access token was refused');
+      if (error instanceof ApiError && error.code === 'password_change_required') {
+        throw new SessionError(error.message);
+      }
       if (error instanceof ApiError) setOnline(true);
       // One failed request, such as a stalled upload, does not prove that the API is down.
       if (error instanceof ConnectionError && error.code === 'unreachable') setOnline(false);

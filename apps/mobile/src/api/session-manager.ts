@@ -119,6 +119,16 @@ export function createSessionManager({
       await storeSession(await authClient.signIn(username, password));
     },
 
+    /** Call it once the server has accepted the password that replaces a sign-in code. */
+    async markPasswordChosen(userId: string): Promise<void> {
+      const { session: previousSession } = state.getState();
+      if (previousSession?.user.id !== userId || !previousSession.mustChangePassword) return;
+      const session = { ...previousSession, mustChangePassword: false };
+      state.setState({ session });
+      // After a failed write, the next refresh stores the same value.
+      await storage.setMany({ [SESSION_KEY]: JSON.stringify(session) }).catch(() => undefined);
+    },
+
     async signOut(): Promise<void> {
       const tokens = cachedTokens ?? (await readTokens().catch(() => null));
       cachedTokens = null;

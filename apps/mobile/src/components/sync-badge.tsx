@@ -3,10 +3,16 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { usePlanQuery } from '@/data/plan-provider';
-import { useFailedCount, useIsOnline, useUnsentCount } from '@/data/use-sync-status';
+import {
+  useFailedCount,
+  useIsOnline,
+  useIsSessionExpired,
+  useUnsentCount,
+} from '@/data/use-sync-status';
 import type { ColorName } from '@/ui/colors';
 import type { IconSource } from '@/ui/icon';
 import { Pill } from '@/ui/pill';
@@ -14,6 +20,7 @@ import { Pill } from '@/ui/pill';
 function useBadgeContent(): { label: string; icon: IconSource; iconColor?: ColorName } {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isSessionExpired = useIsSessionExpired();
   const count = useUnsentCount();
   const failedCount = useFailedCount();
   const { isFetching, error } = usePlanQuery();
@@ -22,6 +29,9 @@ function useBadgeContent(): { label: string; icon: IconSource; iconColor?: Color
     const label =
       count > 0 ? t('syncQueue.badge.offlineUnsent', { count }) : t('syncQueue.badge.offline');
     return { label, icon: CloudOff };
+  }
+  if (isSessionExpired) {
+    return { label: t('syncQueue.badge.expired'), icon: LockKeyhole, iconColor: 'warning' };
   }
   if (failedCount > 0) {
     const label = t('syncQueue.badge.failed', { count: failedCount });

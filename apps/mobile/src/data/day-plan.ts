@@ -1,10 +1,10 @@
-import type { CalendarDate } from '@field-visit/domain';
+import { findMissedVisitReport, type CalendarDate } from '@field-visit/domain';
 import type { VisitDetail } from './plan';
 
 export interface DayPlan {
   /** The date's visits. On today, open visits of other dates come first. */
   visits: VisitDetail[];
-  /** On today, the open visit or else the first unstarted one. */
+  /** On today, the open visit or else the first unstarted one that is not reported as missed. */
   currentVisit: VisitDetail | undefined;
   /** The first unstarted visit after the date. */
   laterVisit: VisitDetail | undefined;
@@ -15,7 +15,8 @@ export function buildDayPlan(
   date: CalendarDate,
   today: CalendarDate,
 ): DayPlan {
-  const isPlanned = ({ visit }: VisitDetail) => visit.status === 'planned';
+  const isPlanned = ({ visit, missedVisitReports }: VisitDetail) =>
+    visit.status === 'planned' && !findMissedVisitReport(visit, missedVisitReports);
   const dateVisits = allVisits.filter(({ visit }) => visit.planDate === date);
   const laterVisit = allVisits.find((detail) => detail.visit.planDate > date && isPlanned(detail));
   if (date !== today) return { visits: dateVisits, currentVisit: undefined, laterVisit };

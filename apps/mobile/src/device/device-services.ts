@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { Linking, Platform } from 'react-native';
 import type { Services } from '@/services/services';
 import { deviceCamera, NativeCameraView } from './camera';
+import { openDirections } from './directions';
 import { deviceFiles } from './files';
 import { deviceImages } from './images';
 import { deviceLocation } from './location';
@@ -34,6 +35,7 @@ export function createDeviceServices(
     clock: { getNow: () => new Date() },
     createId: randomUUID,
     openAppSettings: () => Linking.openSettings(),
+    openDirections,
     CameraView: NativeCameraView,
     VideoPlayer: NativeVideoPlayer,
     MapView: hasMapProvider ? NativeMapView : null,

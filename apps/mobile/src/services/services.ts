@@ -1,3 +1,4 @@
+import type { Coordinates } from '@field-visit/domain';
 import type { ComponentType } from 'react';
 import type { CameraService, CameraViewProps, ImageProcessor } from './camera';
 import type { LocationService } from './location';
@@ -30,6 +31,8 @@ export interface Services {
   clock: Clock;
   createId: () => string;
   openAppSettings: () => Promise<void>;
+  /** Hands `destination` to the phone's maps app. Rejects if there is none. */
+  openDirections: (destination: Coordinates) => Promise<void>;
   CameraView: ComponentType<CameraViewProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   /** Null on a build that has no map provider. */

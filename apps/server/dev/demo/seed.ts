@@ -7,6 +7,7 @@ import { findCredentials } from '../../src/features/users/queries';
 import { signInUser, type Endpoint, type UserClient } from '../api-client';
 import { DEMO_PASSWORD, DEMO_PROMOTER, DEMO_PROMOTERS, DEMO_SUPERVISOR } from './accounts';
 import { buildCaptures } from './captures';
+import { seedExceptions } from './exceptions';
 import { deriveDemoNumber } from './ids';
 import { DEMO_STORES } from './stores';
 import { DEMO_TEMPLATES } from './templates';
@@ -65,6 +66,7 @@ async function seedPromoter(supervisor: UserClient, promoter: UserClient, index:
   for (const visit of newVisits) {
     if (visit.planDate <= lastWorkedDate) await seedCaptures(promoter, visit);
   }
+  await seedExceptions(promoter, newVisits, lastWorkedDate);
 }
 
 export async function seedDemoData(database: Database, endpoint: Endpoint): Promise<void> {

@@ -6,6 +6,7 @@ import {
   isClockOffsetExcessive,
   type Attendance,
   type AttendanceType,
+  type Timestamp,
 } from '@field-visit/domain';
 import type { LocalStore, Transaction } from '@/sync/local-store';
 import { listLocalRecords } from '@/sync/merge';
@@ -28,24 +29,26 @@ function appendAttendance(
   detail: VisitDetail,
   type: AttendanceType,
   fix: Fix | null,
+  backdatedAt?: Timestamp,
 ): boolean {
   const attendances = listCurrentAttendances(transaction, detail);
   if (findLastAttendance(attendances)?.type === type) return false;
 
   const isClockAdjusted = fix !== null && isClockOffsetExcessive(fix.clockOffsetMs);
+  const at = backdatedAt === undefined ? transaction.now : new Date(backdatedAt);
   const record: Attendance = {
     id: transaction.createId(),
     visitId: detail.visit.id,
     type,
     sequenceNumber: calculateNextSequenceNumber(attendances),
-    at: transaction.now.toISOString(),
-    utcOffsetMinutes: -transaction.now.getTimezoneOffset(),
+    at: at.toISOString(),
+    utcOffsetMinutes: -at.getTimezoneOffset(),
     lat: fix?.lat ?? null,
     lng: fix?.lng ?? null,
     accuracyM: fix?.accuracyM ?? null,
     ...(fix ? checkGeofence(fix, detail.store) : { distanceM: null, inside: null }),
     isMockLocation: fix?.isMockLocation ?? null,
-    isBackdated: false,
+    isBackdated: backdatedAt !== undefined,
     isClockAdjusted,
     clockOffsetMs: isClockAdjusted ? fix.clockOffsetMs : null,
     syncedAt: null,
@@ -80,6 +83,17 @@ export function saveCheckIn(localStore: LocalStore, detail: VisitDetail, fix: Fi
 export async function saveCheckOut(localStore: LocalStore, detail: VisitDetail, fix: Fix | null) {
   await localStore.transact((transaction) =>
     appendAttendance(transaction, detail, 'check_out', fix),
+  );
+}
+
+/** Has no position, because the current one says nothing about where the promoter was `at`. */
+export async function saveBackdatedCheckOut(
+  localStore: LocalStore,
+  detail: VisitDetail,
+  at: Timestamp,
+) {
+  await localStore.transact((transaction) =>
+    appendAttendance(transaction, detail, 'check_out', null, at),
   );
 }
 

@@ -9,7 +9,10 @@ export function copyTemplate(transaction: Transaction, template: SurveyTemplate)
 }
 
 /** Every capture calls this, so that it stays readable whatever later happens to the plan. */
-export function copyVisit(transaction: Transaction, { visit, store, templates }: VisitDetail) {
+export function copyVisit(
+  transaction: Transaction,
+  { visit, store, templates }: Pick<VisitDetail, 'visit' | 'store' | 'templates'>,
+) {
   if (transaction.state.visitCopies.get(visit.id)?.visit.updatedAt !== visit.updatedAt) {
     transaction.put('visitCopies', visit.id, { visit, store });
   }

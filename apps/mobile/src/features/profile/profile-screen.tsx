@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -68,6 +69,11 @@ export function ProfileScreen() {
           title={t('profile.appearance')}
           value={t(`profile.appearanceOption.${appearance}`)}
           onPress={() => setOpenSheet('appearance')}
+        />
+        <SettingRow
+          icon={KeyRound}
+          title={t('password.changeTitle')}
+          onPress={() => router.navigate('/change-password')}
         />
         <SettingRow icon={Info} title={t('profile.appVersion')} value={services.appVersion} />
         <SettingRow

@@ -22,14 +22,19 @@ void SplashScreen.preventAutoHideAsync();
 
 function RootStack() {
   const { scheme, colors } = useTheme();
-  const isSignedIn = useStore(useRuntime().sessions.state, ({ session }) => session !== null);
+  const { state } = useRuntime().sessions;
+  const isSignedIn = useStore(state, ({ session }) => session !== null);
+  const mustChangePassword = useStore(state, ({ session }) => session?.mustChangePassword === true);
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   return (
     <NavigationThemeProvider value={theme}>
       <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-        <Stack.Protected guard={isSignedIn}>
+        <Stack.Protected guard={isSignedIn && !mustChangePassword}>
           <Stack.Screen name="(signed-in)" />
+        </Stack.Protected>
+        <Stack.Protected guard={mustChangePassword}>
+          <Stack.Screen name="choose-password" />
         </Stack.Protected>
         <Stack.Protected guard={!isSignedIn}>
           <Stack.Screen name="sign-in" />

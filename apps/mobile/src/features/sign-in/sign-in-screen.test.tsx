@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { postJson } from '../../../../server/dev/api-client';
 import { createDevice } from '../../../test/create-device';
 import { renderApp, restartApp, setConditions, signIn } from '../../../test/render-app';
 import { api, createPlannedVisit, createSignedInUser } from '../../../test/server';
@@ -21,6 +22,19 @@ describe('Sign-in', () => {
     await signIn(user);
 
     expect(await screen.findByText('Account disabled.')).toBeOnTheScreen();
+  });
+
+  it('says how long to wait after too many wrong passwords', async () => {
+    const { username } = await createSignedInUser(api);
+    const postWrongPassword = () => postJson(api, '/auth/login', { username, password: 'wrong' });
+    await Promise.all(Array.from({ length: 10 }, postWrongPassword));
+    renderApp();
+
+    await signIn({ username });
+
+    expect(
+      await screen.findByText('Too many wrong passwords. Try again in 15 minutes.'),
+    ).toBeOnTheScreen();
   });
 
   it('asks for a connection when offline', async () => {

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SaveError } from '@/components/error-states';
 import { MessageScreen } from '@/components/message-screen';
+import { SessionBanner } from '@/components/session-banner';
 import { useLocalState, useUserRuntime } from '@/data/contexts';
 import { useAction } from '@/data/use-action';
 import { useToday } from '@/data/use-clock';
@@ -91,7 +92,9 @@ export function SyncQueueScreen() {
         icon={CloudCheck}
         title={t('syncQueue.emptyTitle')}
         message={t('syncQueue.emptyMessage')}
-      />
+      >
+        <SessionBanner style={styles.sessionBanner} />
+      </MessageScreen>
     );
   }
   return (
@@ -124,6 +127,7 @@ export function SyncQueueScreen() {
             {entries.some((entry) => isDeferredEntry(entry, deferredKinds)) && (
               <Text color="textSecondary">{t('dataSaver.waitingMessage')}</Text>
             )}
+            <SessionBanner style={styles.sessionBanner} />
           </Column>
         }
         maintainVisibleContentPosition={{ disabled: true }}
@@ -143,4 +147,7 @@ export function SyncQueueScreen() {
   );
 }
 
-const styles = StyleSheet.create({ section: { paddingTop: spacing.md } });
+const styles = StyleSheet.create({
+  section: { paddingTop: spacing.md },
+  sessionBanner: { alignSelf: 'stretch', marginTop: spacing.md },
+});

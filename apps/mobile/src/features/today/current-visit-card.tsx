@@ -16,6 +16,7 @@ import { Text } from '@/ui/text';
 import { ThemeProvider, useTheme } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { describeVisit } from './visit-row';
 
 const MINUTE_MS = 60_000;
 
@@ -46,12 +47,10 @@ export function CurrentVisitCard({ detail, today }: { detail: VisitDetail; today
   const { formatDate } = useFormat();
   const { visit, store, templates, isOpen } = detail;
   const status = getVisitStatus(t, detail);
-  const carriedSubtitle =
+  const subtitle =
     visit.planDate < today
       ? t('today.openSince', { date: formatDate(visit.planDate, 'long') })
-      : undefined;
-  const subtitle =
-    visit.status === 'cancelled' ? t('status.cancelledBySupervisor') : carriedSubtitle;
+      : describeVisit(t, detail);
 
   return (
     <ThemeProvider surface="brand">
@@ -67,7 +66,7 @@ export function CurrentVisitCard({ detail, today }: { detail: VisitDetail; today
           <Column isFlexible style={styles.texts}>
             <Text variant="heading">{store.name}</Text>
             <Text variant="bodySmall" color="textSecondary">
-              {subtitle ?? store.address}
+              {subtitle}
             </Text>
             <Row gap="sm" justify="space-between" style={styles.footer}>
               <Row gap="sm">

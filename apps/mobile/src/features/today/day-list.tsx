@@ -1,16 +1,20 @@
 import { calculateCoverage, type CalendarDate } from '@field-visit/domain';
 import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SessionBanner } from '@/components/session-banner';
 import { useUserRuntime } from '@/data/contexts';
 import type { DayPlan } from '@/data/day-plan';
 import type { VisitDetail } from '@/data/plan';
 import { useFormat } from '@/i18n/use-format';
+import { TextButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { buildSegments, SegmentedProgress } from '@/ui/progress';
 import { LIST_CONTENT_STYLE, ScreenScrollView } from '@/ui/screen';
-import { Row } from '@/ui/stack';
+import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
@@ -28,16 +32,36 @@ interface DayListProps {
 function CoverageLine({ dayPlan, date }: Omit<DayListProps, 'today'>) {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
-  const { visitedCount, plannedCount, percent } = calculateCoverage(
+  const { visitedCount, plannedCount, unplannedCount, percent } = calculateCoverage(
     dayPlan.visits.map(({ visit }) => visit).filter((visit) => visit.planDate === date),
   );
   return (
-    <Row gap="md" justify="space-between" style={styles.coverage}>
-      <Text variant="label">{t('today.visitedCount', { visitedCount, plannedCount })}</Text>
-      <SegmentedProgress segments={buildSegments(visitedCount, plannedCount)} />
-      <Text variant="bodySmall" color="textSecondary" isTabular>
-        {formatPercent(percent)}
-      </Text>
+    <Column style={styles.coverage}>
+      <Row gap="md" justify="space-between">
+        <Text variant="label">{t('today.visitedCount', { visitedCount, plannedCount })}</Text>
+        <SegmentedProgress segments={buildSegments(visitedCount, plannedCount)} />
+        <Text variant="bodySmall" color="textSecondary" isTabular>
+          {formatPercent(percent)}
+        </Text>
+      </Row>
+      {unplannedCount > 0 && (
+        <Text variant="bodySmall" color="textSecondary">
+          {t('unplannedVisit.count', { count: unplannedCount })}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+function UnplannedVisitButton() {
+  const { t } = useTranslation();
+  return (
+    <Row justify="center">
+      <TextButton
+        icon={Plus}
+        label={t('unplannedVisit.open')}
+        onPress={() => router.navigate('/unplanned-visit')}
+      />
     </Row>
   );
 }
@@ -63,7 +87,9 @@ function EmptyDay({
       icon={CalendarCheck}
       title={t(isToday ? 'today.emptyToday' : 'today.emptyDay')}
       message={message}
-    />
+    >
+      {isToday && <UnplannedVisitButton />}
+    </EmptyState>
   );
 }
 
@@ -78,6 +104,7 @@ export function DayList({ dayPlan, date, today }: DayListProps) {
   if (visits.length === 0) {
     return (
       <ScreenScrollView refreshControl={refreshControl}>
+        <SessionBanner style={styles.banner} />
         <OfflineBanner today={today} />
         {date === today && <SummaryLink />}
         <EmptyDay isToday={date === today} laterVisit={laterVisit} />
@@ -99,11 +126,13 @@ export function DayList({ dayPlan, date, today }: DayListProps) {
       }
       ListHeaderComponent={
         <>
+          <SessionBanner style={styles.banner} />
           <OfflineBanner today={today} />
           <CoverageLine dayPlan={dayPlan} date={date} />
           {date === today && <SummaryLink />}
         </>
       }
+      ListFooterComponent={date === today ? UnplannedVisitButton : null}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={LIST_CONTENT_STYLE}
       refreshControl={refreshControl}
@@ -112,5 +141,6 @@ export function DayList({ dayPlan, date, today }: DayListProps) {
 }
 
 const styles = StyleSheet.create({
+  banner: { marginTop: spacing.lg },
   coverage: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
 });

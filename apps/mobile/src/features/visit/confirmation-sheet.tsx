@@ -10,12 +10,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { openOwnVisit, openSurvey } from '@/components/navigation';
 import type { VisitDetail } from '@/data/plan';
+import { useToday } from '@/data/use-clock';
 import { useFormat } from '@/i18n/use-format';
 import { BottomSheet, SheetHeading } from '@/ui/bottom-sheet';
 import { Button, ButtonRow } from '@/ui/button';
 import { Divider } from '@/ui/list-row';
 import { Metric } from '@/ui/metric';
 import { Column, Row } from '@/ui/stack';
+import { ForgottenCheckOutChoice } from './forgotten-check-out';
 import { LocationRemedyButton } from './location-problem';
 import { PendingTaskRow } from './task-row';
 import type { AttendanceFlow, Confirmation } from './use-attendance-flow';
@@ -50,6 +52,7 @@ function OtherVisitOpen({ flow, otherVisit }: ContentProps<'other_visit_open'>) 
 
 function SurveysPending({ detail, flow }: SheetProps) {
   const { t } = useTranslation();
+  const canReenter = useToday() === detail.visit.planDate;
   const pendingIds = listPendingTemplateIds(detail.visit, detail.responses);
   const pendingTemplates = detail.templates.filter(({ id }) => pendingIds.includes(id));
   function finishSurveys(): void {
@@ -61,7 +64,7 @@ function SurveysPending({ detail, flow }: SheetProps) {
       <SheetHeading
         icon={CircleAlert}
         title={t('visit.pendingTitle', { count: pendingIds.length })}
-        message={t('visit.pendingMessage')}
+        message={t(canReenter ? 'visit.pendingMessage' : 'visit.pendingFinalMessage')}
       />
       <View style={styles.pendingList}>
         {pendingTemplates.map((template, index) => (
@@ -165,6 +168,9 @@ export function ConfirmationSheet(props: SheetProps) {
         <OtherVisitOpen {...props} {...confirmation} />
       )}
       {confirmation?.reason === 'surveys_pending' && <SurveysPending {...props} />}
+      {confirmation?.reason === 'forgotten_check_out' && (
+        <ForgottenCheckOutChoice flow={props.flow} {...confirmation} />
+      )}
       {confirmation?.reason === 'outside_geofence' && (
         <OutsideGeofence {...props} {...confirmation} />
       )}

@@ -46,6 +46,7 @@ function PermanenceTimer({ attendances, isOpen }: Pick<VisitDetail, 'attendances
 
 function getSummaryKey(checkIn: Attendance, checkOut: Attendance | null) {
   if (!checkOut) return checkIn.inside ? 'checkedInInside' : 'checkedInOutside';
+  if (checkOut.isBackdated) return 'checkedOutBackdated';
   if (checkOut.inside === null) return 'checkedOutUnlocated';
   return checkIn.inside && checkOut.inside ? 'checkedOutInside' : 'checkedOutOutside';
 }

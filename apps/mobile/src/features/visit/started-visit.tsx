@@ -21,9 +21,11 @@ import { ActionBar } from '@/ui/action-bar';
 import { Banner } from '@/ui/banner';
 import { AppBar, SectionHeader, SummaryHeader } from '@/ui/headers';
 import { Screen, ScreenScrollView } from '@/ui/screen';
+import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import { AttendanceButton } from './attendance-button';
+import { ForgottenCheckOutBanner } from './forgotten-check-out';
 import { LocationProblemBanner, LocationRemedyButton } from './location-problem';
 import { PermanenceSummary } from './permanence-summary';
 import { TaskRow } from './task-row';
@@ -117,13 +119,16 @@ export function StartedVisit({ detail, flow }: StartedVisitProps) {
         <PermanenceSummary detail={detail} />
       </SummaryHeader>
       <ScreenScrollView contentContainerStyle={styles.content}>
-        {isCancelled && (
-          <Banner
-            icon={Ban}
-            title={t('status.cancelledBySupervisor')}
-            message={t('visit.cancelledWithCaptures')}
-          />
-        )}
+        <Column gap="sm">
+          {flow.forgottenCheckOut && <ForgottenCheckOutBanner {...flow.forgottenCheckOut} />}
+          {isCancelled && (
+            <Banner
+              icon={Ban}
+              title={t('status.cancelledBySupervisor')}
+              message={t('visit.cancelledWithCaptures')}
+            />
+          )}
+        </Column>
         <Tasks detail={detail} />
         <Evidence detail={detail} />
       </ScreenScrollView>

@@ -1,6 +1,7 @@
-import { checkGeofence, type Store } from '@field-visit/domain';
+import { checkGeofence, findMissedVisitReport, type Store } from '@field-visit/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import LogIn from 'lucide-react-native/icons/log-in';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import type { LocationState } from '@/data/location/use-location';
 import type { VisitDetail } from '@/data/plan';
 import { useToday } from '@/data/use-clock';
 import { useFormat } from '@/i18n/use-format';
+import { useServices } from '@/services/context';
 import { ActionBar } from '@/ui/action-bar';
 import { Banner } from '@/ui/banner';
 import { Divider } from '@/ui/list-row';
@@ -21,6 +23,7 @@ import { StatusChip } from '@/ui/status-chip';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { GUTTER, MAP_SHADOW, radii, spacing } from '@/ui/tokens';
+import { ArrivalActions, formatCoordinates } from './arrival-actions';
 import { ArrivalMap } from './arrival-map';
 import { AttendanceButton } from './attendance-button';
 import { LocationProblemBanner, LocationRemedyButton } from './location-problem';
@@ -29,6 +32,7 @@ import type { AttendanceFlow } from './use-attendance-flow';
 function VisitHeading({ detail, isToday }: { detail: VisitDetail; isToday: boolean }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const hasMapProvider = useServices().MapView !== null;
   const { visit, store, templates } = detail;
   const date = isToday ? t('visit.today') : formatDate(visit.planDate, 'short');
   const schedule = visit.plannedTime
@@ -38,7 +42,8 @@ function VisitHeading({ detail, isToday }: { detail: VisitDetail; isToday: boole
     <Column style={styles.heading}>
       <Row gap="sm" justify="space-between" style={styles.wrapping}>
         <Text variant="label" color="textSecondary">
-          {schedule} · {t('common.surveyCount', { count: templates.length })}
+          {visit.isUnplanned ? t('status.unplanned') : schedule} ·{' '}
+          {t('common.surveyCount', { count: templates.length })}
         </Text>
         <StatusChip {...getVisitStatus(t, detail)} />
       </Row>
@@ -46,6 +51,11 @@ function VisitHeading({ detail, isToday }: { detail: VisitDetail; isToday: boole
         {store.name}
       </Text>
       <Text color="textSecondary">{store.address}</Text>
+      {!hasMapProvider && (
+        <Text variant="bodySmall" color="textSecondary" selectable>
+          {t('visit.coordinates', { coordinates: formatCoordinates(store) })}
+        </Text>
+      )}
     </Column>
   );
 }
@@ -108,6 +118,7 @@ export function UnstartedVisit({ detail, flow }: { detail: VisitDetail; flow: At
   const { location } = flow;
   const { problem, locateIfPermitted } = location;
   const canCheckIn = visit.planDate === today && visit.status === 'planned';
+  const report = findMissedVisitReport(visit, detail.missedVisitReports);
   const locateAgain = () => void location.locate();
 
   useEffect(() => {
@@ -118,9 +129,22 @@ export function UnstartedVisit({ detail, flow }: { detail: VisitDetail; flow: At
     <Screen>
       <ArrivalMap store={store} fix={location.fix} onLocateAgain={locateAgain} />
       <View style={[styles.panel, { backgroundColor: colors.background }]}>
-        <ScrollView bounces={false} contentContainerStyle={styles.panelContent}>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.panelContent}
+        >
           <VisitHeading detail={detail} isToday={visit.planDate === today} />
+          {report && (
+            <Banner
+              tone="warning"
+              icon={CalendarX}
+              title={t(`missedVisit.reason.${report.reason}`)}
+              message={report.note ?? undefined}
+            />
+          )}
           {canCheckIn && <LocationDetails store={store} location={location} />}
+          {visit.status === 'planned' && <ArrivalActions detail={detail} report={report} />}
         </ScrollView>
         <ActionBar hasDivider={false}>
           <SaveError error={flow.saveError} />
@@ -144,7 +168,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     boxShadow: MAP_SHADOW,
   },
-  panelContent: { gap: spacing.lg, padding: GUTTER, paddingBottom: spacing.sm },
+  panelContent: { gap: spacing.lg, padding: GUTTER, paddingBottom: 0 },
   heading: { gap: 2 },
   wrapping: { flexWrap: 'wrap' },
 });

@@ -1,18 +1,27 @@
-import { checkGeofence, listPendingTemplateIds, type AttendanceType } from '@field-visit/domain';
+import {
+  checkGeofence,
+  findForgottenCheckOut,
+  listPendingTemplateIds,
+  type AttendanceType,
+  type ForgottenCheckOut,
+  type Timestamp,
+} from '@field-visit/domain';
 import { useState } from 'react';
-import { saveCheckIn, saveCheckOut } from '@/data/actions/attendances';
+import { saveBackdatedCheckOut, saveCheckIn, saveCheckOut } from '@/data/actions/attendances';
 import { useUserRuntime } from '@/data/contexts';
 import type { Fix, FixResult, LocationProblem } from '@/data/location/acquire-fix';
 import { useLocation } from '@/data/location/use-location';
 import type { VisitDetail } from '@/data/plan';
 import { useOpenVisit } from '@/data/plan-provider';
 import { useAction } from '@/data/use-action';
+import { useToday } from '@/data/use-clock';
 import { playHaptic } from '@/ui/haptics';
 
 /** What the promoter must decide before the attendance is saved. */
 export type Confirmation =
   | { reason: 'other_visit_open'; otherVisit: VisitDetail }
   | { reason: 'surveys_pending' }
+  | ({ reason: 'forgotten_check_out' } & ForgottenCheckOut)
   | { reason: 'outside_geofence'; type: AttendanceType; fix: Fix }
   | { reason: 'no_fix'; problem: LocationProblem };
 
@@ -23,6 +32,7 @@ export function useAttendanceFlow(detail: VisitDetail) {
   const { localStore } = useUserRuntime();
   const location = useLocation();
   const openVisit = useOpenVisit();
+  const forgottenCheckOut = findForgottenCheckOut(detail, useToday());
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   const action = useAction(async (step: () => Promise<void>) => {
     setConfirmation(null);
@@ -54,6 +64,11 @@ export function useAttendanceFlow(detail: VisitDetail) {
     await handleFixResult(await location.getCurrentFix(), saveIfInside);
   }
 
+  function continueFlow(): void {
+    if (forgottenCheckOut) setConfirmation({ reason: 'forgotten_check_out', ...forgottenCheckOut });
+    else action.run(locateAndSave);
+  }
+
   function startFlow(): void {
     const pendingCount = listPendingTemplateIds(detail.visit, detail.responses).length;
     if (type === 'check_in' && openVisit) {
@@ -61,18 +76,25 @@ export function useAttendanceFlow(detail: VisitDetail) {
     } else if (type === 'check_out' && pendingCount > 0) {
       setConfirmation({ reason: 'surveys_pending' });
     } else {
-      action.run(locateAndSave);
+      continueFlow();
     }
   }
 
   return {
     location,
     confirmation,
+    forgottenCheckOut,
     isBusy: action.isRunning,
     saveError: action.error,
     start: startFlow,
     cancel: () => setConfirmation(null),
-    confirmPendingSurveys: () => action.run(locateAndSave),
+    confirmPendingSurveys: continueFlow,
+    checkOutNow: () => action.run(locateAndSave),
+    checkOutAt: (at: Timestamp) =>
+      action.run(async () => {
+        await saveBackdatedCheckOut(localStore, detail, at);
+        playHaptic('success');
+      }),
     locateAgain: () =>
       action.run(async () => handleFixResult(await location.locate(), saveIfInside)),
     /** The fix is read again if the confirmation stayed open long enough for it to go stale. */

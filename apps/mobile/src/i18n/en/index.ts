@@ -11,6 +11,7 @@ import { media } from './media';
 import { notifications } from './notifications';
 import { missedVisit } from './missed-visit';
 import { products } from './products';
+import { password } from './password';
 import { profile } from './profile';
 import { review } from './review';
 import { signIn } from './sign-in';
@@ -23,6 +24,7 @@ import { tabs } from './tabs';
 import { templates } from './templates';
 import { team } from './team';
 import { today } from './today';
+import { unplannedVisit } from './unplanned-visit';
 import { validation } from './validation';
 import { visit } from './visit';
 
@@ -40,6 +42,7 @@ export const en = {
   notifications,
   missedVisit,
   products,
+  password,
   profile,
   review,
   signIn,
@@ -52,6 +55,7 @@ export const en = {
   templates,
   team,
   today,
+  unplannedVisit,
   validation,
   visit,
 };

@@ -10,4 +10,15 @@ export const signIn = {
   usernameRequired: 'Enter your username.',
   passwordRequired: 'Enter your password.',
   offline: 'Connect to sign in the first time.',
+  offlineAgain: 'Connect to sign in.',
+  tooManyAttempts_one: 'Too many wrong passwords. Try again in {{count}} minute.',
+  tooManyAttempts_other: 'Too many wrong passwords. Try again in {{count}} minutes.',
+  expiredTitle: 'Sign in to send your work.',
+  expiredMessage: 'You can keep working. Everything is saved on this phone.',
+  signInAgain: 'Sign in again',
+  unsentAfterExpiry_zero: 'Your session has ended. Sign in to keep your plan up to date.',
+  unsentAfterExpiry_one: 'Your session has ended. {{count}} saved item will send once you sign in.',
+  unsentAfterExpiry_other:
+    'Your session has ended. {{count}} saved items will send once you sign in.',
+  codeHelp: 'If you were given a sign-in code, enter it as your password.',
 };

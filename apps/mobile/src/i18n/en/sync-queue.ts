@@ -7,6 +7,7 @@ export const syncQueue = {
     updating: 'Updating',
     unsent: '{{count}} to send',
     failed: '{{count}} failed',
+    expired: 'Sign in',
     offline: 'Offline',
     offlineUnsent: 'Offline · {{count}}',
   },

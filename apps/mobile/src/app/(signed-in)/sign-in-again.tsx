@@ -1,0 +1,1 @@
+export { SignInAgainScreen as default } from '@/features/sign-in/sign-in-again-screen';

@@ -1,0 +1,1 @@
+export { UnplannedVisitScreen as default } from '@/features/today/unplanned-visit-screen';

@@ -1,0 +1,1 @@
+export { ChoosePasswordScreen as default } from '@/features/password/choose-password-screen';

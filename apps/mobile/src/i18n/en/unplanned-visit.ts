@@ -1,0 +1,18 @@
+export const unplannedVisit = {
+  title: 'Unplanned visit',
+  open: 'Add unplanned visit',
+  search: 'Search your stores',
+  stores: 'Your stores',
+  nearestFirst: 'Nearest first',
+  byName: 'By name',
+  choose: 'Choose a store',
+  add: 'Add visit for today',
+  note: 'Counted beside your coverage, not in it',
+  emptyTitle: 'No other stores to visit',
+  emptyMessage: 'You can add stores from your recent and upcoming plan that are not in today’s.',
+  noMatchTitle: 'No store matches your search',
+  noMatchMessage: 'Stores that are already in today’s plan are not listed.',
+  rowSubtitle: 'Unplanned · {{address}}',
+  count_one: 'Plus {{count}} unplanned visit',
+  count_other: 'Plus {{count}} unplanned visits',
+};

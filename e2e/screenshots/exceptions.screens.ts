@@ -1,0 +1,90 @@
+import { addCalendarDays } from '@field-visit/domain';
+import { buildAttendance, buildSample } from '@field-visit/domain/test';
+import { assignVisit, createTeam, TEST_PASSWORD } from '../../apps/server/test/factories';
+import { connectToApi } from '../support/phone';
+import { createDemoDay, defineScreens } from '../support/screenshots';
+
+defineScreens('missed and unplanned visits', async (phone, capture) => {
+  const { promoter } = await createDemoDay();
+  await phone.signIn(promoter);
+  await phone.tap('Open next visit');
+  await phone.waitForText('Inside area');
+  await capture('visit-arrival-actions');
+  await phone.tap('Can’t visit');
+  await phone.tap('Store is closed', 'radio');
+  await phone.fill('Note (optional)', 'Closed for inventory until 14:00');
+  await capture('visit-missed-form');
+  await phone.tap('Send reason');
+  await capture('visit-missed');
+  await phone.tap('Back');
+  await phone.page.mouse.move(160, 350);
+  await phone.page.mouse.wheel(0, 1000);
+  await phone.tap('Add unplanned visit');
+  await phone.waitForText('Nearest first');
+  await phone.page.getByRole('radio').first().click();
+  await capture('unplanned-visit');
+  await phone.tap('Add visit for today');
+  await phone.tap('Check in');
+  await phone.waitForText('Tasks');
+  await phone.tap('Back');
+  await capture('today-exceptions');
+});
+
+defineScreens('forgotten check-out', async (phone, capture) => {
+  const day = await createDemoDay();
+  const planDate = addCalendarDays(day.visits[0].planDate, -1);
+  const { visit } = await assignVisit(day, { visit: { planDate, requiredTemplateIds: [] } });
+  const buildFields = (time) => ({ visitId: visit.id, at: new Date(`${planDate}T${time}`) });
+  await day.promoter.saveRecords('attendances', [buildAttendance(buildFields('16:04'))]);
+  await day.promoter.saveRecords('permanence_samples', [buildSample(buildFields('16:44'))]);
+  await phone.signIn(day.promoter);
+  await phone.waitForText('Continue visit');
+  await capture('today-forgotten');
+  await phone.tap('Continue visit');
+  await capture('visit-forgotten');
+  await phone.tap('Check out');
+  await capture('visit-forgotten-confirmation');
+  await phone.tap('Check out at 16:44');
+  await capture('visit-backdated');
+});
+
+defineScreens('expired session', async (phone, capture) => {
+  const { api, promoter } = await createDemoDay();
+  await phone.signIn(promoter);
+  await phone.tap('Open next visit');
+  await api.administer('resetPassword', promoter.username, TEST_PASSWORD);
+  await phone.tap('Check in');
+  await phone.waitForText('Tasks');
+  await phone.tap('Back');
+  await phone.waitForText('Sign in to send your work.');
+  await capture('today-session-expired');
+  await phone.tap(/^Sync queue/);
+  await capture('sync-queue-session-expired');
+  await phone.tap('Sign in again');
+  await capture('sign-in-again');
+});
+
+defineScreens('passwords', async (phone, capture) => {
+  const api = connectToApi();
+  const { username } = (await createTeam(api)).promoter;
+  const { code } = await api.administer('issueSignInCode', username);
+  await phone.signIn({ username, password: code });
+  await phone.waitForText('Choose your password');
+  await capture('choose-password');
+  await phone.fill('New password', TEST_PASSWORD);
+  await phone.fill('Repeat new password', TEST_PASSWORD);
+  await phone.tap('Save password');
+  await phone.waitForText('No stores planned for today.');
+  await capture('today-empty');
+  await phone.tap('Profile', 'tab');
+  await phone.tap('Change password');
+  await phone.fill('Current password', TEST_PASSWORD);
+  await phone.fill('New password', 'short');
+  await phone.tap('Save password');
+  await capture('change-password-error');
+  await phone.fill('New password', 'a password of my own');
+  await phone.fill('Repeat new password', 'a password of my own');
+  await phone.tap('Save password');
+  await phone.waitForText('Password changed');
+  await capture('change-password-done');
+});
