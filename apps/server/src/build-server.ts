@@ -10,6 +10,8 @@ import { registerHealthRoutes } from './features/health/routes';
 import { registerMediaRoutes } from './features/media/routes';
 import { registerPlanRoutes } from './features/plan/routes';
 import { registerProductRoutes } from './features/products/routes';
+import { scheduleVisitGeneration } from './features/recurring-assignments/generation';
+import { registerRecurringAssignmentRoutes } from './features/recurring-assignments/routes';
 import { registerStoreRoutes } from './features/stores/routes';
 import { registerSyncRoutes } from './features/sync/routes';
 import { registerTeamRoutes } from './features/team/routes';
@@ -54,6 +56,7 @@ export async function buildServer(
     registerNotificationRoutes(authenticatedScope, dependencies);
     registerPlanRoutes(authenticatedScope, dependencies);
     registerVisitRoutes(authenticatedScope, dependencies);
+    registerRecurringAssignmentRoutes(authenticatedScope, dependencies);
     registerStoreRoutes(authenticatedScope, dependencies);
     registerProductRoutes(authenticatedScope, dependencies);
     registerTemplateRoutes(authenticatedScope, dependencies);
@@ -62,5 +65,6 @@ export async function buildServer(
     await registerMediaRoutes(authenticatedScope, dependencies);
   });
 
+  scheduleVisitGeneration(server, dependencies);
   return server;
 }

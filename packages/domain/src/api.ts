@@ -16,6 +16,7 @@ import type { ErrorBody } from './errors';
 import type { UserNotification } from './notifications';
 import type { FlagObservation, PhotoMatch, VisitFlag } from './flags';
 import type { PreviousAnswers } from './previous-answers';
+import type { Absence, RecurringAssignment } from './recurrence';
 
 export interface SessionUser extends User {
   supervisorName: string | null;
@@ -42,6 +43,8 @@ export interface SyncRecords {
   survey_templates: SurveyTemplate;
   visits: Visit;
   alerts: Alert;
+  recurring_assignments: RecurringAssignment;
+  absences: Absence;
 }
 
 export type SyncTable = keyof SyncRecords;
@@ -89,6 +92,15 @@ export interface Plan extends VisitCaptures {
   templates: SurveyTemplate[];
   /** For the visits that can still be answered. */
   previousAnswers: PreviousAnswers[];
+}
+
+/** `GET /visits`, with what a row needs for its store's name and its status. */
+export interface PromoterVisits {
+  visits: Visit[];
+  /** Deleted stores included. */
+  stores: Store[];
+  responses: Pick<SurveyResponse, 'visitId' | 'templateId'>[];
+  missedVisitReports: MissedVisitReport[];
 }
 
 export interface VisitReview extends VisitCaptures {

@@ -25,6 +25,12 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
 
 /** Monday to Sunday of the week that contains `date`. */
 export function listWeekDates(date: CalendarDate): CalendarDate[] {
-  const monday = toCalendarDate(startOfISOWeek(parseCalendarDate(date)));
+  const monday = getWeekRange(date).startDate;
   return Array.from({ length: 7 }, (_, dayIndex) => addCalendarDays(monday, dayIndex));
+}
+
+/** The Monday and the Sunday of the week that contains `date`. */
+export function getWeekRange(date: CalendarDate) {
+  const startDate = toCalendarDate(startOfISOWeek(parseCalendarDate(date)));
+  return { startDate, endDate: addCalendarDays(startDate, 6) };
 }

@@ -20,6 +20,7 @@ export const ERROR_STATUSES = {
   store_has_future_visits: 409,
   visit_started: 409,
   visit_cancelled: 409,
+  recurring_assignment_ended: 409,
   limit_exceeded: 413,
   too_many_attempts: 429,
   internal_error: 500,

@@ -12,6 +12,8 @@ export type StoreDeletionBlockers = {
   /** In every team. */
   visitCount: number;
   otherTeamVisitCount: number;
+  /** Active ones, of every team. */
+  recurringAssignmentCount: number;
   /** The earliest few of the caller's own team. */
   visits: BlockingVisit[];
 };

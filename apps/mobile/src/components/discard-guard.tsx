@@ -11,19 +11,26 @@ interface DiscardGuardProps {
   hasChanges: boolean;
   /** Set it once the form has been saved, and the guard closes the screen without asking. */
   isFinished: boolean;
+  /** Closes the finished screen. It must keep its identity. Defaults to going back. */
+  onFinished?: () => void;
   /** Replaces the wording, which by default is about a form. */
   texts?: { title: string; message: string; stayLabel: string };
 }
 
 /** Asks before a form with unsaved changes is left by any route: button, gesture or Back key. */
-export function DiscardGuard({ hasChanges, isFinished, texts }: DiscardGuardProps) {
+export function DiscardGuard({
+  hasChanges,
+  isFinished,
+  onFinished = navigateBack,
+  texts,
+}: DiscardGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges && !isFinished, ({ data }) => setBlockedAction(data.action));
   useEffect(() => {
-    if (isFinished) navigateBack();
-  }, [isFinished]);
+    if (isFinished) onFinished();
+  }, [isFinished, onFinished]);
 
   const keepEditing = () => setBlockedAction(null);
   function discardChanges(): void {

@@ -14,3 +14,11 @@ export function useStores() {
   const query = useSnapshot(STORES_RESOURCE);
   return { query, stores: useMergedRecords('stores', query.snapshot, query.snapshot?.body.stores) };
 }
+
+/** Unlike `useStores`, it merges one record, so every row of a list can call it. */
+export function useStoreName(storeId: string): string | undefined {
+  const { snapshot } = useSnapshot(STORES_RESOURCE);
+  const isRequested = (store: Store) => store.id === storeId;
+  const stores = useMergedRecords('stores', snapshot, snapshot?.body.stores.filter(isRequested));
+  return stores.find(isRequested)?.name;
+}

@@ -5,11 +5,18 @@ import { radii } from './tokens';
 
 const LARGE_AVATAR_SIZE = 56;
 
+const FILLS = {
+  person: 'surface',
+  self: 'selected',
+  place: 'surface',
+  raised: 'background',
+} as const;
+
 interface AvatarProps {
   name: string;
   size?: number;
-  /** `self` is the signed-in user, and `place` is a store or chain. */
-  variant?: 'person' | 'self' | 'place';
+  /** `self` is the signed-in user, `place` a store or chain, and `raised` a person on `surface`. */
+  variant?: 'person' | 'self' | 'place' | 'raised';
 }
 
 /** The first letters of the first two words, or the first two letters of a single word. */
@@ -26,7 +33,7 @@ export function Avatar({ name, size = 40, variant = 'person' }: AvatarProps) {
     width: size,
     height: size,
     borderRadius: variant === 'place' ? radii.control : radii.pill,
-    backgroundColor: variant === 'self' ? colors.selected : colors.surface,
+    backgroundColor: colors[FILLS[variant]],
   };
   return (
     <View aria-hidden style={[styles.avatar, shape]}>

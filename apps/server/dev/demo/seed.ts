@@ -9,6 +9,7 @@ import { DEMO_PASSWORD, DEMO_PROMOTER, DEMO_PROMOTERS, DEMO_SUPERVISOR } from '.
 import { buildCaptures } from './captures';
 import { seedExceptions } from './exceptions';
 import { deriveDemoNumber } from './ids';
+import { seedRecurringAssignments } from './recurring-assignments';
 import { DEMO_STORES } from './stores';
 import { DEMO_TEMPLATES } from './templates';
 import { buildDayVisits, type DemoVisit } from './visits';
@@ -60,6 +61,9 @@ async function seedPromoter(supervisor: UserClient, promoter: UserClient, index:
   await supervisor.sendEntries(
     newVisits.map((record) => ({ table: 'visits', record, sequenceNumber: 1 })),
   );
+
+  const recurrenceStartDate = addCalendarDays(today, FUTURE_DAY_COUNT + 1);
+  await seedRecurringAssignments(supervisor, { id: promoter.id, index }, recurrenceStartDate);
 
   const isDemoPromoter = promoter.username === DEMO_PROMOTER.username;
   const lastWorkedDate = isDemoPromoter ? addCalendarDays(today, -1) : today;

@@ -1,4 +1,5 @@
 import type {
+  Absence,
   Alert,
   Attendance,
   AttendanceType,
@@ -7,6 +8,7 @@ import type {
   NotificationContent,
   PermanenceSample,
   Product,
+  RecurringAssignment,
   Store,
   SurveyResponse,
   SurveyTemplate,
@@ -104,6 +106,8 @@ export interface Tables {
   surveyTemplates: SurveyTemplateTable;
   surveyTemplateVersions: SurveyTemplateVersionTable;
   visits: VisitTable;
+  recurringAssignments: WithDefaults<RecurringAssignment, 'updatedAt'>;
+  absences: Absence;
   planEdits: PlanEditTable;
   notifications: NotificationTable;
   pushTokens: PushTokenTable;

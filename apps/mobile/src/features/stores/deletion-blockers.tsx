@@ -21,7 +21,7 @@ interface DeletionBlockersProps {
 export function DeletionBlockers({ store, blockers, onClose }: DeletionBlockersProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { visits, visitCount, otherTeamVisitCount } = blockers;
+  const { visits, visitCount, otherTeamVisitCount, recurringAssignmentCount } = blockers;
   const [firstVisit] = visits;
   const unlistedCount = visitCount - otherTeamVisitCount - visits.length;
   const notes = [
@@ -43,7 +43,14 @@ export function DeletionBlockers({ store, blockers, onClose }: DeletionBlockersP
       <SheetHeading
         icon={CalendarClock}
         title={t('stores.deletion.blockedTitle')}
-        message={t('stores.deletion.blockedMessage', { name: store.name, count: visitCount })}
+        message={
+          recurringAssignmentCount > 0
+            ? t('assignments.routes.blocksDeletion', {
+                name: store.name,
+                count: recurringAssignmentCount,
+              })
+            : t('stores.deletion.blockedMessage', { name: store.name, count: visitCount })
+        }
       />
       <Column>
         {visits.map((visit, index) => (

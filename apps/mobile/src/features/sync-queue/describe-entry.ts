@@ -7,9 +7,11 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Package from 'lucide-react-native/icons/package';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { Formatters } from '@/i18n/use-format';
 import { getTemplateKey, type LocalState, type OutboxEntry } from '@/sync/local-state';
 import type { IconSource } from '@/ui/icon';
@@ -69,9 +71,22 @@ export function describeEntry(
         context: t('syncQueue.entry.template'),
         icon: ClipboardList,
       };
+    case 'recurring_assignments':
+      return {
+        title: t(`syncQueue.entry.${entry.record.isEnded ? 'routeEnd' : 'route'}`),
+        icon: Repeat,
+      };
+    case 'absences': {
+      const context = t('assignments.dateRange', {
+        start: formatDate(entry.record.startDate, 'short'),
+        end: formatDate(entry.record.endDate, 'short'),
+      });
+      return { title: t('syncQueue.entry.absence'), context, icon: UserRoundX };
+    }
     case 'visits': {
       const context = formatDate(entry.record.planDate, 'short');
-      const titleKey = entry.record.isUnplanned ? 'unplannedVisit' : 'assignment';
+      const plannedKey = entry.record.replacesVisitId ? 'reassignment' : 'assignment';
+      const titleKey = entry.record.isUnplanned ? 'unplannedVisit' : plannedKey;
       return entry.record.status === 'cancelled'
         ? { title: t('syncQueue.entry.cancellation'), context, icon: CalendarX }
         : { title: t(`syncQueue.entry.${titleKey}`), context, icon: CalendarPlus };

@@ -25,6 +25,8 @@ interface EntryRowProps {
   entry: OutboxEntry;
   today: CalendarDate;
   hasDivider: boolean;
+  /** The store of a visit or a recurring assignment. */
+  plannedStoreName?: string;
   onSelectRejected: (entry: OutboxEntry, title: string) => void;
 }
 
@@ -38,7 +40,13 @@ function describeDelivery(t: TFunction, { state, failure, attemptCount }: Delive
   });
 }
 
-export function EntryRow({ entry, today, hasDivider, onSelectRejected }: EntryRowProps) {
+export function EntryRow({
+  entry,
+  today,
+  hasDivider,
+  plannedStoreName,
+  onSelectRejected,
+}: EntryRowProps) {
   const { t } = useTranslation();
   const formatters = useFormat();
   const { activity } = useUserRuntime().syncEngine;
@@ -54,7 +62,7 @@ export function EntryRow({ entry, today, hasDivider, onSelectRejected }: EntryRo
   const templateCopies = useLocalState((state) => state.templateCopies);
 
   const { title, context = storeName, icon } = describeEntry(t, formatters, entry, templateCopies);
-  const subtitle = [context, formatters.formatDateTime(entry.createdAt, today)]
+  const subtitle = [plannedStoreName, context, formatters.formatDateTime(entry.createdAt, today)]
     .filter(Boolean)
     .join(' · ');
   const isSending = isRecordSending || uploadFraction !== undefined;

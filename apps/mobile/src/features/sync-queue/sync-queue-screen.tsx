@@ -26,7 +26,7 @@ import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import { DiscardSheet, type DiscardCandidate } from './discard-sheet';
-import { EntryRow } from './entry-row';
+import { QueueRow } from './queue-row';
 import { useDeferredKinds } from './use-deferred-kinds';
 
 type QueueItem =
@@ -110,7 +110,7 @@ export function SyncQueueScreen() {
               <SectionHeader title={item.title} trailing={item.trailing} />
             </View>
           ) : (
-            <EntryRow
+            <QueueRow
               entry={item.entry}
               today={today}
               hasDivider={item.hasDivider}

@@ -26,6 +26,7 @@ export const failure = {
   store_deleted: 'This store has been deleted.',
   visit_started: 'This visit has already started, so it can’t be changed.',
   visit_cancelled: 'This visit has been cancelled, so it can’t be changed.',
+  recurring_assignment_ended: 'This route has ended, so it can’t be changed.',
   limit_exceeded: 'This is larger than the server accepts.',
   internal_error: 'The server had a problem.',
   unavailable: 'The server is not available right now.',

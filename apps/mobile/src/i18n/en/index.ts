@@ -1,4 +1,5 @@
 import { archive } from './archive';
+import { assignments } from './assignments';
 import { camera } from './camera';
 import { common } from './common';
 import { dataSaver } from './data-saver';
@@ -30,6 +31,7 @@ import { visit } from './visit';
 
 export const en = {
   archive,
+  assignments,
   camera,
   common,
   dataSaver,

@@ -17,6 +17,8 @@ export const validation = {
   distinctProducts: 'Choose each product only once.',
   conditionSource: 'Choose a yes/no or choice question that comes before this one.',
   conditionAnswer: 'Choose one of that question’s answers.',
+  weekdays: 'Choose at least one day.',
+  dateOrder: 'The end can’t be before the start.',
   boundOrder: 'Max can’t be below min.',
   zeroInRange: 'A zero-sales alert needs a range that includes 0.',
 };

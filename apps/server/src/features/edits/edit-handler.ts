@@ -1,4 +1,4 @@
-import type { SyncEntry } from '@field-visit/domain';
+import type { CalendarDate, SyncEntry } from '@field-visit/domain';
 import type { Actor } from '../../authorization/authentication';
 import type { Database } from '../../database/connection';
 import type { VisitChange } from '../../notifications/visit-changes';
@@ -10,6 +10,8 @@ export interface EditContext {
   mediaStorage: MediaStorage;
   actor: Actor;
   deviceId: string;
+  /** The date in the server's time zone. */
+  today: CalendarDate;
   /** Registers work that must not happen unless the transaction commits. */
   runAfterCommit: (action: () => Promise<void>) => void;
   /** Adds a change to the one notification that its promoter gets for this request. */

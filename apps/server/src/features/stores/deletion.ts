@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import { selectTeamMemberIds } from '../../authorization/access-rules';
 import type { Actor } from '../../authorization/authentication';
 import type { Database } from '../../database/connection';
+import { countStoreAssignments } from '../recurring-assignments/queries';
 
 const MAX_LISTED_VISIT_COUNT = 5;
 
@@ -58,7 +59,12 @@ async function getBlockers(
     ...visit,
     status: deriveVisitStatus({ isCancelled: false, lastAttendanceType }),
   }));
-  return { ...visitCounts, visits };
+  const recurringAssignmentCount = await countStoreAssignments(
+    database,
+    deletion.storeId,
+    deletion.today,
+  );
+  return { ...visitCounts, recurringAssignmentCount, visits };
 }
 
 /** A soft delete, so that past visits stay readable. Deleting a store again succeeds. */
@@ -76,8 +82,11 @@ export function deleteStore(database: Database, deletion: StoreDeletion): Promis
     if (store.deletedAt !== null) return;
 
     const blockers = await getBlockers(transaction, deletion);
-    if (blockers.visitCount > 0) {
-      const message = `Store ${storeId} has ${blockers.visitCount} planned or open visits`;
+    const { visitCount, recurringAssignmentCount } = blockers;
+    if (visitCount > 0 || recurringAssignmentCount > 0) {
+      const message =
+        `Store ${storeId} has ${visitCount} planned or open visits ` +
+        `and ${recurringAssignmentCount} active recurring assignments`;
       throw new ApiError('store_has_future_visits', message, blockers);
     }
     await transaction

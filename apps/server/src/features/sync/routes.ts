@@ -4,6 +4,7 @@ import {
   type SyncResponse,
   type SyncResult,
 } from '@field-visit/domain';
+import { getCurrentDate } from '../../current-date';
 import type { Dependencies } from '../../dependencies';
 import { toApiError } from '../../http/error-handler';
 import type { Server } from '../../http/validation';
@@ -12,7 +13,10 @@ import { applyEdits } from './apply-edits';
 import { createCaptureWriter } from './store-captures';
 import { isCaptureEntry } from './tables';
 
-export function registerSyncRoutes(server: Server, { database, mediaStorage }: Dependencies): void {
+export function registerSyncRoutes(
+  server: Server,
+  { config, database, mediaStorage }: Dependencies,
+): void {
   const recordSync = createSyncRecorder(database);
   const storeCaptures = createCaptureWriter(database);
 
@@ -24,7 +28,12 @@ export function registerSyncRoutes(server: Server, { database, mediaStorage }: D
       // Edits go first, so that a visit exists before the captures that arrive with it.
       const editFailures = await applyEdits(
         database,
-        { mediaStorage, actor, deviceId: body.deviceId ?? '' },
+        {
+          mediaStorage,
+          actor,
+          deviceId: body.deviceId ?? '',
+          today: getCurrentDate(config.timeZone),
+        },
         entries.filter((entry) => !isCaptureEntry(entry)),
       );
       const captureFailures = await storeCaptures(

@@ -9,6 +9,8 @@ import { surveyResponseTable } from '../captures/survey-responses';
 import type { EditHandler } from '../edits/edit-handler';
 import { deleteMediaItem } from '../media/edits';
 import { upsertProduct } from '../products/edits';
+import { coverAbsence } from '../recurring-assignments/absences';
+import { upsertRecurringAssignment } from '../recurring-assignments/edits';
 import { upsertStore } from '../stores/edits';
 import { upsertTemplate } from '../templates/edits';
 import { upsertVisit } from '../visits/edits';
@@ -28,6 +30,8 @@ export const EDIT_HANDLERS = new Map<string, EditHandler>([
   ['upsert stores', upsertStore],
   ['upsert survey_templates', upsertTemplate],
   ['upsert visits', upsertVisit],
+  ['upsert recurring_assignments', upsertRecurringAssignment],
+  ['upsert absences', coverAbsence],
   ['delete media_items', deleteMediaItem],
 ]);
 

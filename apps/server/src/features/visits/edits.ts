@@ -1,12 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError, parseInput, visitSchema } from '@field-visit/domain';
 import { requireSupervisor, requireTeamMember } from '../../authorization/access-rules';
-import type { Database } from '../../database/connection';
-import { anyOf } from '../../database/expressions';
 import { notifyRefusedReassignment } from '../../notifications/refused-reassignment';
 import type { EditContext, EditHandler } from '../edits/edit-handler';
 import { applyPlanEdit } from '../edits/plan-edits';
 import type { VisitRow } from './queries';
+import { buildMissingParentError, isStoreDeleted, requireTemplates } from './references';
 import { createUnplannedVisit, isUnplannedVisitCreation } from './unplanned-visits';
 
 type VisitEdit = Omit<VisitRow, 'updatedAt' | 'lastAttendanceType' | 'isUnplanned'>;
@@ -26,10 +25,6 @@ function parseVisitEdit(record: unknown): VisitEdit {
   };
 }
 
-function buildMissingParentError(field: string, id: string): ApiError {
-  return new ApiError('missing_parent', `${field} ${id} does not exist`, { field });
-}
-
 async function lockTeamVisit({ transaction, actor }: EditContext, visitId: string) {
   const visit = await transaction
     .selectFrom('visits')
@@ -39,28 +34,6 @@ async function lockTeamVisit({ transaction, actor }: EditContext, visitId: strin
     .executeTakeFirst();
   if (visit) await requireTeamMember(transaction, actor, visit.promoterId);
   return visit;
-}
-
-async function requireTemplates(transaction: Database, templateIds: string[]): Promise<void> {
-  const templates = await transaction
-    .selectFrom('surveyTemplates')
-    .select('id')
-    .where('id', '=', anyOf(templateIds))
-    .execute();
-  const missingId = templateIds.find((id) => !templates.some((template) => template.id === id));
-  if (missingId) throw buildMissingParentError('templateIds', missingId);
-}
-
-/** The share lock keeps a concurrent deletion from missing the visit that is being created. */
-async function isStoreDeleted(transaction: Database, storeId: string): Promise<boolean> {
-  const store = await transaction
-    .selectFrom('stores')
-    .select('deletedAt')
-    .where('id', '=', storeId)
-    .forShare()
-    .executeTakeFirst();
-  if (!store) throw buildMissingParentError('storeId', storeId);
-  return store.deletedAt !== null;
 }
 
 async function writeVisitChanges(

@@ -1,0 +1,1 @@
+export { EditRecurringAssignmentScreen as default } from '@/features/assignments/edit-recurring-assignment-screen';

@@ -1,0 +1,1 @@
+export { RecurringAssignmentsScreen as default } from '@/features/assignments/recurring-assignments-screen';

@@ -1,0 +1,156 @@
+import { findNextOccurrenceDate, type CalendarDate } from '@field-visit/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { TFunction } from 'i18next';
+import Bell from 'lucide-react-native/icons/bell';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWeekVisits } from '@/data/assignments';
+import { useUserRuntime } from '@/data/contexts';
+import { useFormat } from '@/i18n/use-format';
+import { Field } from '@/ui/field';
+import { AppBar } from '@/ui/headers';
+import { OptionGroup } from '@/ui/option-group';
+import {
+  buildAssignmentEdits,
+  buildRecurrence,
+  countDraftVisits,
+  getRepeatPreset,
+  listAssignmentErrors,
+  moveRecurrence,
+  REPEAT_PRESETS,
+  type AssignmentDraft,
+  type RepeatPreset,
+} from './assignment-draft';
+import { DateField, FieldPair, FormScreen } from './form-parts';
+import { PlanningDataLoader, type PlanningData } from './planning-data';
+import { PromoterField } from './promoter-picker';
+import { RecurrenceFields } from './recurrence-fields';
+import { StoreFields } from './store-fields';
+import { TemplateFields } from './template-fields';
+import { usePlanForm } from './use-plan-form';
+
+function getSubmitLabel(t: TFunction, draft: AssignmentDraft): string {
+  const visitCount = countDraftVisits(draft);
+  const storeCount = draft.selectedStores.length;
+  if (storeCount === 0 || visitCount === 0) return t('assignments.assign');
+  return visitCount === null
+    ? t('assignments.repeat.start', { count: storeCount })
+    : t('assignments.assignCount', { count: visitCount });
+}
+
+function NewAssignmentForm({ users, stores, templates, today, ...selection }: PlanningData) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const { services } = useUserRuntime();
+  const { repeat } = useLocalSearchParams<{ repeat?: string }>();
+  const initialDate = selection.date > today ? selection.date : today;
+  const form = usePlanForm<AssignmentDraft>(
+    {
+      promoter: selection.promoter,
+      date: initialDate,
+      recurrence: buildRecurrence(repeat === 'weekly' ? 'weekly' : 'once', initialDate),
+      selectedStores: [],
+      templateIds: [],
+      requiredTemplateIds: [],
+    },
+    (draft) => listAssignmentErrors(t, draft),
+  );
+  const { draft, errors, updateDraft } = form;
+  const { promoter, date, recurrence } = draft;
+  const firstDate = recurrence ? findNextOccurrenceDate(recurrence, date) : date;
+  const { visits } = useWeekVisits(promoter.id, firstDate ?? date);
+  const plannedStoreIds = new Set(
+    visits
+      .filter(({ planDate, status }) => planDate === firstDate && status !== 'cancelled')
+      .map((visit) => visit.storeId),
+  );
+  const name = promoter.fullName;
+  const note =
+    recurrence && firstDate
+      ? t('assignments.repeat.firstVisitNote', { date: formatDate(firstDate, 'short'), name })
+      : t('assignments.notifyNote', { name });
+
+  const returnToPlan = useCallback(() => {
+    router.dismissTo({ pathname: '/plan', params: { promoterId: promoter.id, date: firstDate } });
+  }, [promoter.id, firstDate]);
+
+  function selectDate(nextDate: CalendarDate): void {
+    updateDraft({ date: nextDate, recurrence: recurrence && moveRecurrence(recurrence, nextDate) });
+  }
+
+  function selectPreset(preset: RepeatPreset): void {
+    if (preset === getRepeatPreset(recurrence)) return;
+    updateDraft({ recurrence: buildRecurrence(preset, date) });
+  }
+
+  return (
+    <FormScreen
+      title={t('assignments.newAssignment')}
+      form={form}
+      onFinished={returnToPlan}
+      note={{ icon: Bell, text: note }}
+      button={{
+        label: getSubmitLabel(t, draft),
+        onPress: () => form.submitDraft(() => buildAssignmentEdits(services, draft)),
+      }}
+    >
+      <FieldPair>
+        <PromoterField
+          label={t('assignments.promoter')}
+          users={users}
+          value={promoter}
+          error={errors.get('promoter')}
+          onSelect={(user) => updateDraft({ promoter: user })}
+        />
+        <DateField
+          label={t(recurrence ? 'assignments.repeat.startDate' : 'assignments.date')}
+          value={date}
+          minDate={today}
+          onSelect={selectDate}
+        />
+      </FieldPair>
+      <Field label={t('assignments.repeat.label')}>
+        <OptionGroup
+          label={t('assignments.repeat.label')}
+          options={REPEAT_PRESETS.map((value) => ({
+            value,
+            label: t(`assignments.repeat.${value}`),
+          }))}
+          value={getRepeatPreset(recurrence)}
+          onSelect={selectPreset}
+        />
+      </Field>
+      {recurrence && (
+        <RecurrenceFields
+          value={recurrence}
+          today={today}
+          errors={errors}
+          onChange={(value) => updateDraft({ recurrence: value })}
+        />
+      )}
+      <StoreFields
+        stores={stores}
+        value={draft.selectedStores}
+        plannedStoreIds={form.isSaving ? new Set() : plannedStoreIds}
+        errors={errors}
+        onChange={(selectedStores) => updateDraft({ selectedStores })}
+      />
+      <TemplateFields
+        templates={templates}
+        value={draft}
+        error={errors.get('templateIds')}
+        onChange={updateDraft}
+      />
+    </FormScreen>
+  );
+}
+
+export function NewAssignmentScreen() {
+  const { t } = useTranslation();
+  return (
+    <PlanningDataLoader
+      header={<AppBar navigation="close" title={t('assignments.newAssignment')} />}
+      Content={NewAssignmentForm}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { SyncTable } from '@field-visit/domain';
+import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { useLocalState } from '@/data/contexts';
+import { isFailedEntry, useIsOnline } from '@/data/use-sync-status';
+import { Banner } from '@/ui/banner';
+import { TextButton } from '@/ui/button';
+
+const PLANNING_TABLES: SyncTable[] = ['visits', 'recurring_assignments', 'absences'];
+
+/** Accounts for the planning edits that have no row in the week on screen. */
+export function PlanSyncBanner() {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const outbox = useLocalState((state) => state.outbox);
+  const entries = [...outbox.values()].filter(({ table }) => PLANNING_TABLES.includes(table));
+  const failedCount = entries.filter(isFailedEntry).length;
+  const syncQueueButton = (
+    <TextButton
+      label={t('assignments.openSyncQueue')}
+      onPress={() => router.navigate('/sync-queue')}
+    />
+  );
+
+  if (failedCount > 0) {
+    const title = t('assignments.failedTitle', { count: failedCount });
+    return (
+      <Banner tone="danger" icon={TriangleAlert} title={title}>
+        {syncQueueButton}
+      </Banner>
+    );
+  }
+  if (isOnline) return null;
+  if (entries.length === 0) {
+    return (
+      <Banner
+        icon={CloudOff}
+        title={t('assignments.offlineTitle')}
+        message={t('assignments.offlineMessage')}
+      />
+    );
+  }
+  const hasServerSideEdit = entries.some(({ table }) => table !== 'visits');
+  return (
+    <Banner
+      icon={CloudOff}
+      title={t('assignments.unsentTitle', { count: entries.length })}
+      message={hasServerSideEdit ? t('assignments.unsentMessage') : undefined}
+    >
+      {syncQueueButton}
+    </Banner>
+  );
+}

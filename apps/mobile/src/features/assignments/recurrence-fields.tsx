@@ -1,0 +1,118 @@
+import {
+  getWeekday,
+  INTERVAL_WEEK_COUNTS,
+  listWeekDates,
+  type CalendarDate,
+  type Recurrence,
+} from '@field-visit/domain';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '@/i18n/use-format';
+import { TextButton } from '@/ui/button';
+import { Field } from '@/ui/field';
+import { playHaptic } from '@/ui/haptics';
+import { Select } from '@/ui/select';
+import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { CAPPED_FONT_SCALE, MIN_TARGET_SIZE, radii } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { DateField, FieldPair } from './form-parts';
+import type { FormErrors } from './use-plan-form';
+
+interface RecurrenceFieldsProps {
+  value: Recurrence;
+  today: CalendarDate;
+  errors: FormErrors;
+  onChange: (recurrence: Recurrence) => void;
+}
+
+function WeekdayField({ value, today, errors, onChange }: RecurrenceFieldsProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+
+  function toggleWeekday(weekday: number): void {
+    playHaptic('selection');
+    const weekdays = value.weekdays.includes(weekday)
+      ? value.weekdays.filter((other) => other !== weekday)
+      : [...value.weekdays, weekday].sort();
+    onChange({ ...value, weekdays });
+  }
+
+  return (
+    <Field label={t('assignments.repeat.days')} error={errors.get('weekdays')}>
+      <Row gap="xs">
+        {listWeekDates(today).map((date) => {
+          const isSelected = value.weekdays.includes(getWeekday(date));
+          return (
+            <Touchable
+              key={date}
+              role="checkbox"
+              aria-label={formatDate(date, 'weekday')}
+              aria-checked={isSelected}
+              fill={isSelected ? 'selected' : 'surface'}
+              onPress={() => toggleWeekday(getWeekday(date))}
+              style={styles.weekday}
+            >
+              <Text
+                variant="chip"
+                color={isSelected ? 'onSelected' : 'textSecondary'}
+                maxFontSizeMultiplier={CAPPED_FONT_SCALE}
+              >
+                {formatDate(date, 'weekdayShort')}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </Field>
+  );
+}
+
+export function RecurrenceFields(props: RecurrenceFieldsProps) {
+  const { value, today, errors, onChange } = props;
+  const { t } = useTranslation();
+  return (
+    <>
+      <WeekdayField {...props} />
+      <FieldPair>
+        <Select
+          label={t('assignments.repeat.intervalLabel')}
+          options={INTERVAL_WEEK_COUNTS.map((count) => ({
+            value: count,
+            label: t('assignments.repeat.interval', { count }),
+          }))}
+          value={value.intervalWeeks}
+          onSelect={(intervalWeeks) => onChange({ ...value, intervalWeeks })}
+        />
+        <View>
+          <DateField
+            label={t('assignments.repeat.endDate')}
+            value={value.endDate}
+            placeholder={t('assignments.repeat.noEndDate')}
+            minDate={value.startDate > today ? value.startDate : today}
+            error={errors.get('endDate')}
+            onSelect={(endDate) => onChange({ ...value, endDate })}
+          />
+          {value.endDate !== null && (
+            <TextButton
+              icon={X}
+              label={t('assignments.repeat.removeEndDate')}
+              onPress={() => onChange({ ...value, endDate: null })}
+            />
+          )}
+        </View>
+      </FieldPair>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  weekday: {
+    flex: 1,
+    minHeight: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+  },
+});
