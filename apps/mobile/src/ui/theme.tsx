@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
 const LARGE_FONT_SCALE = 1.4;
+const MIN_REGULAR_WIDTH = 375;
 
 export type ColorScheme = 'light' | 'dark';
 
@@ -64,4 +65,10 @@ export function ThemeProvider({
 /** Whether text is so large that content which normally shares a line should stack. */
 export function useHasLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+}
+
+/** Whether a line holds fewer characters than a regular phone's, by its width or its text size. */
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
 }

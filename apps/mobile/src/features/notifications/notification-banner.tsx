@@ -49,7 +49,7 @@ function BannerCard({ notification, onOpen, onDismiss }: BannerCardProps) {
         <IconTile icon={icon} tone={tone} />
         <Column isFlexible>
           <Text variant="bodyStrong">{title}</Text>
-          <Text variant="bodySmall" color="textSecondary" numberOfLines={3}>
+          <Text variant="bodySmall" color="textSecondary" numberOfLines={5}>
             {message}
           </Text>
         </Column>

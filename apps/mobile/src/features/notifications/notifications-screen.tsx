@@ -5,11 +5,19 @@ import { markNotificationsRead } from '@/data/actions/notifications';
 import { useUserRuntime } from '@/data/contexts';
 import { useNotifications } from '@/data/notifications';
 import { useAction } from '@/data/use-action';
+import { IconButton } from '@/ui/button';
 import { PageHeader } from '@/ui/headers';
 import { Pill } from '@/ui/pill';
 import { Screen, ScreenScrollView } from '@/ui/screen';
 import { Skeleton, SkeletonRows } from '@/ui/skeleton';
+import { useIsNarrow } from '@/ui/theme';
 import { NotificationList } from './notification-list';
+
+function MarkAllReadButton({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  const props = { icon: CheckCheck, label: t('notifications.markAllRead'), onPress };
+  return useIsNarrow() ? <IconButton {...props} variant="tonal" /> : <Pill {...props} />;
+}
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
@@ -39,15 +47,7 @@ export function NotificationsScreen() {
       <PageHeader
         overline={t('notifications.unreadCount', { count })}
         title={t('notifications.title')}
-        trailing={
-          count > 0 && (
-            <Pill
-              icon={CheckCheck}
-              label={t('notifications.markAllRead')}
-              onPress={markAllRead.run}
-            />
-          )
-        }
+        trailing={count > 0 && <MarkAllReadButton onPress={markAllRead.run} />}
       />
       <NotificationList notifications={notifications} saveError={markAllRead.error} />
     </Screen>

@@ -1,5 +1,6 @@
 import type { DaySummary, Timestamp } from '@field-visit/domain';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat, type DurationPart } from '@/i18n/use-format';
@@ -8,7 +9,7 @@ import { Icon } from '@/ui/icon';
 import { Metric } from '@/ui/metric';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { useHasLargeText } from '@/ui/theme';
+import { useIsNarrow } from '@/ui/theme';
 import { CAPPED_FONT_SCALE, GUTTER, spacing } from '@/ui/tokens';
 
 function Coverage({ visitedCount, plannedCount, percent }: DaySummary['coverage']) {
@@ -53,40 +54,62 @@ function UnitMetric({ label, parts }: { label: string; parts: DurationPart[] }) 
   );
 }
 
+function ColumnPair({ first, second }: { first: ReactNode; second: ReactNode }) {
+  return (
+    <Row gap="sm" align="stretch">
+      <Column isFlexible>{first}</Column>
+      <Column isFlexible justify="center">
+        {second}
+      </Column>
+    </Row>
+  );
+}
+
 export function SummaryFigures({ summary }: { summary: DaySummary }) {
   const { t } = useTranslation();
   const { formatNumber, formatTime, splitDuration } = useFormat();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const { coverage, firstEntryAt, lastExitAt, permanenceMs, pendingSurveyCount: count } = summary;
   const formatOptionalTime = (at?: Timestamp) => (at ? formatTime(at) : t('format.noValue'));
   const pendingPart = { value: formatNumber(count), unit: t('summary.surveyUnit', { count }) };
 
+  const firstEntry = (
+    <Metric label={t('summary.firstEntry')} value={formatOptionalTime(firstEntryAt)} />
+  );
+  const lastExit = <Metric label={t('summary.lastExit')} value={formatOptionalTime(lastExitAt)} />;
+  const totals = (
+    <ColumnPair
+      first={
+        <UnitMetric label={t('summary.onSite')} parts={splitDuration(permanenceMs, 'minutes')} />
+      }
+      second={<UnitMetric label={t('summary.pending')} parts={[pendingPart]} />}
+    />
+  );
+
   return (
     <Column gap="md" style={styles.figures}>
-      <Row gap="xl" justify="center" style={styles.wrapping}>
-        <Coverage {...coverage} />
-        <Column gap="md" style={[styles.metrics, hasLargeText && styles.fullWidth]}>
-          <Row gap="sm" align="flex-start">
-            <Column isFlexible>
-              <Metric label={t('summary.firstEntry')} value={formatOptionalTime(firstEntryAt)} />
-            </Column>
-            <Column isFlexible>
-              <Metric label={t('summary.lastExit')} value={formatOptionalTime(lastExitAt)} />
-            </Column>
-          </Row>
-          <Row gap="sm" align="flex-start">
-            <Column isFlexible>
-              <UnitMetric
-                label={t('summary.onSite')}
-                parts={splitDuration(permanenceMs, 'minutes')}
-              />
-            </Column>
-            <Column isFlexible>
-              <UnitMetric label={t('summary.pending')} parts={[pendingPart]} />
-            </Column>
-          </Row>
-        </Column>
-      </Row>
+      {isNarrow ? (
+        <>
+          <ColumnPair
+            first={<Coverage {...coverage} />}
+            second={
+              <Column gap="md">
+                {firstEntry}
+                {lastExit}
+              </Column>
+            }
+          />
+          {totals}
+        </>
+      ) : (
+        <Row gap="xl">
+          <Coverage {...coverage} />
+          <Column isFlexible gap="md">
+            <ColumnPair first={firstEntry} second={lastExit} />
+            {totals}
+          </Column>
+        </Row>
+      )}
       {coverage.unplannedCount > 0 && (
         <Row gap="sm">
           <Icon source={CalendarPlus} size={16} color="textSecondary" />
@@ -102,6 +125,4 @@ export function SummaryFigures({ summary }: { summary: DaySummary }) {
 const styles = StyleSheet.create({
   figures: { paddingHorizontal: GUTTER, paddingTop: spacing.sm },
   wrapping: { flexWrap: 'wrap', rowGap: 0 },
-  metrics: { flexGrow: 1, flexBasis: 130 },
-  fullWidth: { flexBasis: '100%', marginTop: spacing.md },
 });

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { LoadError } from '@/components/error-states';
 import { openOwnVisit } from '@/components/navigation';
 import { SyncBadge } from '@/components/sync-badge';
-import { useSession, useUserRuntime } from '@/data/contexts';
+import { useSession } from '@/data/contexts';
 import { buildDayPlan } from '@/data/day-plan';
 import type { VisitDetail } from '@/data/plan';
 import { usePlan, usePlanQuery } from '@/data/plan-provider';
@@ -19,9 +19,8 @@ import { AppBar, PageHeader, SummaryHeader } from '@/ui/headers';
 import { Screen, ScreenScrollView } from '@/ui/screen';
 import { Skeleton, SkeletonRows } from '@/ui/skeleton';
 import { Column } from '@/ui/stack';
-import { ThemeProvider, useTheme } from '@/ui/theme';
+import { ThemeProvider, useIsNarrow, useTheme } from '@/ui/theme';
 import { GUTTER, spacing } from '@/ui/tokens';
-import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
 import { SummaryFigures } from './summary-figures';
 import { Timeline } from './timeline';
 import { UnfinishedVisits } from './unfinished-visits';
@@ -33,10 +32,15 @@ function TitleBar({ today }: { today: CalendarDate }) {
   const { t } = useTranslation();
   const { role } = useSession().user;
   const date = useFormat().formatDate(today, 'long');
+  const isNarrow = useIsNarrow();
   return role === 'supervisor' ? (
     <AppBar title={t('summary.title')} subtitle={date} trailing={<SyncBadge />} />
   ) : (
-    <PageHeader title={t('summary.title')} overline={date} trailing={<SyncBadge />} />
+    <PageHeader
+      title={t(isNarrow ? 'tabs.summary' : 'summary.title')}
+      overline={date}
+      trailing={<SyncBadge />}
+    />
   );
 }
 
@@ -66,9 +70,9 @@ function MissingSummary() {
 /** The figures scroll under the title bar, so that a small phone has room for the lists. */
 function SummaryContent({ details }: { details: VisitDetail[] }) {
   const now = useNow(REFRESH_INTERVAL_MS);
-  const refreshControl = usePullToRefresh(useUserRuntime().refreshSnapshots);
   return (
-    <ScreenScrollView refreshControl={refreshControl}>
+    // A bounce would open a gap between the title bar and the figures.
+    <ScreenScrollView bounces={false}>
       <View style={styles.header}>
         <SummaryHeader>
           <SummaryFigures summary={calculateDaySummary(details, now)} />

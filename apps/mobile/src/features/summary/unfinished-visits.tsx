@@ -19,7 +19,7 @@ function describePendingSurveys(t: TFunction, { visit, responses, templates }: V
   const pendingIds = listPendingTemplateIds(visit, responses);
   if (pendingIds.length === 0) return undefined;
   const title = templates.find(({ id }) => id === pendingIds[0])?.title;
-  return pendingIds.length === 1 && title
+  return visit.status !== 'planned' && pendingIds.length === 1 && title
     ? t('summary.pendingSurvey', { title })
     : t('summary.pendingSurveys', { count: pendingIds.length });
 }
