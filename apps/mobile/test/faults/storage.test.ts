@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildStore } from '@field-visit/domain/test';
 import { pruneOldVisits } from '@/data/actions/maintenance';
-import { keepPhoto } from '@/data/actions/media';
+import { keepMedia } from '@/data/actions/media';
 import { saveCheckIn, saveCheckOut } from '@/data/actions/attendances';
 import { saveDraft, submitResponse } from '@/data/actions/responses';
 import { STORES_RESOURCE } from '@/data/stores';
@@ -24,7 +24,7 @@ async function listSaveActions({ device, session, visit, template }) {
   return {
     'Check out': () => saveCheckOut(localStore, detail, buildFix()),
     Submit: () => submitResponse(localStore, { detail, template }, { price: 1 }),
-    Keep: () => keepPhoto(session, detail, capture),
+    Keep: () => keepMedia(session, detail, capture),
   };
 }
 

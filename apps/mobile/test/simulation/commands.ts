@@ -3,7 +3,7 @@ import { buildPosition } from '@field-visit/domain/test';
 import fc from 'fast-check';
 import { saveCheckIn, saveCheckOut } from '@/data/actions/attendances';
 import { pruneOldVisits } from '@/data/actions/maintenance';
-import { keepPhoto, removeMediaItem } from '@/data/actions/media';
+import { keepMedia, removeMediaItem } from '@/data/actions/media';
 import { savePlanEdits } from '@/data/actions/plan-edits';
 import { submitResponse } from '@/data/actions/responses';
 import { createJpeg } from '../../../server/test/media';
@@ -46,7 +46,7 @@ const PROMOTER_COMMANDS = {
     const id = randomUUID();
     const bytes = Buffer.concat([JPEG_BYTES, Buffer.from(id)]);
     world.photoBytes.set(id, bytes);
-    await keepPhoto(phone.app, await openVisit(phone, choice), {
+    await keepMedia(phone.app, await openVisit(phone, choice), {
       id,
       kind: 'photo',
       responseId: null,

@@ -64,7 +64,7 @@ export function createSimulatedPhone({ apiUrl, network, onEntrySaved }) {
       },
       files: { ...files, keepFile: guard(files.keepFile), deleteFile: guard(files.deleteFile) },
       images: { resizePhoto: async (uri) => uri },
-      network: { subscribe: () => () => undefined },
+      network: { getStatus: async () => ({ isConnected: true, isWifi: true }) },
       clock: { getNow: () => new Date(Date.now() + phone.clockOffsetMs) },
       createId: randomUUID,
     };
