@@ -5,6 +5,7 @@ import { createWebSocketChannel, type OpenSocket } from '@/api/websocket-channel
 import type { Services } from '@/services/services';
 import { version } from '../package.json';
 import type { DeviceControls } from './device-controls';
+import { createFakeBarcodeScannerView } from './fake-barcode-scanner';
 import { createFakeCamera, createFakeCameraView, type CameraScene } from './fake-camera';
 import { createFakeFiles, type BlobStore, type BlobUris } from './fake-files';
 import { createFakeLocation } from './fake-location';
@@ -65,6 +66,7 @@ export function createFakeServices(host: FakeHost): Services {
     },
     CameraView: createFakeCameraView(host.cameraScene),
     VideoPlayer: host.VideoPlayer,
+    BarcodeScannerView: createFakeBarcodeScannerView(host.cameraScene),
     MapView: createFakeMapView((coordinates) => (currentStore.coordinates = coordinates)),
   };
 }

@@ -28,18 +28,14 @@ function findEnteredValue(question: Question, fieldKey: string, draft: DraftCont
   return draft.mediaItems.filter((item) => item.questionId === question.id).map((item) => item.id);
 }
 
-/** The number of `question`'s fields that are not blank. */
-export function countAnsweredFields(question: Question, draft: DraftContent): number {
-  return listFieldKeys(question).filter(
-    (fieldKey) => !isBlankAnswer(findEnteredValue(question, fieldKey, draft)),
-  ).length;
-}
-
-/** The visible questions that have an answer in every field. */
-export function listAnsweredQuestionIds(draft: DraftContent): string[] {
-  return listVisibleQuestions(draft.questions, draft.values)
-    .filter((question) => countAnsweredFields(question, draft) === (question.products?.length ?? 1))
-    .map((question) => question.id);
+/** Every field of the visible questions, in order. */
+export function listDraftFields(draft: DraftContent): { key: string; isAnswered: boolean }[] {
+  return listVisibleQuestions(draft.questions, draft.values).flatMap((question) =>
+    listFieldKeys(question).map((key) => ({
+      key,
+      isAnswered: !isBlankAnswer(findEnteredValue(question, key, draft)),
+    })),
+  );
 }
 
 /** Converts a draft to the answers that are submitted, and reports what prevents submitting. */
@@ -82,7 +78,7 @@ export function parseDraft(draft: DraftContent): { answers: Answers; problems: A
   return { answers, problems };
 }
 
-function toDraftValue(question: Question, answer: unknown): DraftValue | undefined {
+export function toDraftValue(question: Question, answer: unknown): DraftValue | undefined {
   if (typeof answer === 'number') {
     return question.type === 'price' ? answer.toFixed(2) : formatTypedNumber(answer);
   }

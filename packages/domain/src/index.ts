@@ -1,6 +1,7 @@
 export * from './answers';
 export * from './api';
 export * from './attendance';
+export * from './barcodes';
 export * from './calendar';
 export * from './collections';
 export * from './coordinates';

@@ -8,6 +8,7 @@ import {
   sortAttendances,
   toCalendarDate,
   type Plan,
+  type PreviousAnswers,
   type Store,
   type SurveyTemplate,
   type Visit,
@@ -46,6 +47,7 @@ export interface PlanView {
   visits: VisitDetail[];
   /** Every known version, by `getTemplateKey`. */
   templateVersions: ReadonlyMap<string, SurveyTemplate>;
+  previousAnswers: PreviousAnswers[];
 }
 
 export type PlanSources = Omit<LocalState, 'drafts' | 'counter' | 'deviceId'>;
@@ -132,6 +134,7 @@ export function mergePlan(
       const store = visit.promoterId === userId ? storesById.get(visit.storeId) : undefined;
       return store ? [buildDetail(visit, store)] : [];
     }),
+    previousAnswers: snapshot?.body.previousAnswers ?? [],
     templateVersions: new Map(
       allTemplates.map((template) => [getTemplateKey(template.id, template.version), template]),
     ),

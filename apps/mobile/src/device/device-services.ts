@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Linking, Platform } from 'react-native';
 import type { Services } from '@/services/services';
+import { NativeBarcodeScannerView } from './barcode-scanner';
 import { deviceCamera, NativeCameraView } from './camera';
 import { openDirections } from './directions';
 import { deviceFiles } from './files';
@@ -38,6 +39,7 @@ export function createDeviceServices(
     openDirections,
     CameraView: NativeCameraView,
     VideoPlayer: NativeVideoPlayer,
+    BarcodeScannerView: NativeBarcodeScannerView,
     MapView: hasMapProvider ? NativeMapView : null,
   };
 }

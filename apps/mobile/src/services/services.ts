@@ -1,5 +1,6 @@
 import type { Coordinates } from '@field-visit/domain';
 import type { ComponentType } from 'react';
+import type { BarcodeScannerViewProps } from './barcode-scanner';
 import type { CameraService, CameraViewProps, ImageProcessor } from './camera';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map';
@@ -35,6 +36,7 @@ export interface Services {
   openDirections: (destination: Coordinates) => Promise<void>;
   CameraView: ComponentType<CameraViewProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
+  BarcodeScannerView: ComponentType<BarcodeScannerViewProps>;
   /** Null on a build that has no map provider. */
   MapView: ComponentType<MapViewProps> | null;
 }

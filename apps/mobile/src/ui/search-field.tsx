@@ -13,9 +13,11 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (value: string) => void;
+  onFocus?: () => void;
+  onSubmit?: () => void;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps) {
+export function SearchField({ label, value, onChange, onFocus, onSubmit }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -27,6 +29,8 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
         placeholder={label}
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
+        onSubmitEditing={onSubmit}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -60,6 +60,7 @@ export function AnswerInput(props: AnswerInputProps) {
     isInvalid,
     readOnly: isReadOnly,
     value: typeof value === 'string' ? value : '',
+    onFocus: () => form.setActiveField(id),
     onChangeText: (text: string) => form.setValue(id, text),
   };
   const renderOptions = (options: Option<DraftValue>[]) => (

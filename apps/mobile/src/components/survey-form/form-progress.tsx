@@ -1,4 +1,4 @@
-import { listAnsweredQuestionIds } from '@field-visit/domain';
+import { listDraftFields } from '@field-visit/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -15,13 +15,12 @@ export function FormProgress({ form }: { form: FormStore }) {
   const { colors } = useTheme();
   const segments = useStore(
     form.state,
-    useShallow((state) => {
-      const answeredIds = new Set(listAnsweredQuestionIds(state));
-      return state.questions.map(({ id }): SegmentState => {
-        if (state.problems.has(id)) return 'invalid';
-        return answeredIds.has(id) ? 'done' : 'pending';
-      });
-    }),
+    useShallow((state) =>
+      listDraftFields(state).map(({ key, isAnswered }): SegmentState => {
+        if (state.problems.has(key)) return 'invalid';
+        return isAnswered ? 'done' : 'pending';
+      }),
+    ),
   );
   const answeredCount = segments.filter((state) => state === 'done').length;
   return (

@@ -5,21 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { SaveError } from '@/components/error-states';
 import { openCamera, openOwnMediaItem } from '@/components/navigation';
 import type { PhotoHandlers } from '@/components/survey-form/answer-input';
+import { SurveyActionBar } from '@/components/survey-form/survey-action-bar';
 import { SurveyForm } from '@/components/survey-form/survey-form';
-import { submitResponse } from '@/data/actions/responses';
-import { useLocalState, useUserRuntime } from '@/data/contexts';
+import { useLocalState } from '@/data/contexts';
 import type { VisitDetail } from '@/data/plan';
 import type { Survey } from '@/data/survey';
-import { useAction } from '@/data/use-action';
 import { ActionBar } from '@/ui/action-bar';
-import { Button } from '@/ui/button';
-import { playHaptic } from '@/ui/haptics';
-import { AppBar, navigateBack } from '@/ui/headers';
+import { AppBar } from '@/ui/headers';
 import { Icon } from '@/ui/icon';
 import { Screen } from '@/ui/screen';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { UnusualPricesSheet } from './unusual-prices-sheet';
 import { useDraftForm } from './use-draft-form';
+import { useSurveySubmission } from './use-survey-submission';
 
 function DraftSavedMark() {
   const { t } = useTranslation();
@@ -35,9 +34,9 @@ function DraftSavedMark() {
 
 export function NativeSurvey({ detail, survey }: { detail: VisitDetail; survey: Survey }) {
   const { t } = useTranslation();
-  const { localStore } = useUserRuntime();
   const { template, responseId, response } = survey;
   const { form, draftError } = useDraftForm(detail, survey);
+  const submission = useSurveySubmission(form, { detail, template });
   const hasDraft = useLocalState((state) => state.drafts.has(responseId));
   const visitId = detail.visit.id;
 
@@ -50,14 +49,6 @@ export function NativeSurvey({ detail, survey }: { detail: VisitDetail; survey: 
     [visitId, template.id],
   );
 
-  const submit = useAction(async () => {
-    const answers = form.validateAnswers();
-    if (!answers) return playHaptic('error');
-    await submitResponse(localStore, { detail, template }, answers);
-    playHaptic('success');
-    navigateBack();
-  });
-
   return (
     <Screen>
       <AppBar
@@ -67,17 +58,20 @@ export function NativeSurvey({ detail, survey }: { detail: VisitDetail; survey: 
       />
       <SurveyForm form={form} photoHandlers={photoHandlers} isReadOnly={!detail.isOpen} />
       {detail.isOpen ? (
-        <ActionBar>
-          <SaveError error={submit.error ?? draftError} />
-          <Button
-            label={t(response ? 'survey.submitChanges' : 'survey.submit')}
-            isLoading={submit.isRunning}
-            onPress={() => submit.run()}
-          />
-        </ActionBar>
+        <SurveyActionBar
+          form={form}
+          action={{
+            label: t(response ? 'survey.submitChanges' : 'survey.submit'),
+            isLoading: submission.isSaving,
+            onPress: submission.submit,
+          }}
+        >
+          <SaveError error={submission.error ?? draftError} />
+        </SurveyActionBar>
       ) : (
         <ActionBar note={{ icon: Lock, text: t('survey.closedNote') }} />
       )}
+      <UnusualPricesSheet {...submission.sheetProps} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
+import type { MediaItem } from '@field-visit/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { createFormStore } from '@/components/survey-form/form-store';
+import { createFormStore, selectVisibleQuestions } from '@/components/survey-form/form-store';
 import { saveDraft } from '@/data/actions/responses';
 import { useUserRuntime } from '@/data/contexts';
 import type { VisitDetail } from '@/data/plan';
@@ -8,9 +9,9 @@ import type { Survey } from '@/data/survey';
 /** A form that starts from `survey` and saves a draft on every change. */
 export function useDraftForm(detail: VisitDetail, survey: Survey) {
   const { localStore } = useUserRuntime();
-  const { template, responseId, values, mediaItems } = survey;
+  const { template, responseId, values, mediaItems, previousAnswers } = survey;
   const [form] = useState(() =>
-    createFormStore({ questions: template.questions, values, mediaItems }),
+    createFormStore({ questions: template.questions, values, mediaItems, previousAnswers }),
   );
   const [draftError, setDraftError] = useState<Error | null>(null);
 
@@ -32,8 +33,12 @@ export function useDraftForm(detail: VisitDetail, survey: Survey) {
   // Photos are added and removed on other screens, while this one stays mounted.
   useEffect(() => {
     const currentItems = detail.mediaItems.filter((item) => item.responseId === responseId);
-    const getIds = (items: readonly { id: string }[]) => items.map(({ id }) => id).join();
-    if (getIds(currentItems) === getIds(form.state.getState().mediaItems)) return;
+    const state = form.state.getState();
+    // Submitting removes the photos of hidden questions, which must not start a new draft.
+    const visibleIds = new Set(selectVisibleQuestions(state).map(({ id }) => id));
+    const getIds = (items: readonly MediaItem[]) =>
+      items.flatMap(({ id, questionId }) => (visibleIds.has(questionId ?? '') ? id : [])).join();
+    if (getIds(currentItems) === getIds(state.mediaItems)) return;
     form.setMediaItems(currentItems);
     if (detail.isOpen) saveValues();
   }, [form, detail.mediaItems, detail.isOpen, responseId]);
