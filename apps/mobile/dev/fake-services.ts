@@ -8,6 +8,7 @@ import type { DeviceControls } from './device-controls';
 import { createFakeBarcodeScannerView } from './fake-barcode-scanner';
 import { createFakeCamera, createFakeCameraView, type CameraScene } from './fake-camera';
 import { createFakeFiles, type BlobStore, type BlobUris } from './fake-files';
+import { createFakeImageCache } from './fake-image-cache';
 import { createFakeLocation } from './fake-location';
 import { createFakeMapView } from './fake-map';
 import {
@@ -57,6 +58,7 @@ export function createFakeServices(host: FakeHost): Services {
     // The scene's photos are already below the size limit.
     images: { resizePhoto: (uri) => Promise.resolve(uri) },
     videos: host.videos,
+    imageCache: createFakeImageCache(fetch, host.blobs, blobUris),
     // Stands for a user who grants every permission in the system settings.
     openAppSettings: () =>
       Promise.resolve(controls.setState({ locationPermission: 'granted', isCameraAllowed: true })),

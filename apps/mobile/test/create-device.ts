@@ -7,7 +7,7 @@ import { createFakeStorage } from '../dev/fake-storage';
 import { fakeVideos, FakeVideoPlayer } from './fake-video';
 import { api } from './server';
 
-const SHELF_PHOTO = readFileSync(require.resolve('../../../demo-assets/shelf-1.jpg'));
+export const SHELF_PHOTO = readFileSync(require.resolve('../../../demo-assets/shelf-1.jpg'));
 const SHELF_VIDEO = readFileSync(require.resolve('../../../demo-assets/shelf-pan.mp4'));
 
 /**

@@ -4,6 +4,7 @@ import { useRequiredContext } from '@/services/context';
 import { pruneOldVisits } from './actions/maintenance';
 import { useLocalState, useUserRuntime } from './contexts';
 import { mergePlan, PLAN_RESOURCE, type PlanView, type VisitDetail } from './plan';
+import { usePreviousPhotoPrefetch } from './previous-photos';
 import { useSnapshot, type SnapshotQuery } from './use-snapshot';
 
 const PlanContext = createContext<PlanView | null>(null);
@@ -24,6 +25,8 @@ export function PlanProvider({ children }: PropsWithChildren) {
     () => mergePlan(userId, snapshot, { outbox, acknowledged, visitCopies, templateCopies }),
     [userId, snapshot, outbox, acknowledged, visitCopies, templateCopies],
   );
+
+  usePreviousPhotoPrefetch(plan, snapshot);
 
   useEffect(() => {
     // A failed prune loses nothing, and the next snapshot tries again.

@@ -1,18 +1,16 @@
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera,
   CommonResolutions,
-  useCameraDevice,
   usePhotoOutput,
   useVideoOutput,
   VisionCamera,
 } from 'react-native-vision-camera';
 import type { CameraService, CameraViewProps } from '@/services/camera';
+import { useRequiredCameraDevice } from './use-required-camera-device';
 import { startVideoRecording } from './video-recording';
 
-// The device is undefined while the cameras are being listed, and stays so if there is none.
-const DEVICE_TIMEOUT_MS = 5000;
 const VIDEO_BITS_PER_SECOND = 1_500_000;
 
 export const deviceCamera: CameraService = {
@@ -33,7 +31,7 @@ export function NativeCameraView({
   onReady,
   onError,
 }: CameraViewProps) {
-  const device = useCameraDevice(facing);
+  const device = useRequiredCameraDevice(facing, onError);
   // iOS defaults to HEIC. A resolution near the stored size keeps cheap phones responsive.
   const photoOutput = usePhotoOutput({
     containerFormat: 'jpeg',
@@ -55,15 +53,6 @@ export function NativeCameraView({
     },
     startRecording: (options) => startVideoRecording(videoOutput, options),
   }));
-
-  const reportMissingDevice = useEffectEvent(() =>
-    onError(new Error(`No camera has facing ${facing}`)),
-  );
-  useEffect(() => {
-    if (device) return;
-    const timer = setTimeout(() => reportMissingDevice(), DEVICE_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [device]);
 
   if (!device) return null;
   return (

@@ -7,6 +7,7 @@ import { NativeBarcodeScannerView } from './barcode-scanner';
 import { deviceCamera, NativeCameraView } from './camera';
 import { openDirections } from './directions';
 import { deviceFiles } from './files';
+import { deviceImageCache } from './image-cache';
 import { deviceImages } from './images';
 import { deviceLocation } from './location';
 import { NativeMapView } from './map';
@@ -33,6 +34,7 @@ export function createDeviceServices(
     camera: deviceCamera,
     images: deviceImages,
     videos: deviceVideos,
+    imageCache: deviceImageCache,
     clock: { getNow: () => new Date() },
     createId: randomUUID,
     openAppSettings: () => Linking.openSettings(),

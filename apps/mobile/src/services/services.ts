@@ -2,6 +2,7 @@ import type { Coordinates } from '@field-visit/domain';
 import type { ComponentType } from 'react';
 import type { BarcodeScannerViewProps } from './barcode-scanner';
 import type { CameraService, CameraViewProps, ImageProcessor } from './camera';
+import type { ImageCache } from './image-cache';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map';
 import type { AuthClient, MediaUploader, NetworkMonitor } from './network';
@@ -29,6 +30,7 @@ export interface Services {
   camera: CameraService;
   images: ImageProcessor;
   videos: VideoProcessor;
+  imageCache: ImageCache;
   clock: Clock;
   createId: () => string;
   openAppSettings: () => Promise<void>;

@@ -49,7 +49,7 @@ export function CheckboxRow(props: ChoiceRowProps) {
   return <ChoiceRow {...props} role="checkbox" leading={checkbox} />;
 }
 
-export function SwitchRow(props: ChoiceRowProps) {
+export function SwitchRow(props: ChoiceRowProps & Pick<ListRowProps, 'leading'>) {
   const { colors } = useTheme();
   const trackStyle = props.isChecked
     ? ({ alignItems: 'flex-end', backgroundColor: colors.selected } as const)

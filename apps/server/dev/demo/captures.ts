@@ -6,6 +6,7 @@ import {
 } from '@field-visit/domain';
 import type { EntryInput } from '../api-client';
 import { deriveDemoId, deriveDemoNumber } from './ids';
+import { buildPriceAnswers } from './products';
 import { REQUIRED_DEMO_TEMPLATES, type DemoQuestion, type DemoTemplate } from './templates';
 import type { DemoVisit } from './visits';
 
@@ -53,12 +54,14 @@ function buildAnswer(visit: DemoVisit, question: DemoQuestion): unknown {
     case 'number':
       return question.zeroSalesFlag && hasTrait(visit, 'zero', 12) ? 0 : variant + 4;
     case 'price':
+      if (question.products) return buildPriceAnswers(visit);
       return 16 + deriveDemoNumber(question.id, 18) + (variant % 4) / 2;
     case 'yesno':
-      return variant % 8 !== 0;
+      return question.id === 'hasWrongTags' ? variant % 8 === 0 : variant % 8 !== 0;
     case 'choice':
       return question.options?.[variant % question.options.length];
     case 'text':
+      if (question.id === 'wrongTags') return 'The Tamora tags still show last month’s promotion.';
       return 'The store manager asked for more stock before the weekend.';
     case 'photo':
       return [getPhotoId(visit, question)];

@@ -9,6 +9,7 @@ import { DEMO_PASSWORD, DEMO_PROMOTER, DEMO_PROMOTERS, DEMO_SUPERVISOR } from '.
 import { buildCaptures } from './captures';
 import { seedExceptions } from './exceptions';
 import { deriveDemoNumber } from './ids';
+import { DEMO_PRODUCTS } from './products';
 import { seedRecurringAssignments } from './recurring-assignments';
 import { DEMO_STORES } from './stores';
 import { DEMO_TEMPLATES } from './templates';
@@ -27,6 +28,7 @@ async function seedOrganization(database: Database, endpoint: Endpoint): Promise
   }
   const supervisor = await signInUser(endpoint, DEMO_SUPERVISOR.username, password);
   await supervisor.saveRecords('stores', DEMO_STORES);
+  await supervisor.saveRecords('products', DEMO_PRODUCTS);
   await supervisor.saveRecords('survey_templates', DEMO_TEMPLATES);
 }
 

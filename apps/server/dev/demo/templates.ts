@@ -1,5 +1,6 @@
 import type { Question } from '@field-visit/domain';
 import { deriveDemoId } from './ids';
+import { DEMO_PRODUCTS } from './products';
 
 export type DemoQuestion = Pick<Question, 'id' | 'type' | 'label'> & Partial<Question>;
 
@@ -38,9 +39,21 @@ const STOCK_COUNT = buildTemplate('Stock count', [
 ]);
 
 const PRICE_CHECK = buildTemplate('Price check', [
-  { id: 'orange', type: 'price', label: 'Pomela Orange 1 L', required: true },
-  { id: 'lime', type: 'price', label: 'Brisal Lime 600 ml', required: true },
-  { id: 'hibiscus', type: 'price', label: 'Tamora Hibiscus 355 ml', required: true },
+  {
+    id: 'shelfPrice',
+    type: 'price',
+    label: 'Shelf price',
+    required: true,
+    products: DEMO_PRODUCTS,
+  },
+  { id: 'hasWrongTags', type: 'yesno', label: 'Are any price tags wrong?', required: true },
+  {
+    id: 'wrongTags',
+    type: 'text',
+    label: 'Which tags need fixing?',
+    required: true,
+    condition: { questionId: 'hasWrongTags', answer: true },
+  },
 ]);
 
 const COMPETITOR_WATCH = buildTemplate('Competitor watch', [

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MessageScreen } from '@/components/message-screen';
 import { OwnVisitLoader } from '@/components/own-visit-loader';
 import type { VisitDetail } from '@/data/plan';
+import { useCameraPermission } from '@/data/use-camera-permission';
 import { useServices } from '@/services/context';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
@@ -12,7 +13,6 @@ import { AppBar } from '@/ui/headers';
 import { Screen } from '@/ui/screen';
 import { ThemeProvider } from '@/ui/theme';
 import { CaptureSession } from './capture-session';
-import { useCameraPermission } from './use-camera-permission';
 import { useCaptureTarget } from './use-capture-target';
 
 function CameraContent({ detail }: { detail: VisitDetail }) {

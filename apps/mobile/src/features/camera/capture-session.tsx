@@ -14,6 +14,7 @@ import { IconButton } from '@/ui/button';
 import { AppBar } from '@/ui/headers';
 import { Screen } from '@/ui/screen';
 import { CapturePreview, PreviewActions } from './capture-preview';
+import { PreviousPhotoOverlay } from './previous-photo-overlay';
 import { RecordingTimer } from './recording-timer';
 import { useCaptureSession } from './use-capture-session';
 import type { CaptureTarget } from './use-capture-target';
@@ -63,6 +64,9 @@ export function CaptureSession({ detail, target }: { detail: VisitDetail; target
           onReady={(capabilities) => session.setCameraState({ status: 'ready', ...capabilities })}
           onError={() => session.setCameraState({ status: 'failed' })}
         />
+        {target.previousPhoto && (
+          <PreviousPhotoOverlay {...target.previousPhoto} isHidden={capture !== null} />
+        )}
         {activeRecording && <RecordingTimer startedAtMs={activeRecording.startedAtMs} />}
         {capture && <CapturePreview capture={capture} />}
       </View>

@@ -1,8 +1,4 @@
-import {
-  deriveResponseId,
-  listAnsweredQuestionIds,
-  type SurveyTemplate,
-} from '@field-visit/domain';
+import { deriveResponseId, listDraftFields, type SurveyTemplate } from '@field-visit/domain';
 import { useTranslation } from 'react-i18next';
 import { openSurvey } from '@/components/navigation';
 import { getStatus } from '@/components/statuses';
@@ -45,9 +41,10 @@ function useTaskProgress({ detail, template: latestTemplate }: TaskRowProps): {
     const progress = t('visit.submittedAt', { time: formatTime(response.submittedAt) });
     return { status: getStatus(t, 'submitted'), progress };
   }
-  const answeredCount = listAnsweredQuestionIds({ questions, values, mediaItems }).length;
+  const fields = listDraftFields({ questions, values, mediaItems });
+  const answeredCount = fields.filter((field) => field.isAnswered).length;
   if (answeredCount > 0) {
-    const progress = t('survey.answeredCount', { answeredCount, questionCount: questions.length });
+    const progress = t('survey.answeredCount', { answeredCount, questionCount: fields.length });
     return { status: getStatus(t, 'draft'), progress };
   }
   const progress =

@@ -12,6 +12,7 @@ export const camera = {
   noSound: 'No sound. Allow Microphone in settings.',
   preview: { photo: 'Photo preview', video: 'Video preview' },
   previewFailed: 'This video can’t be played',
+  previousPhoto: { toggle: 'Overlay last photo', badge: 'Last visit' },
   retake: 'Retake',
   keep: 'Keep',
   captureFailed: {

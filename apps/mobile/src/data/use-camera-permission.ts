@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useOnForeground } from '@/data/use-app-state';
 import { useServices } from '@/services/context';
+import { useOnForeground } from './use-app-state';
 
 /** Prompts on mount, and checks again when the user returns from the system settings. */
 export function useCameraPermission(): 'requesting' | 'granted' | 'denied' {
