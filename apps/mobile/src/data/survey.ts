@@ -1,7 +1,6 @@
 import { deriveResponseId, toDraftValues, type SurveyTemplate } from '@field-visit/domain';
 import { getTemplateKey, type Draft } from '@/sync/local-state';
 import type { PlanView, VisitDetail } from './plan';
-import { findVisitPreviousAnswers } from './previous-answers';
 
 /** One survey of one visit, at the version that its draft or response pins. */
 export function resolveSurvey(
@@ -20,7 +19,6 @@ export function resolveSurvey(
     response,
     template,
     values: draft?.values ?? toDraftValues(template.questions, response?.answers ?? {}),
-    previousAnswers: findVisitPreviousAnswers(plan, detail, template.id)?.answers,
     mediaItems: detail.mediaItems.filter((item) => item.responseId === responseId),
   };
 }

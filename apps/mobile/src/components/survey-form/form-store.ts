@@ -11,12 +11,9 @@ import { useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
-interface FormContent extends DraftContent {
+export interface FormState extends DraftContent {
   /** The previous visit's answers. They are shown as hints and never prefilled. */
-  previousAnswers?: Answers;
-}
-
-export interface FormState extends Required<FormContent> {
+  previousAnswers: Answers;
   problems: AnswerProblems;
   searchText: string;
   /** The field being edited. It outlasts a blur, so that Next does not flicker the action bar. */
@@ -38,10 +35,10 @@ function withoutProblems(problems: AnswerProblems, fieldKeys: (string | null)[])
 }
 
 /** Answers live outside React: a keystroke re-renders one row, and unmounting a row loses none. */
-export function createFormStore({ previousAnswers = {}, ...content }: FormContent) {
+export function createFormStore(content: DraftContent) {
   const state = createStore<FormState>(() => ({
     ...content,
-    previousAnswers,
+    previousAnswers: {},
     problems: new Map(),
     searchText: '',
     activeFieldKey: null,
@@ -87,6 +84,10 @@ export function createFormStore({ previousAnswers = {}, ...content }: FormConten
         mediaItems,
         problems: withoutProblems(problems, questionIds),
       }));
+    },
+
+    setPreviousAnswers(previousAnswers: Answers): void {
+      state.setState({ previousAnswers });
     },
 
     setSearchText(searchText: string): void {

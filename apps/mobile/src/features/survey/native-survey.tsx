@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { SaveError } from '@/components/error-states';
 import { openCamera, openOwnMediaItem } from '@/components/navigation';
 import type { PhotoHandlers } from '@/components/survey-form/answer-input';
-import { SurveyActionBar } from '@/components/survey-form/survey-action-bar';
+import { SurveyActions } from '@/components/survey-form/survey-actions';
 import { SurveyForm } from '@/components/survey-form/survey-form';
 import { useLocalState } from '@/data/contexts';
 import type { VisitDetail } from '@/data/plan';
 import type { Survey } from '@/data/survey';
 import { ActionBar } from '@/ui/action-bar';
+import { Button } from '@/ui/button';
 import { AppBar } from '@/ui/headers';
 import { Icon } from '@/ui/icon';
 import { Screen } from '@/ui/screen';
@@ -58,16 +59,16 @@ export function NativeSurvey({ detail, survey }: { detail: VisitDetail; survey: 
       />
       <SurveyForm form={form} photoHandlers={photoHandlers} isReadOnly={!detail.isOpen} />
       {detail.isOpen ? (
-        <SurveyActionBar
-          form={form}
-          action={{
-            label: t(response ? 'survey.submitChanges' : 'survey.submit'),
-            isLoading: submission.isSaving,
-            onPress: submission.submit,
-          }}
-        >
+        <ActionBar>
           <SaveError error={submission.error ?? draftError} />
-        </SurveyActionBar>
+          <SurveyActions form={form}>
+            <Button
+              label={t(response ? 'survey.submitChanges' : 'survey.submit')}
+              isLoading={submission.isSaving}
+              onPress={submission.submit}
+            />
+          </SurveyActions>
+        </ActionBar>
       ) : (
         <ActionBar note={{ icon: Lock, text: t('survey.closedNote') }} />
       )}

@@ -4,14 +4,16 @@ import { createFormStore, selectVisibleQuestions } from '@/components/survey-for
 import { saveDraft } from '@/data/actions/responses';
 import { useUserRuntime } from '@/data/contexts';
 import type { VisitDetail } from '@/data/plan';
+import { usePlan } from '@/data/plan-provider';
+import { findVisitPreviousAnswers } from '@/data/previous-answers';
 import type { Survey } from '@/data/survey';
 
 /** A form that starts from `survey` and saves a draft on every change. */
 export function useDraftForm(detail: VisitDetail, survey: Survey) {
   const { localStore } = useUserRuntime();
-  const { template, responseId, values, mediaItems, previousAnswers } = survey;
+  const { template, responseId, values, mediaItems } = survey;
   const [form] = useState(() =>
-    createFormStore({ questions: template.questions, values, mediaItems, previousAnswers }),
+    createFormStore({ questions: template.questions, values, mediaItems }),
   );
   const [draftError, setDraftError] = useState<Error | null>(null);
 
@@ -29,6 +31,10 @@ export function useDraftForm(detail: VisitDetail, survey: Survey) {
       }),
     [form],
   );
+
+  // The plan may be read from disk or downloaded after the form has opened.
+  const previousAnswers = findVisitPreviousAnswers(usePlan(), detail, template.id)?.answers;
+  useEffect(() => form.setPreviousAnswers(previousAnswers ?? {}), [form, previousAnswers]);
 
   // Photos are added and removed on other screens, while this one stays mounted.
   useEffect(() => {

@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PhotoHandlers } from '@/components/survey-form/answer-input';
 import { createFormStore } from '@/components/survey-form/form-store';
+import { SurveyActions } from '@/components/survey-form/survey-actions';
 import { SurveyForm } from '@/components/survey-form/survey-form';
 import { Banner } from '@/ui/banner';
 import { SheetHeading } from '@/ui/bottom-sheet';
-import { Button, ButtonRow } from '@/ui/button';
+import { Button } from '@/ui/button';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { GUTTER } from '@/ui/tokens';
@@ -44,13 +45,13 @@ export function TemplatePreview({ title, questions, onClose }: TemplatePreviewPr
         <SurveyForm form={form} photoHandlers={photoHandlers} />
       </Column>
       {notice && <Banner icon={NOTICE_ICONS[notice]} title={t(`templates.preview.${notice}`)} />}
-      <ButtonRow emphasis="last">
+      <SurveyActions form={form}>
         <Button variant="tonal" label={t('templates.preview.close')} onPress={onClose} />
         <Button
           label={t('templates.preview.check')}
           onPress={() => setNotice(form.validateAnswers() ? 'valid' : null)}
         />
-      </ButtonRow>
+      </SurveyActions>
     </Column>
   );
 }

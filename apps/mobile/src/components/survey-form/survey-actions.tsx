@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { ActionBar } from '@/ui/action-bar';
-import { Button, ButtonRow, IconButton, type ButtonProps } from '@/ui/button';
+import { Button, ButtonRow, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/stack';
 import { spacing } from '@/ui/tokens';
 import { selectVisibleQuestions, type FormState, type FormStore } from './form-store';
@@ -66,12 +65,8 @@ function RowControls({ form, fieldKey, isLast, isNotOnShelf, onScan }: RowContro
   );
 }
 
-/** The footer of a `SurveyForm`: its main action, the edited product's controls, or the scanner. */
-export function SurveyActionBar({
-  form,
-  action,
-  children,
-}: PropsWithChildren<{ form: FormStore; action: ButtonProps }>) {
+/** A `SurveyForm`'s buttons. The edited product's controls and the scanner replace `children`. */
+export function SurveyActions({ form, children }: PropsWithChildren<{ form: FormStore }>) {
   const { t } = useTranslation();
   const editedRow = useStore(form.state, useShallow(selectEditedRow));
   const hasProducts = useStore(form.state, (state) =>
@@ -85,29 +80,20 @@ export function SurveyActionBar({
     setIsScanning(true);
   }
 
-  function renderControls() {
-    if (editedRow) return <RowControls form={form} {...editedRow} onScan={startScanning} />;
-    if (isScanning) return <ProductScanner form={form} onClose={() => setIsScanning(false)} />;
-    return (
-      <ButtonRow emphasis="last">
-        {hasProducts && (
-          <Button
-            variant="tonal"
-            icon={ScanBarcode}
-            label={t('survey.scanner.open')}
-            onPress={startScanning}
-          />
-        )}
-        <Button {...action} />
-      </ButtonRow>
-    );
-  }
-
+  if (editedRow) return <RowControls form={form} {...editedRow} onScan={startScanning} />;
+  if (isScanning) return <ProductScanner form={form} onClose={() => setIsScanning(false)} />;
   return (
-    <ActionBar>
+    <ButtonRow emphasis="last">
+      {hasProducts && (
+        <Button
+          variant="tonal"
+          icon={ScanBarcode}
+          label={t('survey.scanner.open')}
+          onPress={startScanning}
+        />
+      )}
       {children}
-      {renderControls()}
-    </ActionBar>
+    </ButtonRow>
   );
 }
 
