@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createPlanningTeam,
+  createRecurringAssignment,
+  getDateFromToday,
+  listActiveDates,
+  listActiveVisits,
+} from '../../../../server/test/recurring-assignments';
+import { addStore, renderPlan, waitForServer } from '../../../test/pages/plan-page';
+import { tap, typeInto } from '../../../test/render-app';
+import { api } from '../../../test/server';
+
+async function renderRouteEditor() {
+  const team = await createRecurringAssignment(api, { endDate: getDateFromToday(1) });
+  await renderPlan(team);
+  await tap('Weekly routes');
+  await tap(/Every week/);
+  return team;
+}
+
+describe('Weekly routes', () => {
+  it('starts a route that repeats every 2 weeks', async () => {
+    const team = await createPlanningTeam(api);
+    await renderPlan(team);
+
+    await tap('Weekly routes');
+    await tap('New route');
+    await tap('How often, Every week');
+    await tap('Every 2 weeks', 'radio');
+    await addStore(team.store);
+    await tap('Start 1 route');
+
+    await waitForServer(() => listActiveDates(team.promoter), [0, 14, 28].map(getDateFromToday));
+  });
+
+  it('asks for a weekday', async () => {
+    await renderPlan(await createPlanningTeam(api));
+    await tap('New assignment');
+    await tap('Weekly', 'radio');
+
+    await tap(new Date().toLocaleDateString('en', { weekday: 'long' }), 'checkbox');
+    await tap('Assign visits');
+
+    expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
+  });
+
+  it("changes a route's time from tomorrow", async () => {
+    const { promoter } = await renderRouteEditor();
+
+    await typeInto('Time (optional)', '10');
+    await tap('Save changes');
+
+    const expected = [{ plannedTime: '09:00' }, { plannedTime: '10:00' }];
+    await waitForServer(() => listActiveVisits(promoter), expected);
+  });
+
+  it('removes an ended route from the list', async () => {
+    await renderRouteEditor();
+
+    await tap('End route');
+    await tap('End it');
+
+    expect(await screen.findByText('No weekly routes')).toBeOnTheScreen();
+  });
+});
+
+describe('Cover an absence', () => {
+  it("moves the day's visits to the substitute", async () => {
+    const team = await createRecurringAssignment(api);
+    await renderPlan(team);
+
+    await tap('Cover an absence');
+    await tap(/^Covered by/);
+    await tap('Iván Robles', 'radio');
+    await tap('Move 1 visit');
+
+    await waitForServer(() => listActiveDates(team.substitute), [getDateFromToday(0)]);
+  });
+
+  it('asks for a substitute', async () => {
+    await renderPlan(await createRecurringAssignment(api));
+
+    await tap('Cover an absence');
+    await tap('Move 1 visit');
+
+    expect(screen.getByText('Choose who covers these visits.')).toBeOnTheScreen();
+  });
+});
