@@ -1,5 +1,6 @@
 import { buildAttendance, buildCheckOut } from '@field-visit/domain/test';
 import { screen } from '@testing-library/react-native';
+import { renderReview } from '../pages/review-page';
 import { keepPhoto, renderOpenVisit, renderPlannedVisit } from '../pages/visit-page';
 import {
   renderApp,
@@ -48,6 +49,10 @@ it('acceptance check 3: a check-in 900 m away needs confirmation and is flagged'
     attendances: [{ inside: false }],
     flags: ['outside_geofence'],
   });
+  screen.unmount();
+  await renderReview({ supervisor, visit });
+  expect(screen.getByText('Outside area')).toBeOnTheScreen();
+  expect(screen.getByText(/check-in was 900 m from the store/)).toBeOnTheScreen();
 });
 
 it('acceptance check 4: a blank required price blocks the submit and keeps the draft', async () => {
@@ -87,6 +92,11 @@ it('acceptance check 5: a visit worked in airplane mode is sent on reconnecting'
     responses: [{ answers: { price: 12.5 } }],
     mediaItems: [{ kind: 'photo' }, { kind: 'photo' }],
   });
+  screen.unmount();
+  await renderReview({ supervisor, visit });
+  expect(screen.getByLabelText(/Checked out, Inside area$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Promo price, $12.50')).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: /^Photo taken at/ })).toHaveLength(2);
 });
 
 it('acceptance check 6: re-entering records a second check-in and adds both pairs', async () => {

@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { addCalendarDays, offsetCoordinates, toCalendarDate } from '@field-visit/domain';
+import {
+  buildAttendance,
+  buildCheckOut,
+  buildMissedVisitReport,
+  buildQuestion,
+  buildQuestionProduct,
+  buildResponse,
+  STORE_COORDINATES,
+} from '@field-visit/domain/test';
+import { DEMO_PASSWORD, DEMO_SUPERVISOR } from '../../apps/server/dev/demo/accounts';
+import { assignVisit, createSignedInUser, createTeam } from '../../apps/server/test/factories';
+import { buildMediaFields } from '../../apps/server/test/media';
+import { connectToApi } from '../support/phone';
+import { defineScreens } from '../support/screenshots';
+
+const PRODUCTS = ['Pomela Orange 1 L', 'Pomela Lime 1 L', 'Pomela Sparkling Grapefruit 600 ml'].map(
+  (name) => buildQuestionProduct({ name }),
+);
+
+const QUESTIONS = [
+  buildQuestion({ id: 'isSetUp', type: 'yesno', label: 'Is the display set up?' }),
+  buildQuestion({ id: 'units', type: 'number', label: 'Units sold', zeroSalesFlag: true }),
+  buildQuestion({ label: 'Shelf price', products: PRODUCTS }),
+  buildQuestion({ id: 'shelf', type: 'photo', label: 'Photo of the display', required: false }),
+];
+
+function buildAnswers(units, prices, shelf) {
+  const price = Object.fromEntries(PRODUCTS.map(({ id }, index) => [id, prices[index]]));
+  return { isSetUp: true, units, price, shelf };
+}
+
+/** A visit with an alert, three flags, a pending photo and a previous visit, and a missed one. */
+async function createEventfulDay() {
+  const team = await createTeam(connectToApi());
+  const { supervisor, promoter } = team;
+  const { visit } = await assignVisit(team, {
+    store: { name: 'Colibrí Del Valle' },
+    template: { questions: QUESTIONS },
+  });
+  const earlier = { ...visit, id: randomUUID(), planDate: addCalendarDays(visit.planDate, -7) };
+  const missed = { ...visit, id: randomUUID(), plannedTime: '15:00' };
+  await supervisor.saveRecords('visits', [earlier, missed]);
+
+  const getTimestamp = (time) => new Date(`${visit.planDate}T${time}`).toISOString();
+  const fields = { visitId: visit.id, utcOffsetMinutes: -new Date().getTimezoneOffset() };
+  await promoter.saveRecords('attendances', [
+    buildAttendance({
+      ...fields,
+      ...offsetCoordinates(STORE_COORDINATES, -190, -375),
+      at: getTimestamp('12:56'),
+    }),
+    buildCheckOut({
+      ...fields,
+      ...offsetCoordinates(STORE_COORDINATES, -60, 40),
+      at: getTimestamp('13:50'),
+      isMockLocation: true,
+    }),
+  ]);
+  const photo = buildMediaFields({ capturedAt: getTimestamp('13:30') });
+  const bytes = Buffer.concat([await readFile('demo-assets/shelf-1.jpg'), Buffer.from(photo.id)]);
+  await promoter.uploadMedia(visit.id, photo, bytes);
+  await promoter.uploadMedia(earlier.id, buildMediaFields(), bytes);
+  await promoter.saveRecords('survey_responses', [
+    buildResponse({ visit: earlier, answers: buildAnswers(9, [28.5, 24, 18], []) }),
+    buildResponse({
+      visit,
+      answers: buildAnswers(0, [29.9, 24, 'not_on_shelf'], [photo.id, randomUUID()]),
+      submittedAt: getTimestamp('13:36'),
+    }),
+  ]);
+  const note = 'Closed for inventory until Thursday.';
+  await promoter.saveRecords('missed_visit_reports', [
+    buildMissedVisitReport({ visit: missed, note }),
+  ]);
+  return team;
+}
+
+async function openTeam(phone, supervisor) {
+  await phone.signIn(supervisor);
+  await phone.tap(/^Team/, 'tab');
+}
+
+defineScreens('team dashboard', async (phone, capture) => {
+  const pastDate = addCalendarDays(toCalendarDate(new Date()), -2);
+  await phone.page.clock.setFixedTime(new Date(`${pastDate}T20:00`));
+  await openTeam(phone, { ...DEMO_SUPERVISOR, password: DEMO_PASSWORD });
+  await phone.waitForText('Needs attention');
+  await capture('team');
+  await phone.getByRole('button', /^Ximena Mora, /).scrollIntoViewIfNeeded();
+  await capture('team-promoters');
+  await phone.tap(/^Ximena Mora, /);
+  await phone.waitForText('First entry');
+  await capture('promoter-day');
+});
+
+defineScreens('team before it arrives', async (phone, capture) => {
+  const supervisor = await createSignedInUser(connectToApi(), { role: 'supervisor' });
+  const heldRoutes = [];
+  await phone.page.route('**/team/coverage?*', (route) => heldRoutes.push(route));
+  await openTeam(phone, supervisor);
+  await capture('team-loading');
+  for (const route of heldRoutes)
+    await route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } });
+  await phone.waitForText('Couldn’t load your team');
+  await capture('team-error');
+  await phone.page.unroute('**/team/coverage?*');
+  await phone.tap('Try again');
+  await phone.waitForText('No promoters yet');
+  await capture('team-empty');
+});
+
+defineScreens('visit review', async (phone, capture) => {
+  await openTeam(phone, (await createEventfulDay()).supervisor);
+  await phone.tap('Review first alert');
+  await phone.waitForText('Timeline');
+  await capture('review');
+  await phone.getByRole('button', /^Photo taken/).scrollIntoViewIfNeeded();
+  await capture('review-answers');
+  await phone.tap(/^Photo taken/);
+  await capture('review-photo');
+  await phone.tap('Close');
+  await phone.tap('Back');
+  await phone.setConditions({ isAirplaneMode: true });
+  await phone.waitForText('You are offline');
+  await capture('team-offline');
+  await phone.setConditions({ isAirplaneMode: false });
+  await phone.tap(/^Not visited/);
+  await phone.waitForText('Timeline');
+  await capture('review-not-visited');
+});
