@@ -42,6 +42,14 @@ describe('the Android manifest', () => {
     });
   });
 
+  it('acceptance check 10: lets a web survey find the camera app', () => {
+    const actions = androidManifest.queries
+      .flatMap(({ intent }) => intent)
+      .map(({ action }) => action[0].$['android:name']);
+
+    expect(actions).toContain('android.media.action.IMAGE_CAPTURE');
+  });
+
   it('disables backups', () => {
     expect(androidManifest.application[0].$['android:allowBackup']).toBe('false');
   });
@@ -58,7 +66,15 @@ describe('the iOS Info.plist', () => {
       'NSCameraUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       'NSMicrophoneUsageDescription',
+      'NSPhotoLibraryUsageDescription',
     ]);
+  });
+
+  it('permits the background task that sends the outbox', () => {
+    expect(infoPlist).toMatchObject({
+      UIBackgroundModes: expect.arrayContaining(['processing']),
+      BGTaskSchedulerPermittedIdentifiers: ['com.expo.modules.backgroundtask.processing'],
+    });
   });
 
   it('has no background location mode', () => {

@@ -21,6 +21,8 @@ const config: ExpoConfig = {
       NSCameraUsageDescription: 'Field Visit uses the camera to capture evidence of your visits.',
       NSMicrophoneUsageDescription:
         'Field Visit uses the microphone to record sound in your videos.',
+      NSPhotoLibraryUsageDescription:
+        'Field Visit lets you attach a photo from your library to a web survey.',
     },
   },
   android: {
@@ -53,6 +55,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    'expo-background-task',
+    './plugins/with-capture-queries',
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY }],
   ],
   extra: { hasAndroidMapsKey: Boolean(GOOGLE_MAPS_ANDROID_API_KEY) },

@@ -2,7 +2,9 @@ import { registerRootComponent } from 'expo';
 import { createHttpAuthClient } from '@/api/http-auth-client';
 import { createWebSocketChannel } from '@/api/websocket-channel';
 import { App } from '@/app-root';
+import { flushInBackground } from '@/data/background-flush';
 import { createRuntime } from '@/data/runtime';
+import { registerBackgroundTask } from '@/device/background-task';
 import { createDeviceServices } from '@/device/device-services';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '');
@@ -15,5 +17,8 @@ const runtime = createRuntime({
   authClient: createHttpAuthClient(endpoint),
   notificationChannel: createWebSocketChannel(apiUrl, (url) => new WebSocket(url)),
 });
+
+// The app works without the task: the outbox is also sent whenever the app is open.
+registerBackgroundTask(() => flushInBackground(runtime)).catch(console.warn);
 
 registerRootComponent(() => <App runtime={runtime} />);

@@ -22,7 +22,7 @@ import { createFakeSecureStorage } from './fake-storage';
 /** What a browser or a test runner provides in place of a phone. */
 export interface FakeHost extends Pick<
   Services,
-  'apiUrl' | 'fetch' | 'storage' | 'clock' | 'createId' | 'videos' | 'VideoPlayer'
+  'apiUrl' | 'fetch' | 'storage' | 'clock' | 'createId' | 'videos' | 'VideoPlayer' | 'WebView'
 > {
   openSocket: OpenSocket;
   controls: DeviceControls;
@@ -69,6 +69,7 @@ export function createFakeServices(host: FakeHost): Services {
     CameraView: createFakeCameraView(host.cameraScene),
     VideoPlayer: host.VideoPlayer,
     BarcodeScannerView: createFakeBarcodeScannerView(host.cameraScene),
+    WebView: host.WebView,
     MapView: createFakeMapView((coordinates) => (currentStore.coordinates = coordinates)),
   };
 }

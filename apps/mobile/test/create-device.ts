@@ -5,6 +5,7 @@ import { createDeviceControls } from '../dev/device-controls';
 import { createFakeServices } from '../dev/fake-services';
 import { createFakeStorage } from '../dev/fake-storage';
 import { fakeVideos, FakeVideoPlayer } from './fake-video';
+import { FakeWebView } from './fake-web-view';
 import { api } from './server';
 
 export const SHELF_PHOTO = readFileSync(require.resolve('../../../demo-assets/shelf-1.jpg'));
@@ -34,8 +35,10 @@ export function createDevice(conditions = {}, hostOverrides = {}) {
     return uri;
   }
 
+  const readFile = async (uri) => blobsByUri.get(uri);
   const capturePhoto = async () => createUri(new Blob([SHELF_PHOTO, randomUUID()]));
   const captureVideo = async () => createUri(new Blob([SHELF_VIDEO]));
+  const cameraScene = { getViewfinderSource: () => undefined, capturePhoto, captureVideo };
   const services = createFakeServices({
     apiUrl: api.apiUrl,
     fetch: api.fetch,
@@ -45,10 +48,11 @@ export function createDevice(conditions = {}, hostOverrides = {}) {
     createId: randomUUID,
     controls,
     blobs: files,
-    blobUris: { createUri, readUri: async (uri) => blobsByUri.get(uri) },
-    cameraScene: { getViewfinderSource: () => undefined, capturePhoto, captureVideo },
+    blobUris: { createUri, readUri: readFile },
+    cameraScene,
     videos: fakeVideos,
     VideoPlayer: FakeVideoPlayer,
+    WebView: FakeWebView,
     currentStore: { coordinates: STORE_COORDINATES },
     ...hostOverrides,
   });
@@ -58,8 +62,10 @@ export function createDevice(conditions = {}, hostOverrides = {}) {
     storedValues,
     socketMessages,
     files,
+    cameraScene,
     capturePhoto,
     captureVideo,
+    readFile,
     setConditions: controls.setState,
     advanceClock: (durationMs) => (clockOffsetMs += durationMs),
   };

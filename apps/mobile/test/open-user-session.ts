@@ -31,23 +31,34 @@ export async function openUserSession(device, user) {
       (detail) => detail.visit.id === visit.id,
     );
 
+  async function keepCapture(visit, fields) {
+    const id = randomUUID();
+    const capturedAt = new Date().toISOString();
+    const capture = { id, capturedAt, responseId: null, questionId: null, ...fields };
+    await keepMedia(userRuntime, getDetail(visit), capture);
+    return id;
+  }
+
   return {
     ...userRuntime,
+    runtime,
+    settings: runtime.settings,
     sessions: runtime.sessions,
     getDetail,
     listEntries: () => listEntries(localStore.state.getState().outbox),
     downloadPlan: async () => (snapshot = await snapshots.fetchSnapshot(PLAN_RESOURCE, snapshot)),
 
-    async keepPhoto(visit) {
-      const id = randomUUID();
-      const fields = { id, kind: 'photo', responseId: null, questionId: null, durationS: null };
-      const capture = {
-        ...fields,
-        capturedAt: new Date().toISOString(),
+    keepPhoto: async (visit) =>
+      keepCapture(visit, {
+        kind: 'photo',
+        durationS: null,
         temporaryUri: await device.capturePhoto(),
-      };
-      await keepMedia(userRuntime, getDetail(visit), capture);
-      return id;
-    },
+      }),
+    keepVideo: async (visit) =>
+      keepCapture(visit, {
+        kind: 'video',
+        durationS: 6,
+        temporaryUri: await device.captureVideo(),
+      }),
   };
 }

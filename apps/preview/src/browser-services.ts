@@ -9,6 +9,7 @@ import type { BlobUris } from '../../mobile/dev/fake-files';
 import { createFakeFetch } from '../../mobile/dev/fake-network';
 import { createFakeServices } from '../../mobile/dev/fake-services';
 import { createBrowserVideoPlayer, createBrowserVideos } from './browser-video';
+import { BrowserWebView } from './browser-web-view';
 
 const STORE_KEY = 'storeCoordinates';
 const DEFAULT_STORE_COORDINATES = '{ "lat": 19.3941, "lng": -99.1557 }';
@@ -58,6 +59,7 @@ export function createBrowserServices(controls: DeviceControls): Services {
     cameraScene: createShelfScene(),
     videos: createBrowserVideos(downloadFile),
     VideoPlayer: createBrowserVideoPlayer(downloadFile),
+    WebView: BrowserWebView,
     currentStore: {
       get coordinates() {
         return JSON.parse(

@@ -6,6 +6,7 @@ import { exitWithError } from '../src/exit-with-error';
 import { startServer } from '../src/start-server';
 import { getDevelopmentDatabaseUrl } from './databases';
 import { seedDemoData } from './demo/seed';
+import { SAMPLE_SURVEY_PORT, startSampleSurveyServer } from './sample-survey/server';
 
 const config = readConfig({
   // Sessions outlive a changed secret, because refresh tokens do not depend on it.
@@ -19,6 +20,9 @@ const config = readConfig({
 });
 
 await startServer(config, { level: 'warn' }).catch(exitWithError);
+await startSampleSurveyServer(SAMPLE_SURVEY_PORT).catch((error: unknown) =>
+  console.warn(`The sample web survey is not served. Set SAMPLE_SURVEY_PORT. ${String(error)}`),
+);
 
 const database = createDatabase(config.databaseUrl);
 try {

@@ -36,3 +36,4 @@ export * from './schemas/visit';
 export * from './store-deletion';
 export * from './team';
 export * from './text';
+export * from './web-survey';

@@ -12,6 +12,7 @@ export const MAX_PRODUCTS_PER_QUESTION = 500;
 export const MAX_PRODUCT_CODE_LENGTH = 64;
 export const MAX_TEMPLATES_PER_VISIT = 50;
 export const MAX_TEXT_ANSWER_LENGTH = 5000;
+export const MAX_WEB_SURVEY_MESSAGE_LENGTH = 50_000;
 export const MAX_NUMERIC_ANSWER = 999_999_999_999;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_LABEL_LENGTH = 500;

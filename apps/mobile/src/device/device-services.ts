@@ -15,6 +15,7 @@ import { deviceMediaUploader } from './media-uploader';
 import { createNetworkMonitor } from './network';
 import { deviceSecureStorage } from './secure-storage';
 import { deviceVideos, NativeVideoPlayer } from './video';
+import { NativeWebView } from './web-view';
 
 export function createDeviceServices(
   apiUrl: string,
@@ -42,6 +43,7 @@ export function createDeviceServices(
     CameraView: NativeCameraView,
     VideoPlayer: NativeVideoPlayer,
     BarcodeScannerView: NativeBarcodeScannerView,
+    WebView: NativeWebView,
     MapView: hasMapProvider ? NativeMapView : null,
   };
 }

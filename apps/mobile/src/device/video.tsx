@@ -1,5 +1,5 @@
-import { useEventListener } from 'expo';
-import { createVideoPlayer, useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
+import { createVideoPlayer, useVideoPlayer, VideoView, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import type { VideoPlayerProps, VideoProcessor } from '@/services/video';
 
@@ -35,10 +35,16 @@ export const deviceVideos: VideoProcessor = {
 
 export function NativeVideoPlayer({ source, label, onLoad, onError }: VideoPlayerProps) {
   const player = useVideoPlayer(source, (createdPlayer) => createdPlayer.play());
-  useEventListener(player, 'statusChange', ({ status }) => {
+  const reportStatus = useEffectEvent((status: VideoPlayerStatus) => {
     if (status === 'readyToPlay') onLoad?.();
     if (status === 'error') onError();
   });
+  useEffect(() => {
+    const subscription = player.addListener('statusChange', ({ status }) => reportStatus(status));
+    // A local file may have loaded before this effect ran.
+    reportStatus(player.status);
+    return () => subscription.remove();
+  }, [player]);
   return (
     <VideoView
       player={player}

@@ -9,6 +9,7 @@ import type { AuthClient, MediaUploader, NetworkMonitor } from './network';
 import type { NotificationChannel } from './notifications';
 import type { FileStorage, KeyValueStorage, SecureStorage } from './storage';
 import type { VideoPlayerProps, VideoProcessor } from './video';
+import type { WebViewProps } from './web-view';
 
 export interface Clock {
   getNow(): Date;
@@ -39,6 +40,7 @@ export interface Services {
   CameraView: ComponentType<CameraViewProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   BarcodeScannerView: ComponentType<BarcodeScannerViewProps>;
+  WebView: ComponentType<WebViewProps>;
   /** Null on a build that has no map provider. */
   MapView: ComponentType<MapViewProps> | null;
 }

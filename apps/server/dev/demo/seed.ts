@@ -13,6 +13,7 @@ import { DEMO_PRODUCTS } from './products';
 import { seedRecurringAssignments } from './recurring-assignments';
 import { DEMO_STORES } from './stores';
 import { DEMO_TEMPLATES } from './templates';
+import { seedVideo } from './videos';
 import { buildDayVisits, type DemoVisit } from './visits';
 
 const PAST_DAY_COUNT = 7;
@@ -47,6 +48,7 @@ async function seedCaptures(promoter: UserClient, visit: DemoVisit): Promise<voi
     const response = await promoter.uploadMedia(visit.id, photo, await readShelfPhoto(photo.id));
     if (!response.ok) throw new Error(`A demo photo was refused: ${await response.text()}`);
   }
+  if (visit.isRoutine && photos[0]) await seedVideo(promoter, visit, photos[0].capturedAt);
 }
 
 /** Adds only the visits that are missing, so that earlier trials of the app are kept. */

@@ -1,6 +1,7 @@
 import type { Question } from '@field-visit/domain';
 import { deriveDemoId } from './ids';
 import { DEMO_PRODUCTS } from './products';
+import { DEMO_WEB_TEMPLATE } from './web-survey';
 
 export type DemoQuestion = Pick<Question, 'id' | 'type' | 'label'> & Partial<Question>;
 
@@ -69,4 +70,4 @@ const COMPETITOR_WATCH = buildTemplate('Competitor watch', [
 ]);
 
 export const REQUIRED_DEMO_TEMPLATES = [STOCK_COUNT, DISPLAY_CHECK, PRICE_CHECK];
-export const DEMO_TEMPLATES = [...REQUIRED_DEMO_TEMPLATES, COMPETITOR_WATCH];
+export const DEMO_TEMPLATES = [...REQUIRED_DEMO_TEMPLATES, COMPETITOR_WATCH, DEMO_WEB_TEMPLATE];

@@ -8,7 +8,7 @@ import { useServices } from '@/services/context';
 import { Banner } from '@/ui/banner';
 
 /** Warns without blocking. It renders nothing while the free space is enough, or unknown. */
-export function LowStorageBanner() {
+export function LowStorageBanner({ isCompact = false }: { isCompact?: boolean }) {
   const { t } = useTranslation();
   const { formatFileSize } = useFormat();
   const { files } = useServices();
@@ -25,7 +25,7 @@ export function LowStorageBanner() {
       tone="warning"
       icon={HardDrive}
       title={t('camera.lowStorageTitle', { size: formatFileSize(freeBytes) })}
-      message={t('camera.lowStorageMessage')}
+      message={isCompact ? undefined : t('camera.lowStorageMessage')}
     />
   );
 }

@@ -49,7 +49,7 @@ export function useCaptureSession(
   });
 
   const selectMode = useAction(async (selectedMode: MediaKind) => {
-    if (selectedMode === mode) return;
+    if (selectedMode === mode || record.isRunning) return;
     if (selectedMode === 'video') {
       setIsAudioEnabled(await camera.requestMicrophonePermission().catch(() => false));
     }

@@ -73,7 +73,7 @@ describe('Recording a video', () => {
     await startRecording();
 
     expect(await screen.findByRole('button', { name: 'Stop recording' })).toBeEnabled();
-    expect(screen.getByText('No sound. Allow Microphone in settings.')).toBeOnTheScreen();
+    expect(screen.getByText('No sound: microphone not allowed')).toBeOnTheScreen();
   });
 
   it('stores nothing on Retake', async () => {

@@ -28,7 +28,7 @@ export function ViewfinderActions({ session, isVideoAllowed, latestItem }: Viewf
       {shutter.error ? (
         <Banner tone="danger" icon={CircleAlert} title={t(`camera.captureFailed.${mode}`)} />
       ) : (
-        <LowStorageBanner />
+        <LowStorageBanner isCompact />
       )}
       {isVideoAllowed && (
         <ModeSwitch mode={mode} isHidden={shutter.isRunning} onSelect={session.selectMode} />

@@ -10,6 +10,7 @@ import type { VisitDetail } from '@/data/plan';
 import { usePlan } from '@/data/plan-provider';
 import { resolveSurvey } from '@/data/survey';
 import { NativeSurvey } from './native-survey';
+import { WebSurvey } from './web-survey';
 
 function SurveyContent({ detail, templateId }: { detail: VisitDetail; templateId: string }) {
   const { t } = useTranslation();
@@ -33,6 +34,9 @@ function SurveyContent({ detail, templateId }: { detail: VisitDetail; templateId
       />
     );
   }
+  const { kind, webUrl } = survey.template;
+  if (kind === 'web' && webUrl)
+    return <WebSurvey detail={detail} survey={survey} webUrl={webUrl} />;
   return <NativeSurvey detail={detail} survey={survey} />;
 }
 

@@ -9,7 +9,7 @@ export const camera = {
   startRecording: 'Start recording',
   stopRecording: 'Stop recording',
   recordingTime: 'Recording, {{elapsed}} of {{limit}}',
-  noSound: 'No sound. Allow Microphone in settings.',
+  noSound: 'No sound: microphone not allowed',
   preview: { photo: 'Photo preview', video: 'Video preview' },
   previewFailed: 'This video can’t be played',
   previousPhoto: { toggle: 'Overlay last photo', badge: 'Last visit' },

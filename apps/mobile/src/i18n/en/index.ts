@@ -28,6 +28,7 @@ import { today } from './today';
 import { unplannedVisit } from './unplanned-visit';
 import { validation } from './validation';
 import { visit } from './visit';
+import { webSurvey } from './web-survey';
 
 export const en = {
   archive,
@@ -60,4 +61,5 @@ export const en = {
   unplannedVisit,
   validation,
   visit,
+  webSurvey,
 };

@@ -1,0 +1,69 @@
+import { createPlannedVisit } from '../../apps/server/test/factories';
+import { connectToApi } from '../support/phone';
+import { defineScreens } from '../support/screenshots';
+import { setUpSampleSurvey } from '../support/web-survey';
+
+const template = setUpSampleSurvey();
+
+async function openVisit(phone) {
+  const { promoter } = await createPlannedVisit(connectToApi(), { template });
+  await phone.signIn(promoter);
+  await phone.tap('Open next visit');
+  await phone.tap('Check in');
+}
+
+defineScreens('video and data saver', async (phone, capture) => {
+  await openVisit(phone);
+  await phone.page.goto(`${process.env.TEST_PREVIEW_URL}/profile`);
+  await phone.tap(/^Data saver/);
+  await capture('data-saver');
+  await phone.tap('Send videos on Wi-Fi only', 'radio');
+  await phone.tap('Today', 'tab');
+  await phone.tap(/^Continue/);
+  await phone.keepPhoto('Add evidence');
+
+  await phone.tap('Add evidence');
+  await phone.tap('Video', 'tab');
+  await capture('camera-video');
+  await phone.tap('Start recording');
+  await phone.waitForText('0:04');
+  await capture('camera-recording');
+  await phone.setConditions({ isStorageLow: true });
+  await phone.tap('Stop recording');
+  await capture('video-preview-low-storage');
+  await phone.tap('Close');
+  await capture('camera-discard');
+  await phone.tap('Go back');
+  await phone.tap('Keep');
+  await capture('visit-with-video');
+  await phone.tap(/^Video taken at/);
+  await capture('video-playback');
+  await phone.tap('Close');
+
+  await phone.setConditions({ isMicrophoneAllowed: false });
+  await phone.tap('Add evidence');
+  await phone.tap('Video', 'tab');
+  await capture('camera-silent-low-storage');
+  await phone.tap('Close');
+  await phone.tap(/^Sync queue/);
+  await capture('sync-queue-waiting-for-wifi');
+});
+
+defineScreens('web survey', async (phone, capture) => {
+  await openVisit(phone);
+  await phone.setConditions({ isAirplaneMode: true, isCameraAllowed: false });
+  await phone.tap(/^Promo feedback/);
+  await capture('web-survey-offline');
+  await phone.setConditions({ isAirplaneMode: false });
+  const survey = phone.page.getByTitle('Promo feedback').contentFrame();
+  await survey.getByLabel('High').check();
+  await capture('web-survey-camera-denied');
+  await survey.getByRole('button', { name: 'Send answers' }).click();
+
+  await phone.setConditions({ isCameraAllowed: true });
+  await phone.tap(/^Promo feedback.*Submitted$/);
+  await capture('web-survey-submitted');
+  await phone.tap('Answer again');
+  await survey.getByLabel('Photo of the promotion').setInputFiles('demo-assets/shelf-1.jpg');
+  await capture('web-survey');
+});
