@@ -5,6 +5,7 @@ import { createRuntime } from '@/data/runtime';
 import { STORES_RESOURCE } from '@/data/stores';
 import { mergeRecords, NO_SNAPSHOT_COUNTER } from '@/sync/merge';
 import { TEST_PASSWORD } from '../../../server/test/factories';
+import { createDeviceControls } from '../../dev/device-controls';
 import { createFakeFiles } from '../../dev/fake-files';
 import { createFetchUploader } from '../../dev/fake-network';
 import { createFakeSecureStorage, createFakeStorage } from '../../dev/fake-storage';
@@ -24,7 +25,7 @@ export function createSimulatedPhone({ apiUrl, network, onEntrySaved }) {
     },
     readUri: async (uri) => blobsByUri.get(uri),
   };
-  const files = createFakeFiles(new Map(), blobUris);
+  const files = createFakeFiles(createDeviceControls(), new Map(), blobUris);
   const phone = {
     networkFaults: [],
     storageFaults: [],
