@@ -1,0 +1,66 @@
+import { buildQuestion, buildQuestionProduct } from '@field-visit/domain/test';
+import { screen } from '@testing-library/react-native';
+import {
+  createUniqueWord,
+  renderTemplateEditor,
+  saveSecondVersion,
+} from '../../../test/pages/template-page';
+import { tap, typeInto } from '../../../test/render-app';
+
+async function openPicker() {
+  await tap(/^Promo price/);
+  await tap(/^Ask per product/, 'switch');
+}
+
+describe('a per-product question', () => {
+  it('takes every active product that matches the search', async () => {
+    const word = createUniqueWord();
+    const lime = buildQuestionProduct({ name: `${word} Lime` });
+    const mango = buildQuestionProduct({ name: `${word} Mango` });
+    const archived = buildQuestionProduct({ name: `${word} Guava`, archived: true });
+    const context = await renderTemplateEditor({}, [lime, mango, archived]);
+    await openPicker();
+
+    await typeInto('Search name, code or barcode', word);
+    await tap('Select all 2');
+    await tap('Use 2 products');
+
+    expect((await saveSecondVersion(context)).questions[0].products).toEqual([lime, mango]);
+  });
+
+  it('takes the products of one brand', async () => {
+    const [product, otherProduct] = [createUniqueWord(), createUniqueWord()].map((brand) =>
+      buildQuestionProduct({ brand }),
+    );
+    const context = await renderTemplateEditor({}, [product, otherProduct]);
+    await openPicker();
+
+    await tap(product.brand, 'radio');
+    await tap('Select 1');
+    await tap('Use 1 product');
+
+    expect((await saveSecondVersion(context)).questions[0].products).toEqual([product]);
+  });
+
+  it('cannot be saved without a product', async () => {
+    await renderTemplateEditor();
+    await openPicker();
+
+    await tap('Save survey');
+
+    expect(await screen.findByText('Choose at least one product.')).toBeOnTheScreen();
+  });
+
+  it('takes the catalog’s current name when it is saved', async () => {
+    const product = buildQuestionProduct({ name: createUniqueWord() });
+    const questions = [buildQuestion({ products: [{ ...product, name: 'Old name' }] })];
+    const context = await renderTemplateEditor({ questions }, [product]);
+    await tap(/^Promo price/);
+    await tap('Products, 1 product');
+    await typeInto('Search name, code or barcode', product.name);
+    await screen.findByRole('checkbox', { name: product.name, checked: true });
+    await tap('Use 1 product');
+
+    expect((await saveSecondVersion(context)).questions[0].products).toEqual([product]);
+  });
+});

@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+import {
+  renderTemplateEditor,
+  renderTemplateList,
+  waitForTemplate,
+} from '../../../test/pages/template-page';
+import { setConditions, tap, typeInto } from '../../../test/render-app';
+
+describe('Library: Surveys', () => {
+  it('says so when no survey matches the search', async () => {
+    await renderTemplateList();
+
+    await typeInto('Search surveys', 'no such title');
+
+    expect(await screen.findByText('No survey matches')).toBeOnTheScreen();
+  });
+
+  it('archives a survey without creating a version', async () => {
+    const { supervisor, template } = await renderTemplateList();
+
+    await tap(`Actions for ${template.title}`);
+    await tap(/^Archive,/);
+
+    expect(await screen.findByRole('heading', { name: 'Archived' })).toBeOnTheScreen();
+    const stored = await waitForTemplate(supervisor, { id: template.id, archived: true });
+    expect(stored.version).toBe(1);
+  });
+
+  it('restores an archived survey', async () => {
+    const { supervisor, template } = await renderTemplateList({ archived: true });
+
+    await tap(`Actions for ${template.title}`);
+    await tap(/^Restore,/);
+
+    await waitForTemplate(supervisor, { id: template.id, archived: false });
+    expect(screen.queryByRole('heading', { name: 'Archived' })).toBeNull();
+  });
+
+  it('saves a duplicate as a new survey', async () => {
+    const { supervisor, template } = await renderTemplateList();
+
+    await tap(`Actions for ${template.title}`);
+    await tap('Duplicate');
+    await tap('Save survey');
+
+    const copy = await waitForTemplate(supervisor, { title: `${template.title} (copy)` });
+    expect(copy.id).not.toBe(template.id);
+    expect(copy.questions).toEqual(template.questions);
+  });
+
+  it('marks an edit made offline as queued', async () => {
+    const { device, template } = await renderTemplateEditor();
+    await setConditions(device, { isAirplaneMode: true });
+
+    await typeInto('Title', `${template.title} 2`);
+    await tap('Save survey');
+
+    const name = `${template.title} 2, 1 question, Queued`;
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  it('keeps and explains a change that another device made first', async () => {
+    const { supervisor, template } = await renderTemplateEditor();
+    const title = `${template.title} theirs`;
+    await supervisor.saveRecords('survey_templates', [{ ...template, title }]);
+
+    await typeInto('Title', `${template.title} mine`);
+    await tap('Save survey');
+
+    expect(await screen.findByText(/Someone else changed this first/)).toBeOnTheScreen();
+    expect((await waitForTemplate(supervisor, { id: template.id })).title).toBe(title);
+  });
+});
