@@ -23,7 +23,9 @@ async function openEditor(page, questionCount) {
 
   async function saveQuestionIds() {
     const findTemplate = async () =>
-      (await supervisor.getJson('/survey-templates')).templates.find(({ id }) => id === template.id);
+      (await supervisor.getJson('/survey-templates')).templates.find(
+        ({ id }) => id === template.id,
+      );
     await phone.tap('Save survey');
     await expect.poll(async () => (await findTemplate()).version).toBe(2);
     return (await findTemplate()).questions.map(({ id }) => id);
@@ -43,7 +45,9 @@ test('dragging a handle moves its question', async ({ page }) => {
   const { saveQuestionIds } = await openEditor(page, 4);
 
   await dragFirstQuestion(page, 2.5 * ROW_HEIGHT);
-  await expect(page.getByLabel('Reorder question 3').locator('xpath=../..')).toContainText('Item 1');
+  await expect(page.getByLabel('Reorder question 3').locator('xpath=../..')).toContainText(
+    'Item 1',
+  );
   await page.mouse.up();
 
   expect(await saveQuestionIds()).toEqual(['q2', 'q3', 'q1', 'q4']);

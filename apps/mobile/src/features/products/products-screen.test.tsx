@@ -4,7 +4,7 @@ import { createUniqueWord } from '../../../test/pages/template-page';
 import { renderSignedInApp, tap, typeInto } from '../../../test/render-app';
 import { api, createTeam } from '../../../test/server';
 
-const SEARCH_LABEL = 'Search name, code or barcode';
+const SEARCH_LABEL = 'Search name or barcode';
 
 async function renderProductList(fields = {}) {
   const { supervisor } = await createTeam(api);

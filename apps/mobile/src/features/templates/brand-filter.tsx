@@ -4,6 +4,8 @@ import { Text } from '@/ui/text';
 import { GUTTER, radii, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
+const CHIP_MARGIN = 6;
+
 interface BrandFilterProps {
   brands: string[];
   /** Null for all brands. */
@@ -44,8 +46,6 @@ export function BrandFilter({ brands, value, onSelect }: BrandFilterProps) {
     </ScrollView>
   );
 }
-
-const CHIP_MARGIN = 6;
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },

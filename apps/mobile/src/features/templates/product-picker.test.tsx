@@ -21,7 +21,7 @@ describe('a per-product question', () => {
     const context = await renderTemplateEditor({}, [lime, mango, archived]);
     await openPicker();
 
-    await typeInto('Search name, code or barcode', word);
+    await typeInto('Search name or barcode', word);
     await tap('Select all 2');
     await tap('Use 2 products');
 
@@ -57,7 +57,7 @@ describe('a per-product question', () => {
     const context = await renderTemplateEditor({ questions }, [product]);
     await tap(/^Promo price/);
     await tap('Products, 1 product');
-    await typeInto('Search name, code or barcode', product.name);
+    await typeInto('Search name or barcode', product.name);
     await screen.findByRole('checkbox', { name: product.name, checked: true });
     await tap('Use 1 product');
 

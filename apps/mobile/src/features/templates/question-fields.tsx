@@ -7,7 +7,7 @@ import { Select } from '@/ui/select';
 import { Column, Row } from '@/ui/stack';
 import { TextField } from '@/ui/text-field';
 import { useHasLargeText } from '@/ui/theme';
-import { radii, spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/tokens';
 import { ConditionFields } from './condition-fields';
 import type { EditorStore } from './editor-store';
 import { OptionFields } from './option-fields';
@@ -107,14 +107,7 @@ export function QuestionFields({ editor, question, errors }: QuestionFieldsProps
 }
 
 const styles = StyleSheet.create({
-  // Clips the pressed fill of the switch rows, which otherwise reaches the edges of the screen.
-  fields: {
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.xs,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-    overflow: 'hidden',
-  },
+  fields: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   wrapping: { flexWrap: 'wrap' },
   type: { flexGrow: 1, flexBasis: 150 },
   bounds: { flexGrow: 1, flexBasis: 160 },

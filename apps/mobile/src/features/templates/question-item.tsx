@@ -23,16 +23,16 @@ import { useQuestionErrors } from './use-question-errors';
 interface QuestionItemProps {
   editor: EditorStore;
   question: QuestionDraft;
-  index: number;
   isDragged: boolean;
   dragHandlers: DragHandlers;
 }
 
 /** One section of the accordion. */
-export function QuestionItem({ isDragged, dragHandlers, ...questionProps }: QuestionItemProps) {
-  const { editor, question, index } = questionProps;
+export function QuestionItem({ editor, question, isDragged, dragHandlers }: QuestionItemProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // FlashList does not re-render a row whose index alone has changed.
+  const index = useStore(editor.state, () => editor.getQuestionIndex(question.id));
   const errors = useQuestionErrors(editor, question);
   const isExpanded = useStore(editor.state, (state) => state.expandedId === question.id);
   const isAfterExpanded = useStore(
@@ -69,7 +69,7 @@ export function QuestionItem({ isDragged, dragHandlers, ...questionProps }: Ques
             <Text variant="bodyStrong" role="heading" style={styles.number}>
               {t('templates.question.number', { number })}
             </Text>
-            <QuestionActions key={question.id} {...questionProps} />
+            <QuestionActions key={question.id} editor={editor} question={question} index={index} />
             <IconButton
               icon={ChevronUp}
               color="textSecondary"

@@ -51,11 +51,10 @@ export function QuestionList({ editor }: { editor: EditorStore }) {
 
   const header = useMemo(() => <TemplateFields editor={editor} />, [editor]);
   const renderItem: ListRenderItem<QuestionDraft> = useCallback(
-    ({ item, index }) => (
+    ({ item }) => (
       <QuestionItem
         editor={editor}
         question={item}
-        index={index}
         isDragged={item.id === draggedId}
         dragHandlers={dragHandlers}
       />

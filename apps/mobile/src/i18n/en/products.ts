@@ -2,7 +2,7 @@ export const products = {
   overline: 'Products',
   count_one: '{{count}} product',
   count_other: '{{count}} products',
-  search: 'Search name, code or barcode',
+  search: 'Search name or barcode',
   archived: 'Archived',
   loadFailed: 'Couldn’t load the products',
   notFound: 'This product is not in the library',

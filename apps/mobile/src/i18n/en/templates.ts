@@ -27,7 +27,7 @@ export const templates = {
   kind: { native: 'In app', web: 'Web' },
   webUrl: 'Web address',
   webUrlExample: 'https://forms.example.com/promo',
-  webTitle: 'Promoters need a connection for this survey',
+  webTitle: 'Promoters need a connection',
   webMessage:
     'The page opens inside the app and can use the camera. It must tell the app when it is complete.',
   addQuestion: 'Question',
