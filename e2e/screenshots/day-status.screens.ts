@@ -51,7 +51,7 @@ defineScreens('day summary', async (phone, capture) => {
   await phone.restart();
   await phone.waitForText('80%');
   await capture('summary');
-  await phone.getByText('Alba Portales').scrollIntoViewIfNeeded();
+  await phone.getByText('Due 15:00').scrollIntoViewIfNeeded();
   await capture('summary-end');
 });
 

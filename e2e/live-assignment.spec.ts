@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from '@playwright/test';
+import { createTeam } from '../apps/server/test/factories';
+import { connectToApi, openPhone } from './support/phone';
+
+test.afterEach(({ browser }) => Promise.all(browser.contexts().map((context) => context.close())));
+
+/** Each context has its own storage, as two phones do. */
+async function openSignedInPhone(browser, user) {
+  const context = await browser.newContext();
+  const phone = await openPhone(await context.newPage());
+  await phone.signIn(user);
+  return phone;
+}
+
+async function createStore(phone, name) {
+  await phone.tap('Library', 'tab');
+  await phone.tap('New store');
+  await phone.fill('Name', name);
+  await phone.fill('Address', 'Liverpool 88');
+  await phone.fill('Pin position', '19.42620, -99.16110');
+  await phone.tap('Save store');
+}
+
+async function createZeroSalesSurvey(phone, title) {
+  await phone.tap('Surveys', 'tab');
+  await phone.tap('New survey');
+  await phone.fill('Title', title);
+  await phone.tap('Question');
+  await phone.fill('Label', 'Units sold');
+  await phone.tap(/^Type/);
+  await phone.tap('Number', 'radio');
+  await phone.tap(/^Zero-sales alert/, 'switch');
+  await phone.tap('Save survey');
+}
+
+async function assignStore(phone, storeName, surveyTitle) {
+  await phone.tap('Plan', 'tab');
+  await phone.tap('New assignment');
+  await phone.tap('Add store');
+  await phone.page.getByRole('searchbox').fill(storeName);
+  await phone.tap(new RegExp(`^${storeName}`), 'checkbox');
+  await phone.tap(/^Done/);
+  await phone.tap(new RegExp(`^${surveyTitle}`), 'checkbox');
+  await phone.tap('Assign 1 visit');
+}
+
+test("an assignment reaches the promoter's phone, and their 0 reaches the supervisor's", async ({
+  browser,
+}) => {
+  const { supervisor, promoter } = await createTeam(connectToApi());
+  const suffix = randomUUID().slice(0, 8);
+  const storeName = `Alba Juárez ${suffix}`;
+  const surveyTitle = `Sales check ${suffix}`;
+  const supervisorPhone = await openSignedInPhone(browser, supervisor);
+  const promoterPhone = await openSignedInPhone(browser, promoter);
+  await promoterPhone.waitForText('No stores planned for today.');
+
+  await createStore(supervisorPhone, storeName);
+  await createZeroSalesSurvey(supervisorPhone, surveyTitle);
+  await assignStore(supervisorPhone, storeName, surveyTitle);
+
+  await promoterPhone.waitForText('New assignment');
+  await promoterPhone.waitForText(new RegExp(`^${storeName}$`));
+  await promoterPhone.tap('Open next visit');
+  await promoterPhone.tap('Check in');
+  await promoterPhone.tap(new RegExp(`^${surveyTitle}`));
+  await promoterPhone.fill('Units sold', '0');
+  await promoterPhone.tap('Submit');
+
+  await supervisorPhone.tap(`Zero sales, Daniela Ortega reported zero sales at ${storeName}.`);
+  await expect(supervisorPhone.page.getByLabel('Units sold, 0, Zero sales')).toBeVisible();
+});
