@@ -15,6 +15,12 @@ async function renderDeferredVideo() {
 }
 
 describe('Data saver', () => {
+  it('offers no retry when only files that wait for Wi-Fi are queued', async () => {
+    await renderDeferredVideo();
+
+    expect(screen.queryByRole('button', { name: 'Retry all' })).toBeNull();
+  });
+
   it('sends a waiting video when the phone joins Wi-Fi', async () => {
     const device = await renderDeferredVideo();
 

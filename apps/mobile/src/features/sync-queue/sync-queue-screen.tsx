@@ -97,6 +97,10 @@ export function SyncQueueScreen() {
       </MessageScreen>
     );
   }
+
+  const deferredCount = entries.filter((entry) => isDeferredEntry(entry, deferredKinds)).length;
+  const canRetry = deferredCount < entries.length || entries.some(isFailedEntry);
+  const connectionMessageKey = isOnline ? 'syncQueue.onlineMessage' : 'syncQueue.offlineMessage';
   return (
     <Screen>
       <AppBar {...appBar} />
@@ -122,26 +126,25 @@ export function SyncQueueScreen() {
           <Column gap="xs" style={styles.section}>
             <Text variant="title">{t('syncQueue.heading', { count: entries.length })}</Text>
             <Text color="textSecondary">
-              {t(isOnline ? 'syncQueue.onlineMessage' : 'syncQueue.offlineMessage')}
+              {t(deferredCount > 0 ? 'dataSaver.waitingMessage' : connectionMessageKey)}
             </Text>
-            {entries.some((entry) => isDeferredEntry(entry, deferredKinds)) && (
-              <Text color="textSecondary">{t('dataSaver.waitingMessage')}</Text>
-            )}
             <SessionBanner style={styles.sessionBanner} />
           </Column>
         }
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={LIST_CONTENT_STYLE}
       />
-      <ActionBar>
-        <SaveError error={retryAll.error} />
-        <Button
-          icon={RefreshCw}
-          label={t('syncQueue.retryAll')}
-          isLoading={retryAll.isRunning}
-          onPress={() => retryAll.run()}
-        />
-      </ActionBar>
+      {canRetry && (
+        <ActionBar>
+          <SaveError error={retryAll.error} />
+          <Button
+            icon={RefreshCw}
+            label={t('syncQueue.retryAll')}
+            isLoading={retryAll.isRunning}
+            onPress={() => retryAll.run()}
+          />
+        </ActionBar>
+      )}
       <DiscardSheet candidate={discardCandidate} onClose={() => setDiscardCandidate(null)} />
     </Screen>
   );
