@@ -1,4 +1,3 @@
-/* global document, window */
 const form = document.querySelector('form');
 const photoPreview = document.querySelector('img');
 const { interest, comments, photo } = form.elements;
