@@ -7,6 +7,7 @@ import { version } from '../package.json';
 import type { DeviceControls } from './device-controls';
 import { createFakeBarcodeScannerView } from './fake-barcode-scanner';
 import { createFakeCamera, createFakeCameraView, type CameraScene } from './fake-camera';
+import { createFakeFilePicker, type ChooseFile } from './fake-file-picker';
 import { createFakeFiles, type BlobStore, type BlobUris } from './fake-files';
 import { createFakeImageCache } from './fake-image-cache';
 import { createFakeLocation } from './fake-location';
@@ -28,6 +29,7 @@ export interface FakeHost extends Pick<
   controls: DeviceControls;
   blobs: BlobStore;
   blobUris: BlobUris;
+  chooseFile: ChooseFile;
   cameraScene: CameraScene;
   /** The store that the simulated position is measured from: the last one shown on a map. */
   currentStore: { coordinates: Coordinates };
@@ -53,6 +55,7 @@ export function createFakeServices(host: FakeHost): Services {
     ),
     secureStorage: createFakeSecureStorage(storage),
     files: createFakeFiles(controls, host.blobs, blobUris),
+    filePicker: createFakeFilePicker(host.chooseFile, blobUris),
     location: createFakeLocation(controls, clock, () => currentStore.coordinates),
     camera: createFakeCamera(controls),
     // The scene's photos are already below the size limit.

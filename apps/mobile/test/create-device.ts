@@ -53,6 +53,7 @@ export function createDevice(conditions = {}, hostOverrides = {}) {
     videos: fakeVideos,
     VideoPlayer: FakeVideoPlayer,
     WebView: FakeWebView,
+    chooseFile: async () => undefined,
     currentStore: { coordinates: STORE_COORDINATES },
     ...hostOverrides,
   });

@@ -8,6 +8,7 @@ import type { CameraScene } from '../../mobile/dev/fake-camera';
 import type { BlobUris } from '../../mobile/dev/fake-files';
 import { createFakeFetch } from '../../mobile/dev/fake-network';
 import { createFakeServices } from '../../mobile/dev/fake-services';
+import { chooseFile } from './choose-file';
 import { createBrowserVideoPlayer, createBrowserVideos } from './browser-video';
 import { BrowserWebView } from './browser-web-view';
 
@@ -56,6 +57,7 @@ export function createBrowserServices(controls: DeviceControls): Services {
     controls,
     blobs: { get: (name) => get<Blob>(name), set, delete: del },
     blobUris,
+    chooseFile,
     cameraScene: createShelfScene(),
     videos: createBrowserVideos(downloadFile),
     VideoPlayer: createBrowserVideoPlayer(downloadFile),

@@ -1,12 +1,14 @@
 import compressPlugin from '@fastify/compress';
 import corsPlugin from '@fastify/cors';
 import jwtPlugin from '@fastify/jwt';
+import multipartPlugin from '@fastify/multipart';
 import Fastify, { type FastifyServerOptions } from 'fastify';
 import { createAuthenticationHook } from './authorization/authentication';
 import type { Dependencies } from './dependencies';
 import { registerAlertRoutes } from './features/alerts/routes';
 import { registerAccountRoutes, registerSignInRoutes } from './features/auth/routes';
 import { registerHealthRoutes } from './features/health/routes';
+import { registerImportRoutes } from './features/imports/routes';
 import { registerMediaRoutes } from './features/media/routes';
 import { registerPlanRoutes } from './features/plan/routes';
 import { registerProductRoutes } from './features/products/routes';
@@ -51,6 +53,7 @@ export async function buildServer(
 
   await server.register(async (authenticatedScope: Server) => {
     authenticatedScope.addHook('onRequest', createAuthenticationHook(dependencies.database));
+    await authenticatedScope.register(multipartPlugin);
     registerAccountRoutes(authenticatedScope, dependencies);
     registerSyncRoutes(authenticatedScope, dependencies);
     registerNotificationRoutes(authenticatedScope, dependencies);
@@ -59,6 +62,7 @@ export async function buildServer(
     registerRecurringAssignmentRoutes(authenticatedScope, dependencies);
     registerStoreRoutes(authenticatedScope, dependencies);
     registerProductRoutes(authenticatedScope, dependencies);
+    registerImportRoutes(authenticatedScope, dependencies);
     registerTemplateRoutes(authenticatedScope, dependencies);
     registerTeamRoutes(authenticatedScope, dependencies);
     registerAlertRoutes(authenticatedScope, dependencies);

@@ -41,7 +41,7 @@ function readPort({ PORT = '3000' }: NodeJS.ProcessEnv): number {
   return Number(PORT);
 }
 
-function readTimeZone({ TIME_ZONE }: NodeJS.ProcessEnv): string {
+export function readTimeZone({ TIME_ZONE }: NodeJS.ProcessEnv): string {
   try {
     return new Intl.DateTimeFormat('en', { timeZone: TIME_ZONE }).resolvedOptions().timeZone;
   } catch {

@@ -3,6 +3,7 @@ export const ERROR_STATUSES = {
   invalid_request: 400,
   invalid_answers: 400,
   invalid_media: 400,
+  invalid_import_file: 400,
   password_is_code: 400,
   invalid_credentials: 401,
   sign_in_code_expired: 401,

@@ -17,6 +17,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { Status } from '@/ui/status-chip';
@@ -34,6 +36,9 @@ const STATUSES = {
   pending: { icon: CircleDashed, tone: 'neutral' },
   draft: { icon: PencilLine, tone: 'info' },
   submitted: { icon: Check, tone: 'success' },
+  new: { icon: Plus, tone: 'success' },
+  updated: { icon: RefreshCw, tone: 'info' },
+  problem: { icon: TriangleAlert, tone: 'danger' },
   queued: { icon: Clock, tone: 'neutral' },
   sending: { icon: ArrowUp, tone: 'info' },
   failed: { icon: TriangleAlert, tone: 'danger' },

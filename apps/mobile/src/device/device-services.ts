@@ -6,6 +6,7 @@ import type { Services } from '@/services/services';
 import { NativeBarcodeScannerView } from './barcode-scanner';
 import { deviceCamera, NativeCameraView } from './camera';
 import { openDirections } from './directions';
+import { deviceFilePicker } from './file-picker';
 import { deviceFiles } from './files';
 import { deviceImageCache } from './image-cache';
 import { deviceImages } from './images';
@@ -29,6 +30,7 @@ export function createDeviceServices(
     storage: createAsyncStorage('field-visit'),
     secureStorage: deviceSecureStorage,
     files: deviceFiles,
+    filePicker: deviceFilePicker,
     mediaUploader: deviceMediaUploader,
     network: createNetworkMonitor(apiUrl),
     location: deviceLocation,

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { BarcodeScannerViewProps } from './barcode-scanner';
 import type { CameraService, CameraViewProps, ImageProcessor } from './camera';
 import type { ImageCache } from './image-cache';
+import type { FilePicker } from './file-picker';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map';
 import type { AuthClient, MediaUploader, NetworkMonitor } from './network';
@@ -27,6 +28,7 @@ export interface Services {
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   files: FileStorage;
+  filePicker: FilePicker;
   location: LocationService;
   camera: CameraService;
   images: ImageProcessor;

@@ -9,7 +9,7 @@ export function requireSupervisor(actor: Actor): void {
 }
 
 /** The users whose visits `actor` may read: themselves and, for a supervisor, direct reports. */
-export function selectTeamMemberIds(database: Database, actor: Actor) {
+export function selectTeamMemberIds(database: Database, actor: Pick<Actor, 'id' | 'role'>) {
   const query = database.selectFrom('users').select('users.id');
   if (actor.role !== 'supervisor') return query.where('users.id', '=', actor.id);
   return query.where((where) =>

@@ -86,16 +86,10 @@ export function StoreEditor({ store, otherStores }: StoreEditorProps) {
               autoCapitalize="words"
             />
           </Column>
-          <Column isFlexible={!hasLargeText}>
-            <TextField
-              {...getTextProps('code')}
-              placeholder={t('stores.optional')}
-              autoCapitalize="characters"
-            />
-          </Column>
-        </FieldPair>
-        <TextField {...getTextProps('address')} autoCapitalize="words" />
-        <GeofenceFields form={form} otherStores={otherStores} />
+<Column style={!hasLargeText && styles.address}><TextField {...getTextProps('address')} autoCapitalize="words" /></Column>
+</FieldPair>
+<GeofenceFields form={form} otherStores={otherStores} />
+<TextField {...getTextProps('code')} placeholder={t('stores.codePlaceholder')} autoCapitalize="characters" />
       </ScreenScrollView>
       <ActionBar>
         <SaveError error={form.save.error} />
@@ -116,5 +110,6 @@ export function StoreEditor({ store, otherStores }: StoreEditorProps) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
+  address: { flex: 1.5 },
   deleteButton: { marginRight: -spacing.md },
 });

@@ -10,7 +10,7 @@ import {
   typeInto,
   waitUntilGone,
 } from '../../../test/render-app';
-import { api, createTeam } from '../../../test/server';
+import { api, createPlannedVisit, createTeam } from '../../../test/server';
 
 const SEARCH_LABEL = 'Search name, chain or address';
 
@@ -155,4 +155,19 @@ it('removes a deleted store from the list', async () => {
 
   expect(await screen.findByText('No stores match')).toBeOnTheScreen();
   expect(await findStoredStore(supervisor, store.name)).toBeUndefined();
+});
+
+it('opens a visit that blocks a deletion in the Plan tab', async () => {
+  const name = `Colibrí ${randomUUID().slice(-12)}`;
+  const { supervisor } = await createPlannedVisit(api, { store: { name } });
+  await renderSignedInApp(supervisor, '/library');
+  await typeInto(SEARCH_LABEL, name);
+  await tap(new RegExp(name));
+  await tap('Delete store');
+  await tap('Delete');
+
+  await tap('Open in Plan');
+
+  expect(await screen.findByRole('tab', { name: 'Plan', selected: true })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: new RegExp(`${name}.*Planned`) })).toBeOnTheScreen();
 });

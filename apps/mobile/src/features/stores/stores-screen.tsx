@@ -1,6 +1,7 @@
 import { normalizeSearchText, type Store } from '@field-visit/domain';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import StoreIcon from 'lucide-react-native/icons/store';
@@ -8,6 +9,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadError } from '@/components/error-states';
 import { LibraryLayout } from '@/components/library-layout';
+import { openImport } from '@/components/navigation';
 import { useSearch } from '@/components/use-search';
 import { useStores } from '@/data/stores';
 import { ActionBar } from '@/ui/action-bar';
@@ -110,6 +112,12 @@ export function StoresScreen() {
       )}
       <ActionBar>
         <ButtonRow emphasis="last">
+          <Button
+            variant="tonal"
+            icon={FileUp}
+            label={t('library.import')}
+            onPress={() => openImport('stores')}
+          />
           <Button
             icon={Plus}
             label={t('stores.newStore')}

@@ -9,7 +9,7 @@ import { playHaptic } from '@/ui/haptics';
 import { createStoreDraft, listDraftErrors, toStoreFields, type StoreDraft } from './store-draft';
 
 /** In screen order. */
-const INPUT_NAMES = ['name', 'chain', 'code', 'address', 'pin'] as const;
+const INPUT_NAMES = ['name', 'chain', 'address', 'pin', 'code'] as const;
 type InputName = (typeof INPUT_NAMES)[number];
 
 /** Errors appear at the first attempt to save, and then follow each change. */

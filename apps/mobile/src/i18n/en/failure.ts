@@ -8,6 +8,7 @@ export const failure = {
   invalid_request: 'The server could not accept this as it is.',
   invalid_answers: 'The server did not accept an answer. Open the survey and submit it again.',
   invalid_media: 'The file is damaged. Please capture it again.',
+  invalid_import_file: 'This file can’t be read as a spreadsheet.',
   invalid_credentials: 'Incorrect username or password.',
   sign_in_code_expired: 'This code has expired. Ask your supervisor for a new one.',
   password_is_code: 'Choose a password that is not your sign-in code.',

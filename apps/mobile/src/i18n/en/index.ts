@@ -6,6 +6,7 @@ import { dataSaver } from './data-saver';
 import { failure } from './failure';
 import { flag } from './flag';
 import { format } from './format';
+import { imports } from './imports';
 import { library } from './library';
 import { location } from './location';
 import { media } from './media';
@@ -39,6 +40,7 @@ export const en = {
   failure,
   flag,
   format,
+  imports,
   library,
   location,
   media,

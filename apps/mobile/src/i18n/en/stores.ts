@@ -19,6 +19,7 @@ export const stores = {
   code: 'Store code',
   address: 'Address',
   optional: 'Optional',
+  codePlaceholder: 'Optional. Imports match on it.',
   codeTaken: '{{name}} already has this code.',
   position: 'Pin position',
   positionPlaceholder: 'Latitude, longitude',

@@ -1,5 +1,4 @@
 import path from 'node:path';
-import multipartPlugin from '@fastify/multipart';
 import staticPlugin from '@fastify/static';
 import { ApiError, buildObjectSchema, idParamsSchema, uuidSchema } from '@field-visit/domain';
 import type { FastifyReply } from 'fastify';
@@ -29,7 +28,6 @@ function sendMediaFile(reply: FastifyReply, filePath: string): FastifyReply {
 
 export async function registerMediaRoutes(server: Server, dependencies: Dependencies) {
   const { database, mediaStorage } = dependencies;
-  await server.register(multipartPlugin);
   await server.register(staticPlugin, { root: mediaStorage.rootDirectory, serve: false });
 
   server.post(

@@ -23,14 +23,14 @@ function getMatchKey({ promoterId, storeId }: ImportedAssignment): string {
   return `${promoterId}/${storeId}`;
 }
 
-async function lockAssignments({ transaction, today }: ImportContext, rows: ImportedAssignment[]) {
-  const assignments = await selectActiveAssignments(transaction, today)
+function selectStoredAssignments(
+  { transaction, today }: ImportContext,
+  rows: ImportedAssignment[],
+) {
+  return selectActiveAssignments(transaction, today)
     .selectAll()
     .where('storeId', '=', anyOf(rows.map((row) => row.storeId)))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  return groupBy(assignments, getMatchKey);
+    .orderBy('id');
 }
 
 function buildDefaultAssignment(row: ImportedAssignment, today: CalendarDate): AssignmentEdit {
@@ -59,6 +59,34 @@ function applyRow(base: AssignmentEdit, row: ImportedAssignment): AssignmentEdit
   ];
   const weekdays = listDistinct(row.weekdays).sort();
   return { ...base, weekdays, intervalWeeks, plannedTime, templateIds, requiredTemplateIds };
+}
+
+function compareAssignments(
+  rows: ImportedAssignment[],
+  storedAssignments: AssignmentEdit[],
+  today: CalendarDate,
+) {
+  const storedByKey = groupBy(storedAssignments, getMatchKey);
+  const created: AssignmentEdit[] = [];
+  const updated: AssignmentEdit[] = [];
+  for (const [key, matchingRows] of groupBy(rows, getMatchKey)) {
+    const row = { ...matchingRows[0]!, weekdays: matchingRows.flatMap(({ weekdays }) => weekdays) };
+    const stored = storedByKey.get(key)?.[0];
+    const edit = applyRow(stored ?? buildDefaultAssignment(row, today), row);
+    if (!stored) created.push(edit);
+    else if (!isDeepStrictEqual(edit, stored)) updated.push(edit);
+  }
+  return { created, updated };
+}
+
+/** The assignments that `importRecurringAssignments` would create or update. */
+export async function previewRecurringAssignments(
+  context: ImportContext,
+  rows: ImportedAssignment[],
+): Promise<AssignmentEdit[]> {
+  const stored = await selectStoredAssignments(context, rows).execute();
+  const { created, updated } = compareAssignments(rows, stored, context.today);
+  return [...created, ...updated];
 }
 
 async function writeAssignments(transaction: Database, edits: AssignmentEdit[]): Promise<void> {
@@ -91,16 +119,8 @@ export async function importRecurringAssignments(
   const { transaction, actorId, today } = context;
   // Row locks cannot serialize two imports that both create an assignment.
   await sql`SELECT pg_advisory_xact_lock(hashtext('recurring_assignments'))`.execute(transaction);
-  const storedByKey = await lockAssignments(context, rows);
-  const created: AssignmentEdit[] = [];
-  const updated: AssignmentEdit[] = [];
-  for (const [key, matchingRows] of groupBy(rows, getMatchKey)) {
-    const row = { ...matchingRows[0]!, weekdays: matchingRows.flatMap(({ weekdays }) => weekdays) };
-    const stored = storedByKey.get(key)?.[0];
-    const edit = applyRow(stored ?? buildDefaultAssignment(row, today), row);
-    if (!stored) created.push(edit);
-    else if (!isDeepStrictEqual(edit, stored)) updated.push(edit);
-  }
+  const stored = await selectStoredAssignments(context, rows).forNoKeyUpdate().execute();
+  const { created, updated } = compareAssignments(rows, stored, today);
 
   const edits = [...created, ...updated];
   await writeAssignments(transaction, edits);
