@@ -1,4 +1,4 @@
-import type { CalendarDate, MediaItem } from '@field-visit/domain';
+import type { AppImportKind, CalendarDate, MediaItem } from '@field-visit/domain';
 import { router } from 'expo-router';
 
 // `navigate`, unlike `push`, opens one screen for a double tap.
@@ -23,7 +23,7 @@ export function openOwnMediaItem({ id, visitId }: MediaItem): void {
   router.navigate(`/visits/${visitId}/media/${id}`);
 }
 
-export function openImport(kind: 'stores' | 'products'): void {
+export function openImport(kind: AppImportKind): void {
   router.navigate({ pathname: '/import', params: { kind } });
 }
 

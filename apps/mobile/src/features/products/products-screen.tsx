@@ -2,6 +2,7 @@ import type { Product } from '@field-visit/domain';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -9,13 +10,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArchivableList } from '@/components/archivable-list';
 import { LibraryLayout } from '@/components/library-layout';
+import { openImport } from '@/components/navigation';
 import { describeProduct, getProductSearchText } from '@/components/product-texts';
 import { SnapshotPlaceholder } from '@/components/snapshot-placeholder';
 import { useSearch } from '@/components/use-search';
 import { useUnsentStatus } from '@/components/use-unsent-status';
 import { useProducts } from '@/data/products';
 import { ActionBar } from '@/ui/action-bar';
-import { Button } from '@/ui/button';
+import { Button, ButtonRow } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Icon } from '@/ui/icon';
 import { IconTile } from '@/ui/icon-tile';
@@ -74,11 +76,19 @@ export function ProductsScreen() {
         onRefresh={query.refetch}
       />
       <ActionBar>
-        <Button
-          icon={Plus}
-          label={t('products.newProduct')}
-          onPress={() => router.navigate('/products/new')}
-        />
+        <ButtonRow emphasis="last">
+          <Button
+            variant="tonal"
+            icon={FileUp}
+            label={t('library.import')}
+            onPress={() => openImport('products')}
+          />
+          <Button
+            icon={Plus}
+            label={t('products.newProduct')}
+            onPress={() => router.navigate('/products/new')}
+          />
+        </ButtonRow>
       </ActionBar>
     </LibraryLayout>
   );

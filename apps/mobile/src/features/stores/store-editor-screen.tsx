@@ -1,13 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import StoreIcon from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadError } from '@/components/error-states';
-import { MessageScreen } from '@/components/message-screen';
+import { MissingRecordScreen } from '@/components/snapshot-placeholder';
 import { useStores } from '@/data/stores';
-import { AppBar } from '@/ui/headers';
-import { Screen, ScreenScrollView } from '@/ui/screen';
-import { Skeleton, SkeletonRows } from '@/ui/skeleton';
 import { StoreEditor } from './store-editor';
 
 export function NewStoreScreen() {
@@ -27,29 +22,12 @@ export function EditStoreScreen() {
     const otherStores = stores.filter(({ id }) => id !== storeId);
     return <StoreEditor store={openedStore} otherStores={otherStores} />;
   }
-  const appBar = { title: t('stores.editStore'), navigation: 'close' } as const;
-  if (query.snapshot && !query.isFetching) {
-    return (
-      <MessageScreen
-        appBar={appBar}
-        icon={StoreIcon}
-        title={t('stores.goneTitle')}
-        message={t('stores.goneMessage')}
-      />
-    );
-  }
   return (
-    <Screen>
-      <AppBar {...appBar} />
-      {query.error ? (
-        <LoadError title={t('stores.errorTitle')} query={query} />
-      ) : (
-        <ScreenScrollView>
-          <Skeleton>
-            <SkeletonRows count={5} />
-          </Skeleton>
-        </ScreenScrollView>
-      )}
-    </Screen>
+    <MissingRecordScreen
+      query={query}
+      title={t('stores.editStore')}
+      errorTitle={t('stores.errorTitle')}
+      notFoundTitle={t('stores.goneTitle')}
+    />
   );
 }

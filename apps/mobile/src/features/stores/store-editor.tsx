@@ -86,10 +86,16 @@ export function StoreEditor({ store, otherStores }: StoreEditorProps) {
               autoCapitalize="words"
             />
           </Column>
-<Column style={!hasLargeText && styles.address}><TextField {...getTextProps('address')} autoCapitalize="words" /></Column>
-</FieldPair>
-<GeofenceFields form={form} otherStores={otherStores} />
-<TextField {...getTextProps('code')} placeholder={t('stores.codePlaceholder')} autoCapitalize="characters" />
+          <Column style={!hasLargeText && styles.address}>
+            <TextField {...getTextProps('address')} autoCapitalize="words" />
+          </Column>
+        </FieldPair>
+        <GeofenceFields form={form} otherStores={otherStores} />
+        <TextField
+          {...getTextProps('code')}
+          placeholder={t('stores.codePlaceholder')}
+          autoCapitalize="characters"
+        />
       </ScreenScrollView>
       <ActionBar>
         <SaveError error={form.save.error} />

@@ -7,16 +7,15 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import StoreIcon from 'lucide-react-native/icons/store';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadError } from '@/components/error-states';
 import { LibraryLayout } from '@/components/library-layout';
 import { openImport } from '@/components/navigation';
+import { SnapshotPlaceholder } from '@/components/snapshot-placeholder';
 import { useSearch } from '@/components/use-search';
 import { useStores } from '@/data/stores';
 import { ActionBar } from '@/ui/action-bar';
 import { Button, ButtonRow } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { LIST_CONTENT_STYLE, ScreenScrollView } from '@/ui/screen';
-import { Skeleton, SkeletonRows } from '@/ui/skeleton';
 import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
 import { StoreRow } from './store-row';
 
@@ -79,12 +78,11 @@ export function StoresScreen() {
   const { query, stores } = useStores();
   const [searchText, setSearchText] = useState('');
   const chainCount = useMemo(() => countChains(stores), [stores]);
-  const hasNoData = query.snapshot === null && stores.length === 0;
 
-  if (hasNoData && query.error) {
+  if (query.snapshot === null && stores.length === 0) {
     return (
       <LibraryLayout section="stores" overline={t('library.section.stores')}>
-        <LoadError title={t('stores.errorTitle')} query={query} />
+        <SnapshotPlaceholder errorTitle={t('stores.errorTitle')} query={query} />
       </LibraryLayout>
     );
   }
@@ -98,18 +96,10 @@ export function StoresScreen() {
   return (
     <LibraryLayout
       section="stores"
-      overline={hasNoData ? t('common.loading') : countsText}
+      overline={countsText}
       search={{ label: t('stores.search'), value: searchText, onChange: setSearchText }}
     >
-      {hasNoData ? (
-        <ScreenScrollView>
-          <Skeleton>
-            <SkeletonRows count={7} />
-          </Skeleton>
-        </ScreenScrollView>
-      ) : (
-        <StoreList stores={stores} searchText={searchText} onRefresh={query.refetch} />
-      )}
+      <StoreList stores={stores} searchText={searchText} onRefresh={query.refetch} />
       <ActionBar>
         <ButtonRow emphasis="last">
           <Button
