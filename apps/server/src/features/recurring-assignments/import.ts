@@ -61,6 +61,17 @@ function applyRow(base: AssignmentEdit, row: ImportedAssignment): AssignmentEdit
   return { ...base, weekdays, intervalWeeks, plannedTime, templateIds, requiredTemplateIds };
 }
 
+/** The first row of each promoter and store, with the weekdays of all their rows. */
+function combineRows(rows: ImportedAssignment[]): Map<string, ImportedAssignment> {
+  const rowsByKey = new Map<string, ImportedAssignment>();
+  for (const row of rows) {
+    const firstRow = rowsByKey.get(getMatchKey(row)) ?? row;
+    const weekdays = listDistinct([...firstRow.weekdays, ...row.weekdays]);
+    rowsByKey.set(getMatchKey(row), { ...firstRow, weekdays });
+  }
+  return rowsByKey;
+}
+
 function compareAssignments(
   rows: ImportedAssignment[],
   storedAssignments: AssignmentEdit[],
@@ -69,8 +80,7 @@ function compareAssignments(
   const storedByKey = groupBy(storedAssignments, getMatchKey);
   const created: AssignmentEdit[] = [];
   const updated: AssignmentEdit[] = [];
-  for (const [key, matchingRows] of groupBy(rows, getMatchKey)) {
-    const row = { ...matchingRows[0]!, weekdays: matchingRows.flatMap(({ weekdays }) => weekdays) };
+  for (const [key, row] of combineRows(rows)) {
     const stored = storedByKey.get(key)?.[0];
     const edit = applyRow(stored ?? buildDefaultAssignment(row, today), row);
     if (!stored) created.push(edit);
