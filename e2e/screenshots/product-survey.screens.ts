@@ -57,6 +57,7 @@ defineScreens('price check', async (phone, capture) => {
   await phone.tap('Submit anyway');
 
   await phone.tap(/^Display check/);
+  await phone.keepPhoto('Add a photo to Photo of the display');
   await phone.tap('Add a photo to Photo of the display');
   await phone.tap(/^Overlay last photo/, 'switch');
   await capture('camera-previous-photo');

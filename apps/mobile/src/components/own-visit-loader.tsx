@@ -45,5 +45,7 @@ function MissingVisit() {
 export function OwnVisitLoader({ children }: { children: (detail: VisitDetail) => ReactNode }) {
   const { visitId } = useLocalSearchParams<{ visitId: string }>();
   const detail = useVisitDetail(visitId);
-  return detail ? children(detail) : <MissingVisit />;
+  // Until the stored plan is read, `detail` may lack its templates and its synced responses.
+  const { isRestoring } = usePlanQuery();
+  return detail && !isRestoring ? children(detail) : <MissingVisit />;
 }

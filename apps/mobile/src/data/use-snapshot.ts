@@ -13,6 +13,8 @@ export interface SnapshotQuery<Body> {
   error: Error | null;
   errorAtMs: number;
   isFetching: boolean;
+  /** The copy on the device is still being read. */
+  isRestoring: boolean;
   refetch: () => Promise<unknown>;
 }
 
@@ -34,9 +36,10 @@ export function useSnapshot<Body>(resource: SnapshotResource<Body>): SnapshotQue
     enabled: !storedQuery.isPending,
   });
   const snapshot = data ?? storedSnapshot;
+  const isRestoring = storedQuery.isPending;
   return useMemo(
-    () => ({ snapshot, error, errorAtMs: errorUpdatedAt, isFetching, refetch }),
-    [snapshot, error, errorUpdatedAt, isFetching, refetch],
+    () => ({ snapshot, error, errorAtMs: errorUpdatedAt, isFetching, isRestoring, refetch }),
+    [snapshot, error, errorUpdatedAt, isFetching, isRestoring, refetch],
   );
 }
 

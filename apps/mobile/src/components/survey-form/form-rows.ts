@@ -27,20 +27,22 @@ export function isProductRow(row: FormRow): row is ProductRow {
   return row.kind === 'product';
 }
 
-function matchesWords({ name, brand, code, barcode }: QuestionProduct, words: string[]): boolean {
-  const text = normalizeSearchText([name, brand, code, barcode].join(' '));
-  return words.every((word) => text.includes(word));
+/** Each word of `query` starts a word of the name or brand, or `query` is part of a code. */
+function matchesQuery({ name, brand, code, barcode }: QuestionProduct, query: string): boolean {
+  const nameText = ` ${normalizeSearchText(`${name} ${brand ?? ''}`)}`;
+  if (query.split(' ').every((word) => nameText.includes(` ${word}`))) return true;
+  return [code, barcode].some((text) => normalizeSearchText(text ?? '').includes(query));
 }
 
 /** A search leaves only the matching products, under their headings. */
 export function listFormRows(visibleQuestions: readonly Question[], searchText = ''): FormRow[] {
-  const words = normalizeSearchText(searchText).split(' ').filter(Boolean);
-  const isSearching = words.length > 0;
+  const query = normalizeSearchText(searchText);
+  const isSearching = query !== '';
   return visibleQuestions.flatMap((question, index): FormRow[] => {
     const questionFields = { key: question.id, question, number: index + 1 };
     if (!question.products) return isSearching ? [] : [{ kind: 'question', ...questionFields }];
     const productRows = question.products
-      .filter((product) => !isSearching || matchesWords(product, words))
+      .filter((product) => !isSearching || matchesQuery(product, query))
       .map((product): ProductRow => {
         return { kind: 'product', key: getFieldKey(question.id, product.id), question, product };
       });

@@ -25,6 +25,8 @@ import { describeProblem } from './question-texts';
 
 // Below this width at normal text size, the input moves under the name.
 const MIN_SUMMARY_WIDTH = 150;
+// In a narrower window, the name needs the icon's space.
+const MIN_WINDOW_WIDTH_FOR_ICON = 360;
 
 function StatusIcon({ value }: { value: DraftValue | undefined }) {
   if (isBlankAnswer(value)) return <Icon source={CircleDashed} color="borderStrong" />;
@@ -57,7 +59,7 @@ export const ProductField = memo(function ProductField(props: ProductFieldProps)
   const { key: fieldKey, question } = row;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const formatters = useFormat();
   const { value, problem, inputRef } = useField(form, fieldKey);
   const isActive = useStore(form.state, (state) => state.activeFieldKey === fieldKey);
@@ -74,7 +76,7 @@ export const ProductField = memo(function ProductField(props: ProductFieldProps)
       <Column gap="xs" style={[styles.content, { borderColor: colors.border }]}>
         <Row gap="sm" justify="flex-end" style={styles.controls}>
           <Row gap="md" style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
-            <StatusIcon value={value} />
+            {width >= MIN_WINDOW_WIDTH_FOR_ICON && <StatusIcon value={value} />}
             <ProductSummary
               row={row}
               isNotOnShelf={value === NOT_ON_SHELF}

@@ -28,6 +28,7 @@ export function describeProblem(
   question: Question,
   problem: AnswerProblem,
 ): string {
+  if (problem === 'required' && question.products) return t('survey.product.required');
   if (problem === 'required') return t(`survey.required.${question.type}`);
   const { min, max } = getAnswerRange(question);
   return t(`survey.problem.${problem}`, {

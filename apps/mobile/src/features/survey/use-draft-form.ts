@@ -32,7 +32,7 @@ export function useDraftForm(detail: VisitDetail, survey: Survey) {
     [form],
   );
 
-  // The plan may be read from disk or downloaded after the form has opened.
+  // A newer plan may arrive after the form has opened.
   const previousAnswers = findVisitPreviousAnswers(usePlan(), detail, template.id)?.answers;
   useEffect(() => form.setPreviousAnswers(previousAnswers ?? {}), [form, previousAnswers]);
 

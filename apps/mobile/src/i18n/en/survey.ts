@@ -22,6 +22,7 @@ export const survey = {
     noMatches: 'No product matches your search',
     inputLabel: '{{label}}: {{name}}',
     notOnShelf: 'Not on shelf',
+    required: 'Answer this, or mark it Not on shelf.',
     onShelf: 'On shelf',
     next: 'Next',
     done: 'Done',
