@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { addCalendarDays, offsetCoordinates, toCalendarDate } from '@field-visit/domain';
+import { addCalendarDays, offsetCoordinates } from '@field-visit/domain';
 import {
   buildAttendance,
   buildCheckOut,
@@ -84,8 +84,6 @@ async function openTeam(phone, supervisor) {
 }
 
 defineScreens('team dashboard', async (phone, capture) => {
-  const pastDate = addCalendarDays(toCalendarDate(new Date()), -2);
-  await phone.page.clock.setFixedTime(new Date(`${pastDate}T20:00`));
   await openTeam(phone, { ...DEMO_SUPERVISOR, password: DEMO_PASSWORD });
   await phone.waitForText('Needs attention');
   await capture('team');

@@ -47,7 +47,7 @@ export interface TeamCoverage {
   missedVisits: MissedVisit[];
 }
 
-export type TeamAlert = Alert & VisitNames;
+export type TeamAlert = Alert & VisitNames & { submittedAt: Timestamp };
 
 export interface PromoterDay extends VisitCaptures {
   promoter: User & { lastSyncAt: Timestamp | null };

@@ -39,7 +39,7 @@ function buildAttendance(visit: DemoVisit, type: AttendanceType, minute: number)
     utcOffsetMinutes: -instant.getTimezoneOffset(),
     ...offsetCoordinates(visit.store, isOutside ? -190 : -35, isOutside ? -375 : minute - 20),
     accuracyM: 8 + deriveDemoNumber(visit.id, 18),
-    isMockLocation: false,
+    isMockLocation: type === 'check_in' && hasTrait(visit, 'mock', 50),
     ...clockFields,
   };
 }

@@ -8,6 +8,7 @@ import { signInUser, type Endpoint, type UserClient } from '../api-client';
 import { DEMO_PASSWORD, DEMO_PROMOTER, DEMO_PROMOTERS, DEMO_SUPERVISOR } from './accounts';
 import { buildCaptures } from './captures';
 import { seedExceptions } from './exceptions';
+import { seedFlaggedEvidence } from './flagged-evidence';
 import { deriveDemoNumber } from './ids';
 import { DEMO_PRODUCTS } from './products';
 import { seedRecurringAssignments } from './recurring-assignments';
@@ -75,6 +76,10 @@ async function seedPromoter(supervisor: UserClient, promoter: UserClient, index:
     if (visit.planDate <= lastWorkedDate) await seedCaptures(promoter, visit);
   }
   await seedExceptions(promoter, newVisits, lastWorkedDate);
+  if (index === 1) {
+    const pastVisits = newVisits.filter((visit) => visit.planDate < today);
+    await seedFlaggedEvidence(promoter, pastVisits, readShelfPhoto);
+  }
 }
 
 export async function seedDemoData(database: Database, endpoint: Endpoint): Promise<void> {

@@ -136,5 +136,5 @@ const styles = StyleSheet.create({
   table: { paddingBottom: spacing.sm },
   row: { paddingVertical: spacing.sm },
   nameColumn: { flex: 1 },
-  changeColumn: { width: '22%', textAlign: 'right' },
+  changeColumn: { width: '24%', textAlign: 'right' },
 });

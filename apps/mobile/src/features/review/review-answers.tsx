@@ -96,7 +96,12 @@ function SubmissionSection({ review, response, template }: Submission & { review
         <WebAnswers answers={response.answers} />
       ) : (
         listVisibleQuestions(questions, response.answers).map((question) => (
-          <QuestionAnswer key={question.id} {...{ review, response, question }} />
+          <QuestionAnswer
+            key={question.id}
+            review={review}
+            response={response}
+            question={question}
+          />
         ))
       )}
     </View>

@@ -13,13 +13,14 @@ import { usePlan, usePlanQuery } from '@/data/plan-provider';
 import { useNow, useToday } from '@/data/use-clock';
 import { useFormat } from '@/i18n/use-format';
 import { ActionBar } from '@/ui/action-bar';
+import { BrandBar } from '@/ui/brand-bar';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { AppBar, PageHeader, SummaryHeader } from '@/ui/headers';
 import { Screen, ScreenScrollView } from '@/ui/screen';
 import { Skeleton, SkeletonRows } from '@/ui/skeleton';
 import { Column } from '@/ui/stack';
-import { ThemeProvider, useIsNarrow, useTheme } from '@/ui/theme';
+import { useIsNarrow } from '@/ui/theme';
 import { GUTTER, spacing } from '@/ui/tokens';
 import { SummaryFigures } from './summary-figures';
 import { Timeline } from './timeline';
@@ -88,7 +89,6 @@ function SummaryContent({ details }: { details: VisitDetail[] }) {
 
 export function SummaryScreen() {
   const { t } = useTranslation();
-  const { baseColors } = useTheme();
   const today = useToday();
   const { visits, currentVisit } = buildDayPlan(usePlan().visits, today, today);
   const details = visits.filter(
@@ -96,14 +96,11 @@ export function SummaryScreen() {
       visit.planDate === today && (visit.status !== 'cancelled' || attendances.length > 0),
   );
   const hasSummary = details.length > 0;
+  const titleBar = <TitleBar today={today} />;
 
   return (
     <Screen hasBrandHeader={hasSummary}>
-      <View style={hasSummary && { backgroundColor: baseColors.brand }}>
-        <ThemeProvider surface={hasSummary ? 'brand' : 'screen'}>
-          <TitleBar today={today} />
-        </ThemeProvider>
-      </View>
+      {hasSummary ? <BrandBar>{titleBar}</BrandBar> : titleBar}
       {hasSummary ? <SummaryContent details={details} /> : <MissingSummary />}
       {currentVisit && (
         <ActionBar>

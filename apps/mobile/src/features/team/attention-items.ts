@@ -56,7 +56,7 @@ function describeAlerts({ t, formatters }: AttentionContext, alerts: TeamAlert[]
     ...describeVisit(t, alert),
     key: `alert/${alert.responseId}`,
     label: getAlertLabel(t, alerts),
-    time: formatters.formatTime(alert.createdAt),
+    time: formatters.formatTime(alert.submittedAt),
   }));
 }
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { DateSheet } from '@/ui/date-sheet';
 import { Pill } from '@/ui/pill';
+import { useIsNarrow } from '@/ui/theme';
 
 interface DatePillProps {
   date: CalendarDate;
@@ -16,13 +17,14 @@ interface DatePillProps {
 export function DatePill({ date, today, onSelect }: DatePillProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const isNarrow = useIsNarrow();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Pill
         icon={Calendar}
-        trailingIcon={ChevronDown}
-        label={formatDate(date, 'short')}
+        trailingIcon={isNarrow ? undefined : ChevronDown}
+        label={formatDate(date, isNarrow ? 'dayAndMonthShort' : 'short')}
         accessibilityLabel={t('team.dateLabel', { date: formatDate(date, 'long') })}
         onPress={() => setIsOpen(true)}
       />

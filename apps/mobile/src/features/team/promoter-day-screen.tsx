@@ -5,6 +5,7 @@ import {
   calendarDateSchema,
   findMissedVisitReport,
   groupBy,
+  toCalendarDate,
   type Attendance,
   type CalendarDate,
   type DayCounts,
@@ -13,6 +14,7 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -24,16 +26,18 @@ import { useNow, useToday } from '@/data/use-clock';
 import type { SnapshotQuery } from '@/data/use-snapshot';
 import { useFormat } from '@/i18n/use-format';
 import { ActionBar } from '@/ui/action-bar';
+import { BrandBar } from '@/ui/brand-bar';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { AppBar, SectionHeader, SummaryHeader } from '@/ui/headers';
+import { Icon } from '@/ui/icon';
 import { Metric } from '@/ui/metric';
 import { LIST_CONTENT_STYLE, Screen } from '@/ui/screen';
 import { Row } from '@/ui/stack';
-import { spacing } from '@/ui/tokens';
+import { Text } from '@/ui/text';
+import { GUTTER, spacing } from '@/ui/tokens';
 import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
 import { describeLastSync } from './attention-items';
-import { BrandBar } from './brand-bar';
 import { CoverageSummary } from './coverage-summary';
 import { DatePill } from './date-pill';
 import { DayVisitRow } from './day-visit-row';
@@ -74,6 +78,7 @@ function DayMetrics({ attendances, now }: { attendances: Attendance[]; now: Date
 
 function DayContent({ day, query }: { day: PromoterDay; query: SnapshotQuery<PromoterDay> }) {
   const { t } = useTranslation();
+  const formatters = useFormat();
   const now = useNow(PERMANENCE_TICK_MS);
   const refreshControl = usePullToRefresh(query.refetch);
   const count = day.visits.length;
@@ -81,6 +86,12 @@ function DayContent({ day, query }: { day: PromoterDay; query: SnapshotQuery<Pro
     <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.growing}>
       <SummaryHeader>
         <CoverageSummary counts={calculateDayCounts(day)} />
+        <Row gap="xs" style={styles.lastSync}>
+          <Icon source={RefreshCw} size={16} color="textSecondary" />
+          <Text variant="bodySmall" color="textSecondary">
+            {describeLastSync(t, formatters, day.promoter.lastSyncAt, toCalendarDate(now))}
+          </Text>
+        </Row>
       </SummaryHeader>
       <View style={[LIST_CONTENT_STYLE, styles.growing]}>
         <OutdatedBanner query={query} />
@@ -111,7 +122,6 @@ function DayContent({ day, query }: { day: PromoterDay; query: SnapshotQuery<Pro
 
 export function PromoterDayScreen() {
   const { t } = useTranslation();
-  const formatters = useFormat();
   const today = useToday();
   const params = useLocalSearchParams<{ promoterId: string; date?: CalendarDate }>();
   const { promoterId } = params;
@@ -134,7 +144,6 @@ export function PromoterDayScreen() {
       <BrandBar>
         <AppBar
           title={day?.promoter.fullName ?? t('team.day.title')}
-          subtitle={day && describeLastSync(t, formatters, day.promoter.lastSyncAt, today)}
           trailing={
             <DatePill
               date={date}
@@ -169,5 +178,6 @@ export function PromoterDayScreen() {
 
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
+  lastSync: { paddingHorizontal: GUTTER, paddingTop: spacing.xs },
   metrics: { flexWrap: 'wrap', paddingTop: spacing.xl, paddingBottom: spacing.sm },
 });

@@ -52,7 +52,7 @@ export function PromoterRow({ promoter, date, today, hasDivider }: PromoterRowPr
     unplannedCount > 0 && t('team.count.unplanned', { count: unplannedCount }),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
   const visited = t('team.visitedCount', { visitedCount, plannedCount });
   return (
     <ListRow

@@ -71,7 +71,9 @@ it('shows an overdue first check-in with the last sync', async () => {
   const noon = new Date(Date.now() + DAY_MS).setHours(12, 0, 0, 0);
   const context = await createPlannedVisit(api);
   const planDate = addCalendarDays(context.visit.planDate, 1);
-  await context.supervisor.saveRecords('visits', [{ ...context.visit, id: randomUUID(), planDate }]);
+  await context.supervisor.saveRecords('visits', [
+    { ...context.visit, id: randomUUID(), planDate },
+  ]);
   const device = createDevice({}, { clock: { getNow: () => new Date(noon) } });
 
   await renderSignedInApp(context.supervisor, '/team', device);
@@ -89,6 +91,25 @@ it("marks an unplanned visit in the promoter's day", async () => {
   await tap(/^Daniela Ortega, 0 of 1 visited/);
 
   expect(await screen.findByRole('button', { name: /Unplanned$/ })).toBeOnTheScreen();
+});
+
+it("opens the plan from a promoter's day", async () => {
+  await renderDashboard(await createPlannedVisit(api));
+  await tap(/^Daniela Ortega, 0 of 1 visited/);
+
+  await tap('Open plan');
+
+  expect(await screen.findByRole('button', { name: /^Promoter, Daniela/ })).toBeOnTheScreen();
+});
+
+it('shows the coverage of a chosen date', async () => {
+  await renderDashboard(await createPlannedVisit(api));
+
+  await tap(/^Date, /);
+  await tap('Next month');
+  await tap(/^\w+day 15 /);
+
+  expect(await screen.findByText('No visits are planned for this day.')).toBeOnTheScreen();
 });
 
 it('shows the stored dashboard and its age after a restart offline', async () => {

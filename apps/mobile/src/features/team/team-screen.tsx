@@ -21,6 +21,7 @@ import { useTeamAlerts, useTeamCoverage } from '@/data/supervision';
 import { useNow, useToday } from '@/data/use-clock';
 import { useFormat } from '@/i18n/use-format';
 import { ActionBar } from '@/ui/action-bar';
+import { BrandBar } from '@/ui/brand-bar';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { PageHeader, SummaryHeader } from '@/ui/headers';
@@ -28,7 +29,6 @@ import { Screen, ScreenScrollView } from '@/ui/screen';
 import { Row } from '@/ui/stack';
 import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
 import { listAttentionItems } from './attention-items';
-import { BrandBar } from './brand-bar';
 import { CoverageSummary } from './coverage-summary';
 import { DatePill } from './date-pill';
 import { SummarySkeleton } from './summary-skeleton';
@@ -120,7 +120,9 @@ export function TeamScreen() {
   function renderBody() {
     if (coverage && alertsQuery.snapshot) {
       const banner = <OutdatedBanner query={alertsQuery.error ? alertsQuery : coverageQuery} />;
-      return <Dashboard {...{ coverage, alerts, banner, date, today }} />;
+      return (
+        <Dashboard coverage={coverage} alerts={alerts} banner={banner} date={date} today={today} />
+      );
     }
     const failedQuery = [coverageQuery, alertsQuery].find(({ error }) => error);
     if (failedQuery) {

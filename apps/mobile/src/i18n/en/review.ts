@@ -34,7 +34,7 @@ export const review = {
   increase: '+{{amount}}',
   decrease: '−{{amount}}',
   unchanged: 'Same',
-  previously: 'Was: {{answer}}',
+  previously: 'Was {{answer}}',
   showAllProducts: 'Show all {{count}} products',
   showFewerProducts: 'Show fewer',
   evidence: 'Evidence',

@@ -54,7 +54,7 @@ export const team = {
     firstEntry: 'First entry',
     lastExit: 'Last exit',
     timeOnSite: 'Time on site',
-    attendance: '{{start}} to {{end}} · {{duration}}',
+    attendance: '{{start}}–{{end}} · {{duration}}',
     attendanceOpen: 'Since {{start}}',
     missed: '{{reason}}: {{note}}',
     emptyTitle: 'No visits on this day',

@@ -13,12 +13,23 @@ export function listAlerts(database: Database, visitIds: string[]): Promise<Aler
     .execute();
 }
 
-/** Includes acknowledged and resolved alerts. The newest comes first. */
+/** Includes acknowledged and resolved alerts. The latest answer comes first. */
 export function listTeamAlerts(visitQuery: VisitQuery): Promise<TeamAlert[]> {
   return selectVisitNames(visitQuery)
-    .innerJoin('alerts', 'alerts.visitId', 'visits.id')
+    .innerJoinLateral(
+      ({ selectFrom }) =>
+        selectFrom('alerts')
+          .innerJoin('surveyResponses', 'surveyResponses.id', 'alerts.responseId')
+          .selectAll('alerts')
+          .select('submittedAt')
+          .whereRef('alerts.visitId', '=', 'visits.id')
+          // Keeps this an index lookup per visit, whatever the planner estimates.
+          .offset(0)
+          .as('alerts'),
+      (join) => join.onTrue(),
+    )
     .selectAll('alerts')
-    .orderBy('alerts.createdAt', 'desc')
+    .orderBy('alerts.submittedAt', 'desc')
     .orderBy('alerts.id')
     .execute();
 }

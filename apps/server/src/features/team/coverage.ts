@@ -66,15 +66,23 @@ async function listPromoterCoverage(
 /** Applies the rule of `findMissedVisitReport`. */
 function listMissedVisits(visitQuery: VisitQuery): Promise<MissedVisit[]> {
   return selectVisitNames(visitQuery)
-    .innerJoin('missedVisitReports as reports', 'reports.visitId', 'visits.id')
-    .distinctOn('visits.id')
-    .select(['reason', 'note', 'at'])
-    .whereRef('reports.planDate', '=', 'visits.planDate')
+    .innerJoinLateral(
+      ({ selectFrom }) =>
+        selectFrom('missedVisitReports as reports')
+          .select(['reason', 'note', 'at'])
+          .whereRef('reports.visitId', '=', 'visits.id')
+          .whereRef('reports.planDate', '=', 'visits.planDate')
+          .orderBy('at', 'desc')
+          .orderBy('reports.id', 'desc')
+          .limit(1)
+          .as('report'),
+      (join) => join.onTrue(),
+    )
+    .selectAll('report')
     .where('isCancelled', '=', false)
     .where('lastAttendanceType', 'is', null)
+    .orderBy('report.at', 'desc')
     .orderBy('visits.id')
-    .orderBy('at', 'desc')
-    .orderBy('reports.id', 'desc')
     .execute();
 }
 

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { ThemeProvider, useTheme } from '@/ui/theme';
+import { ThemeProvider, useTheme } from './theme';
 
 /** A pinned header that a scrolling `SummaryHeader` continues, and slides under. */
 export function BrandBar({ children }: PropsWithChildren) {
