@@ -70,6 +70,8 @@ function StorePicker({ options, orderLabel }: { options: StoreOption[]; orderLab
         />
       </View>
       <FlashList
+        // Recycled rows would keep the previous order for a screen reader.
+        key={orderLabel}
         data={matches}
         extraData={storeId}
         keyExtractor={({ store }) => store.id}
