@@ -27,6 +27,7 @@ defineScreens('missed and unplanned visits', async (phone, capture) => {
   await phone.tap('Check in');
   await phone.waitForText('Tasks');
   await phone.tap('Back');
+  await phone.waitForText(/^Unplanned · /);
   await capture('today-exceptions');
 });
 

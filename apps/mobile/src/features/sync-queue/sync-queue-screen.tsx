@@ -14,7 +14,7 @@ import { SessionBanner } from '@/components/session-banner';
 import { useLocalState, useUserRuntime } from '@/data/contexts';
 import { useAction } from '@/data/use-action';
 import { useToday } from '@/data/use-clock';
-import { isFailedEntry, useIsOnline } from '@/data/use-sync-status';
+import { isFailedEntry, useIsOnline, useIsSessionExpired } from '@/data/use-sync-status';
 import type { OutboxEntry } from '@/sync/local-state';
 import { isDeferredEntry, listEntries } from '@/sync/outbox';
 import { ActionBar } from '@/ui/action-bar';
@@ -72,6 +72,7 @@ export function SyncQueueScreen() {
   const { syncEngine } = useUserRuntime();
   const entries = listEntries(useLocalState((state) => state.outbox));
   const isOnline = useIsOnline();
+  const isSessionExpired = useIsSessionExpired();
   const deferredKinds = useDeferredKinds();
   const today = useToday();
   const [discardCandidate, setDiscardCandidate] = useState<DiscardCandidate | null>(null);
@@ -125,15 +126,18 @@ export function SyncQueueScreen() {
         ListHeaderComponent={
           <Column gap="xs" style={styles.section}>
             <Text variant="title">{t('syncQueue.heading', { count: entries.length })}</Text>
+{!isSessionExpired && (
             <Text color="textSecondary">
               {t(deferredCount > 0 ? 'dataSaver.waitingMessage' : connectionMessageKey)}
             </Text>
+)}
             <SessionBanner style={styles.sessionBanner} />
           </Column>
         }
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={LIST_CONTENT_STYLE}
       />
+{!isSessionExpired && (
       {canRetry && (
         <ActionBar>
           <SaveError error={retryAll.error} />
@@ -145,6 +149,7 @@ export function SyncQueueScreen() {
           />
         </ActionBar>
       )}
+)}
       <DiscardSheet candidate={discardCandidate} onClose={() => setDiscardCandidate(null)} />
     </Screen>
   );

@@ -116,7 +116,6 @@ export function DayList({ dayPlan, date, today }: DayListProps) {
       key={date}
       data={visits}
       keyExtractor={({ visit }) => visit.id}
-      getItemType={(detail) => (detail === currentVisit ? 'card' : 'row')}
       renderItem={({ item, index }) =>
         item === currentVisit ? (
           <CurrentVisitCard detail={item} today={today} />

@@ -75,10 +75,10 @@ function StorePicker({ options, orderLabel }: { options: StoreOption[]; orderLab
         data={matches}
         extraData={storeId}
         keyExtractor={({ store }) => store.id}
-        renderItem={({ item: { store, templates, distanceM }, index }) => (
+        renderItem={({ item: { store, distanceM }, index }) => (
           <RadioRow
             title={store.name}
-            subtitle={`${store.address} · ${t('common.surveyCount', { count: templates.length })}`}
+            subtitle={store.address}
             value={distanceM === null ? undefined : formatDistance(distanceM)}
             hasDivider={index > 0}
             isChecked={store.id === storeId}

@@ -1,4 +1,5 @@
 import { calculatePermanenceMs, pairAttendances, type Attendance } from '@field-visit/domain';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
@@ -58,10 +59,11 @@ function LatestPairLine({ attendances }: { attendances: Attendance[] }) {
   if (!pair) return null;
   const { checkIn, checkOut } = pair;
   const isInside = checkIn.inside && (!checkOut || checkOut.inside);
+  const warningIcon = checkOut?.isBackdated ? ClockAlert : MapPinOff;
   return (
     <Row gap="sm">
       <Icon
-        source={isInside ? MapPinCheck : MapPinOff}
+        source={isInside ? MapPinCheck : warningIcon}
         size={16}
         color={isInside ? 'success' : 'warning'}
       />

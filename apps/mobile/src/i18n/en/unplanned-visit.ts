@@ -7,7 +7,7 @@ export const unplannedVisit = {
   byName: 'By name',
   choose: 'Choose a store',
   add: 'Add visit for today',
-  note: 'Counted beside your coverage, not in it',
+  note: 'It won’t change your coverage',
   emptyTitle: 'No other stores to visit',
   emptyMessage: 'You can add stores from your recent and upcoming plan that are not in today’s.',
   noMatchTitle: 'No store matches your search',
