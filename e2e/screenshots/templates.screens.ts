@@ -20,7 +20,7 @@ defineScreens('survey editor', async (phone, capture) => {
   await capture('template-editor');
   await phone.tap('Preview');
   await capture('template-preview');
-  await phone.tap('Edit');
+  await phone.tap('Close preview');
   await phone.tap(/^Ask per product/, 'switch');
   await phone.tap(/^Select all/);
   await capture('template-product-picker');
@@ -31,8 +31,9 @@ defineScreens('survey editor', async (phone, capture) => {
   await phone.tap('Move or duplicate question 3');
   await phone.tap('Move to top');
   await phone.tap('Collapse question 1');
-  await phone.tap(/^Display location/);
   await capture('template-broken-condition');
+  await phone.tap(/^Display location/);
+  await capture('template-options');
 });
 
 defineScreens('new survey', async (phone, capture) => {
@@ -56,4 +57,11 @@ defineScreens('products', async (phone, capture) => {
   await capture('product-editor');
   await phone.tap('Archive');
   await capture('product-archive');
+});
+
+defineScreens('per-product preview', async (phone, capture) => {
+  await openLibrarySection(phone, 'Surveys');
+  await phone.tap(/products · version/);
+  await phone.tap('Preview');
+  await capture('template-preview-products');
 });

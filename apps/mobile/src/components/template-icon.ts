@@ -5,11 +5,12 @@ import Globe from 'lucide-react-native/icons/globe';
 import Tag from 'lucide-react-native/icons/tag';
 import type { IconSource } from '@/ui/icon';
 
-/** A template has no icon of its own, so it takes one from what most of its questions ask. */
+/** A template has no icon of its own, so it takes one from what most of its fields ask. */
 export function getTemplateIcon({ kind, questions }: SurveyTemplate): IconSource {
   if (kind === 'web') return Globe;
+  const fieldTypes = questions.flatMap(({ type, products }) => products?.map(() => type) ?? type);
   const isMostly = (type: string) =>
-    questions.filter((question) => question.type === type).length > questions.length / 2;
+    fieldTypes.filter((fieldType) => fieldType === type).length > fieldTypes.length / 2;
   if (isMostly('price')) return Tag;
   return isMostly('number') ? Boxes : ClipboardList;
 }

@@ -1,19 +1,20 @@
 import type { Question } from '@field-visit/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
-import { useMemo, useState } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { PhotoHandlers } from '@/components/survey-form/answer-input';
 import { createFormStore } from '@/components/survey-form/form-store';
 import { SurveyActions } from '@/components/survey-form/survey-actions';
 import { SurveyForm } from '@/components/survey-form/survey-form';
 import { Banner } from '@/ui/banner';
 import { SheetHeading } from '@/ui/bottom-sheet';
-import { Button } from '@/ui/button';
-import { Column } from '@/ui/stack';
+import { Button, IconButton } from '@/ui/button';
+import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { GUTTER } from '@/ui/tokens';
+import { GUTTER, spacing } from '@/ui/tokens';
 
 const NOTICE_ICONS = { photoNote: Camera, valid: Check };
 
@@ -32,21 +33,27 @@ export function TemplatePreview({ title, questions, onClose }: TemplatePreviewPr
     const showPhotoNote = () => setNotice('photoNote');
     return { onAdd: showPhotoNote, onOpen: showPhotoNote };
   }, []);
+  // A notice describes the answers as they were when it appeared.
+  useEffect(() => form.state.subscribe(() => setNotice(null)), [form]);
 
   return (
     <Column isFlexible gap="md">
-      <Column>
-        <SheetHeading title={title} />
-        <Text variant="bodySmall" color="textSecondary">
-          {t('templates.preview.note')}
-        </Text>
-      </Column>
+      <Row align="flex-start">
+        <Column isFlexible>
+          <SheetHeading title={title} />
+          <Text variant="bodySmall" color="textSecondary">
+            {t('templates.preview.note')}
+          </Text>
+        </Column>
+        <View style={styles.close}>
+          <IconButton icon={X} label={t('templates.preview.close')} onPress={onClose} />
+        </View>
+      </Row>
       <Column isFlexible style={styles.form}>
         <SurveyForm form={form} photoHandlers={photoHandlers} />
       </Column>
       {notice && <Banner icon={NOTICE_ICONS[notice]} title={t(`templates.preview.${notice}`)} />}
       <SurveyActions form={form}>
-        <Button variant="tonal" label={t('templates.preview.close')} onPress={onClose} />
         <Button
           label={t('templates.preview.check')}
           onPress={() => setNotice(form.validateAnswers() ? 'valid' : null)}
@@ -56,4 +63,7 @@ export function TemplatePreview({ title, questions, onClose }: TemplatePreviewPr
   );
 }
 
-const styles = StyleSheet.create({ form: { marginHorizontal: -GUTTER } });
+const styles = StyleSheet.create({
+  close: { marginTop: -spacing.sm, marginRight: -spacing.md },
+  form: { marginHorizontal: -GUTTER },
+});

@@ -37,9 +37,9 @@ export const templates = {
   questionLimit: 'A survey can have up to {{limit}} questions',
   preview: {
     open: 'Preview',
-    note: 'Preview. Nothing you enter here is saved.',
+    note: 'Preview. Nothing here is saved.',
     photoNote: 'In a visit, this opens the camera.',
-    close: 'Edit',
+    close: 'Close preview',
     check: 'Check answers',
     valid: 'These answers can be submitted.',
   },
