@@ -126,19 +126,18 @@ export function SyncQueueScreen() {
         ListHeaderComponent={
           <Column gap="xs" style={styles.section}>
             <Text variant="title">{t('syncQueue.heading', { count: entries.length })}</Text>
-{!isSessionExpired && (
-            <Text color="textSecondary">
-              {t(deferredCount > 0 ? 'dataSaver.waitingMessage' : connectionMessageKey)}
-            </Text>
-)}
+            {!isSessionExpired && (
+              <Text color="textSecondary">
+                {t(deferredCount > 0 ? 'dataSaver.waitingMessage' : connectionMessageKey)}
+              </Text>
+            )}
             <SessionBanner style={styles.sessionBanner} />
           </Column>
         }
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={LIST_CONTENT_STYLE}
       />
-{!isSessionExpired && (
-      {canRetry && (
+      {canRetry && !isSessionExpired && (
         <ActionBar>
           <SaveError error={retryAll.error} />
           <Button
@@ -149,7 +148,6 @@ export function SyncQueueScreen() {
           />
         </ActionBar>
       )}
-)}
       <DiscardSheet candidate={discardCandidate} onClose={() => setDiscardCandidate(null)} />
     </Screen>
   );
