@@ -18,6 +18,8 @@ export async function seedRecurringAssignments(
   promoter: { id: string; index: number },
   startDate: CalendarDate,
 ): Promise<void> {
+  // Counted from the end, because the promoter's single visits count from the start.
+  const firstStoreIndex = -(promoter.index + 1) * SCHEDULES.length;
   const entries = SCHEDULES.map((schedule, scheduleIndex) => ({
     table: 'recurring_assignments',
     sequenceNumber: 1,
@@ -25,7 +27,7 @@ export async function seedRecurringAssignments(
       ...schedule,
       id: deriveDemoId(`${promoter.id}/recurring/${scheduleIndex}`),
       promoterId: promoter.id,
-      storeId: DEMO_STORES[promoter.index * SCHEDULES.length + scheduleIndex]?.id,
+      storeId: DEMO_STORES.at(firstStoreIndex + scheduleIndex)?.id,
       startDate,
       templateIds: DEMO_TEMPLATES.map((template) => template.id),
       requiredTemplateIds: REQUIRED_DEMO_TEMPLATES.map((template) => template.id),

@@ -4,19 +4,20 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MissingRecordScreen } from '@/components/snapshot-placeholder';
 import type { PlanEdit } from '@/data/actions/plan-edits';
 import { useRecurringAssignments } from '@/data/assignments';
 import { BottomSheet, SheetHeading } from '@/ui/bottom-sheet';
 import { Button, ButtonRow } from '@/ui/button';
 import { AppBar } from '@/ui/headers';
 import { listRecurrenceErrors, listTemplateErrors, listTimeErrors } from './draft-errors';
-import { MissingRecordScreen, useFirstDefined } from './edited-record';
 import { FieldPair, FormScreen, TimeField } from './form-parts';
 import { PlanningDataLoader, type PlanningData } from './planning-data';
 import { PromoterField } from './promoter-picker';
 import { RecurrenceFields } from './recurrence-fields';
 import { TemplateFields } from './template-fields';
 import { normalizeTimeText } from './time-text';
+import { useFirstDefined } from './use-first-defined';
 import { usePlanForm } from './use-plan-form';
 
 function buildEdits(record: RecurringAssignment): PlanEdit[] {
@@ -89,7 +90,7 @@ function EditForm({ assignment, ...data }: PlanningData & { assignment: Recurrin
           ),
       }}
     >
-      <FieldPair>
+      <FieldPair widths="wideFirst">
         <PromoterField
           label={t('assignments.promoter')}
           users={data.users}
@@ -129,10 +130,10 @@ function AssignmentLoader(data: PlanningData) {
   if (assignment) return <EditForm {...data} assignment={assignment} />;
   return (
     <MissingRecordScreen
-      appBarTitle={t('assignments.routes.editTitle')}
       query={query}
-      title={t('assignments.routes.goneTitle')}
-      message={t('assignments.routes.goneMessage')}
+      title={t('assignments.routes.editTitle')}
+      errorTitle={t('assignments.errorTitle')}
+      notFoundTitle={t('assignments.routes.goneTitle')}
     />
   );
 }

@@ -1,18 +1,19 @@
 import type { Visit } from '@field-visit/domain';
 import { useLocalSearchParams } from 'expo-router';
-import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
+import { MissingRecordScreen } from '@/components/snapshot-placeholder';
 import type { PlanEdit } from '@/data/actions/plan-edits';
 import { useWeekVisits } from '@/data/assignments';
 import { useUserRuntime } from '@/data/contexts';
 import { AppBar } from '@/ui/headers';
 import { listTemplateErrors, listTimeErrors } from './draft-errors';
-import { MissingRecordScreen, useFirstDefined } from './edited-record';
 import { DateField, FieldPair, FormScreen, TimeField } from './form-parts';
 import { PlanningDataLoader, type PlanningData } from './planning-data';
 import { PromoterField } from './promoter-picker';
 import { TemplateFields } from './template-fields';
 import { normalizeTimeText } from './time-text';
+import { useFirstDefined } from './use-first-defined';
+import { useNotificationNote } from './use-notification-note';
 import { usePlanForm } from './use-plan-form';
 
 function EditVisitForm({ visit, ...data }: PlanningData & { visit: Visit }) {
@@ -31,6 +32,9 @@ function EditVisitForm({ visit, ...data }: PlanningData & { visit: Visit }) {
   );
   const { draft, errors, updateDraft } = form;
   const isReassignment = draft.promoter.id !== visit.promoterId;
+  const note = useNotificationNote(
+    isReassignment ? [data.promoter, draft.promoter] : [data.promoter],
+  );
 
   /** A visit's promoter never changes, so a reassignment is a new visit that replaces it. */
   function buildEdits(): PlanEdit[] {
@@ -49,15 +53,12 @@ function EditVisitForm({ visit, ...data }: PlanningData & { visit: Visit }) {
     return [{ table: 'visits', op: 'upsert', record: replacement, baseUpdatedAt: null }];
   }
 
-  const note = isReassignment
-    ? t('assignments.visit.reassignNote')
-    : t('assignments.notifyNote', { name: draft.promoter.fullName });
   return (
     <FormScreen
       title={t('assignments.visit.editTitle')}
       subtitle={data.storesById.get(visit.storeId)?.name}
       form={form}
-      note={{ icon: Bell, text: note }}
+      note={note}
       button={{
         label: t(isReassignment ? 'assignments.visit.reassign' : 'assignments.saveChanges'),
         isDisabled: !form.hasChanges,
@@ -105,10 +106,10 @@ function VisitLoader(data: PlanningData) {
   if (visit) return <EditVisitForm {...data} visit={visit} />;
   return (
     <MissingRecordScreen
-      appBarTitle={t('assignments.visit.editTitle')}
       query={query}
-      title={t('assignments.visit.goneTitle')}
-      message={t('assignments.visit.goneMessage')}
+      title={t('assignments.visit.editTitle')}
+      errorTitle={t('assignments.errorTitle')}
+      notFoundTitle={t('assignments.visit.goneTitle')}
     />
   );
 }

@@ -21,6 +21,8 @@ import { spacing } from '@/ui/tokens';
 import { normalizeTimeText } from './time-text';
 import type { PlanForm } from './use-plan-form';
 
+const PAIR_WIDTHS = { equal: [160, 160], wideFirst: [186, 152] };
+
 interface FormScreenProps {
   title: string;
   subtitle?: string;
@@ -61,12 +63,19 @@ export function FormScreen({
 }
 
 /** Fields side by side, stacked when the screen is narrow or the text is large. */
-export function FieldPair({ children }: PropsWithChildren) {
-  const cellStyle = useHasLargeText() ? styles.stackedCell : styles.cell;
+export function FieldPair({
+  widths = 'equal',
+  children,
+}: PropsWithChildren<{ widths?: keyof typeof PAIR_WIDTHS }>) {
+  const hasLargeText = useHasLargeText();
   return (
     <Row align="flex-start" style={styles.pair}>
-      {Children.map(children, (field) => (
-        <View style={cellStyle}>{field}</View>
+      {Children.map(children, (field, index) => (
+        <View
+          style={{ flexGrow: 1, flexBasis: hasLargeText ? '100%' : PAIR_WIDTHS[widths][index] }}
+        >
+          {field}
+        </View>
       ))}
     </Row>
   );
@@ -130,6 +139,4 @@ export function TimeField(props: TimeFieldProps) {
 const styles = StyleSheet.create({
   form: { gap: spacing.lg, paddingTop: spacing.xs },
   pair: { flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.lg },
-  cell: { flexGrow: 1, flexBasis: 160 },
-  stackedCell: { width: '100%' },
 });

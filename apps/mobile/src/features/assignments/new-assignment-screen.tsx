@@ -1,7 +1,7 @@
 import { findNextOccurrenceDate, type CalendarDate } from '@field-visit/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { TFunction } from 'i18next';
-import Bell from 'lucide-react-native/icons/bell';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWeekVisits } from '@/data/assignments';
@@ -27,6 +27,7 @@ import { PromoterField } from './promoter-picker';
 import { RecurrenceFields } from './recurrence-fields';
 import { StoreFields } from './store-fields';
 import { TemplateFields } from './template-fields';
+import { useNotificationNote } from './use-notification-note';
 import { usePlanForm } from './use-plan-form';
 
 function getSubmitLabel(t: TFunction, draft: AssignmentDraft): string {
@@ -64,11 +65,12 @@ function NewAssignmentForm({ users, stores, templates, today, ...selection }: Pl
       .filter(({ planDate, status }) => planDate === firstDate && status !== 'cancelled')
       .map((visit) => visit.storeId),
   );
-  const name = promoter.fullName;
-  const note =
-    recurrence && firstDate
-      ? t('assignments.repeat.firstVisitNote', { date: formatDate(firstDate, 'short'), name })
-      : t('assignments.notifyNote', { name });
+  const notificationNote = useNotificationNote([promoter]);
+  const recurrenceNote = recurrence &&
+    firstDate && {
+      icon: Repeat,
+      text: t('assignments.repeat.firstVisitNote', { date: formatDate(firstDate, 'long') }),
+    };
 
   const returnToPlan = useCallback(() => {
     router.dismissTo({ pathname: '/plan', params: { promoterId: promoter.id, date: firstDate } });
@@ -88,13 +90,13 @@ function NewAssignmentForm({ users, stores, templates, today, ...selection }: Pl
       title={t('assignments.newAssignment')}
       form={form}
       onFinished={returnToPlan}
-      note={{ icon: Bell, text: note }}
+      note={recurrenceNote || notificationNote}
       button={{
         label: getSubmitLabel(t, draft),
         onPress: () => form.submitDraft(() => buildAssignmentEdits(services, draft)),
       }}
     >
-      <FieldPair>
+      <FieldPair widths="wideFirst">
         <PromoterField
           label={t('assignments.promoter')}
           users={users}

@@ -3,7 +3,9 @@ import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import { OutdatedBanner } from '@/components/outdated-banner';
 import { useLocalState } from '@/data/contexts';
+import type { SnapshotQuery } from '@/data/use-snapshot';
 import { isFailedEntry, useIsOnline } from '@/data/use-sync-status';
 import { Banner } from '@/ui/banner';
 import { TextButton } from '@/ui/button';
@@ -11,7 +13,7 @@ import { TextButton } from '@/ui/button';
 const PLANNING_TABLES: SyncTable[] = ['visits', 'recurring_assignments', 'absences'];
 
 /** Accounts for the planning edits that have no row in the week on screen. */
-export function PlanSyncBanner() {
+export function PlanSyncBanner({ query }: { query: SnapshotQuery<unknown> }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const outbox = useLocalState((state) => state.outbox);
@@ -32,16 +34,7 @@ export function PlanSyncBanner() {
       </Banner>
     );
   }
-  if (isOnline) return null;
-  if (entries.length === 0) {
-    return (
-      <Banner
-        icon={CloudOff}
-        title={t('assignments.offlineTitle')}
-        message={t('assignments.offlineMessage')}
-      />
-    );
-  }
+  if (isOnline || entries.length === 0) return <OutdatedBanner query={query} />;
   const hasServerSideEdit = entries.some(({ table }) => table !== 'visits');
   return (
     <Banner

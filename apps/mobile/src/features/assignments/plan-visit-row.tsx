@@ -3,14 +3,17 @@ import {
   type PromoterVisits,
   type SurveyTemplate,
 } from '@field-visit/domain';
-import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
+import { openReview } from '@/components/navigation';
 import { getVisitStatus } from '@/components/statuses';
 import { useUnsentStatus } from '@/components/use-unsent-status';
 import { Icon } from '@/ui/icon';
 import { ListRow, RowTime } from '@/ui/list-row';
 import type { VisitSelection } from './visit-actions-sheet';
+
+const MAX_LISTED_TITLE_COUNT = 2;
 
 interface PlanVisitRowProps extends VisitSelection {
   templates: SurveyTemplate[];
@@ -18,6 +21,13 @@ interface PlanVisitRowProps extends VisitSelection {
   week: PromoterVisits | undefined;
   hasDivider: boolean;
   onSelectPlanned: () => void;
+}
+
+function describeTemplates(t: TFunction, titles: string[]): string {
+  if (titles.length === 0) return t('assignments.noSurveys');
+  if (titles.length > MAX_LISTED_TITLE_COUNT)
+    return t('common.surveyCount', { count: titles.length });
+  return titles.join(', ');
 }
 
 export function PlanVisitRow(props: PlanVisitRowProps) {
@@ -34,12 +44,11 @@ export function PlanVisitRow(props: PlanVisitRowProps) {
     (id) => templates.find((template) => template.id === id)?.title ?? [],
   );
   // A cancelled visit has a review too, because it may hold captures. An unsent one has none yet.
-  const openReview = () => router.navigate(`/reviews/${visit.id}`);
-  const onSelectOther = isCancelled && unsentStatus.status ? undefined : openReview;
+  const onSelectOther = isCancelled && unsentStatus.status ? undefined : () => openReview(visit.id);
 
   const rowProps = {
     title: storeName,
-    subtitle: templateTitles.join(', ') || t('assignments.noSurveys'),
+    subtitle: describeTemplates(t, templateTitles),
     status: hasStatusChip ? getVisitStatus(t, { visit, responses, missedVisitReports }) : undefined,
     ...unsentStatus,
   };

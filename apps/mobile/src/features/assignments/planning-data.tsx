@@ -9,15 +9,13 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadError } from '@/components/error-states';
+import { SnapshotPlaceholder } from '@/components/snapshot-placeholder';
 import { useSession } from '@/data/contexts';
 import { useStores } from '@/data/stores';
 import { useTeam } from '@/data/team';
 import { useTemplates } from '@/data/templates';
 import { useToday } from '@/data/use-clock';
-import type { SnapshotQuery } from '@/data/use-snapshot';
-import { Screen, ScreenScrollView } from '@/ui/screen';
-import { Skeleton, SkeletonRows } from '@/ui/skeleton';
+import { Screen } from '@/ui/screen';
 
 /** What every planning screen starts from. `promoter` and `date` come from the URL. */
 export interface PlanningData {
@@ -28,30 +26,6 @@ export interface PlanningData {
   stores: Store[];
   storesById: ReadonlyMap<string, Store>;
   templates: SurveyTemplate[];
-}
-
-interface PendingScreenProps {
-  header: ReactNode;
-  errorTitle: string;
-  query: SnapshotQuery<unknown>;
-}
-
-/** A screen whose `query` has no snapshot yet: its skeleton, or its error with a retry. */
-export function PendingScreen({ header, errorTitle, query }: PendingScreenProps) {
-  return (
-    <Screen>
-      {header}
-      {query.error ? (
-        <LoadError title={errorTitle} query={query} />
-      ) : (
-        <ScreenScrollView>
-          <Skeleton>
-            <SkeletonRows count={6} />
-          </Skeleton>
-        </ScreenScrollView>
-      )}
-    </Screen>
-  );
 }
 
 /** The promoter and date of the URL. An absent or invalid parameter gets its default. */
@@ -84,11 +58,10 @@ export function PlanningDataLoader({ header, Content }: PlanningDataLoaderProps)
   const pendingQuery = [teamQuery, storesQuery, templatesQuery].find(({ snapshot }) => !snapshot);
   if (pendingQuery) {
     return (
-      <PendingScreen
-        header={header}
-        errorTitle={t('assignments.errorTitle')}
-        query={pendingQuery}
-      />
+      <Screen>
+        {header}
+        <SnapshotPlaceholder errorTitle={t('assignments.errorTitle')} query={pendingQuery} />
+      </Screen>
     );
   }
   return <Content {...selection} {...{ today, users, stores, storesById, templates }} />;

@@ -10,6 +10,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
+import { SnapshotPlaceholder } from '@/components/snapshot-placeholder';
 import { useUnsentStatus } from '@/components/use-unsent-status';
 import { useRecurringAssignments } from '@/data/assignments';
 import { useFormat } from '@/i18n/use-format';
@@ -22,7 +23,7 @@ import { ListRow, RowTime } from '@/ui/list-row';
 import { LIST_CONTENT_STYLE, Screen } from '@/ui/screen';
 import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
 import { PlanSyncBanner } from './plan-sync-banner';
-import { PendingScreen, PlanningDataLoader, type PlanningData } from './planning-data';
+import { PlanningDataLoader, type PlanningData } from './planning-data';
 
 interface AssignmentRowProps {
   assignment: RecurringAssignment;
@@ -43,18 +44,19 @@ function AssignmentRow({ assignment, storeName, today, hasDivider }: AssignmentR
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const unsentStatus = useUnsentStatus('recurring_assignments', id);
-  const schedule = [
-    listWeekDates(today)
-      .filter((date) => weekdays.includes(getWeekday(date)))
-      .map((date) => formatDate(date, 'weekdayShort'))
-      .join(', '),
-    t('assignments.repeat.interval', { count: intervalWeeks }),
+  const days = listWeekDates(today)
+    .filter((date) => weekdays.includes(getWeekday(date)))
+    .map((date) => formatDate(date, 'weekdayShort'))
+    .join(', ');
+  const interval = t('assignments.repeat.interval', { count: intervalWeeks });
+  const period = [
     startDate > today &&
-      t('assignments.routes.from', { date: formatDate(startDate, 'dayAndMonthShort') }),
-    endDate && t('assignments.routes.until', { date: formatDate(endDate, 'dayAndMonthShort') }),
+      t('assignments.routes.from', { date: formatDate(startDate, 'dayAndMonth') }),
+    endDate && t('assignments.routes.until', { date: formatDate(endDate, 'dayAndMonth') }),
   ]
     .filter(Boolean)
     .join(' · ');
+  const schedule = `${days} · ${interval}\n${period}`.trim();
   const openEditor = () =>
     router.navigate({ pathname: `/assignments/recurring/${id}`, params: { promoterId } });
   return (
@@ -78,8 +80,12 @@ function AssignmentList({ promoter, date, today, storesById }: PlanningData) {
   const refreshControl = usePullToRefresh(query.refetch);
   const header = <AppBar title={t('assignments.routes.title')} subtitle={promoter.fullName} />;
   if (!query.snapshot && assignments.length === 0) {
-    const errorTitle = t('assignments.routes.errorTitle');
-    return <PendingScreen header={header} errorTitle={errorTitle} query={query} />;
+    return (
+      <Screen>
+        {header}
+        <SnapshotPlaceholder errorTitle={t('assignments.routes.errorTitle')} query={query} />
+      </Screen>
+    );
   }
 
   const params = { promoterId: promoter.id, date, repeat: 'weekly' };
@@ -97,7 +103,7 @@ function AssignmentList({ promoter, date, today, storesById }: PlanningData) {
             hasDivider={index > 0}
           />
         )}
-        ListHeaderComponent={PlanSyncBanner}
+        ListHeaderComponent={<PlanSyncBanner query={query} />}
         ListEmptyComponent={
           <EmptyState
             icon={Repeat}

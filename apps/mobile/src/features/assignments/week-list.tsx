@@ -101,7 +101,7 @@ function WeekHeader({ promoter, date, today, query }: WeekListProps) {
           onPress={() => router.navigate({ pathname: '/assignments/absence', params })}
         />
       </Row>
-      <PlanSyncBanner />
+      <PlanSyncBanner query={query} />
       {!query.snapshot && query.error && (
         <Banner
           icon={ServerOff}

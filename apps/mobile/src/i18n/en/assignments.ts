@@ -15,8 +15,6 @@ export const assignments = {
   beyondHorizon: 'Visits from weekly routes appear {{count}} days ahead.',
   noSurveys: 'No surveys',
   unknownStore: 'Deleted store',
-  offlineTitle: 'You’re offline',
-  offlineMessage: 'You can keep planning with what is saved on this phone.',
   unsentTitle_one: '{{count}} change is waiting to send',
   unsentTitle_other: '{{count}} changes are waiting to send',
   unsentMessage: 'Visits from routes and absences update once they are sent.',
@@ -58,25 +56,25 @@ export const assignments = {
   assignCount_one: 'Assign {{count}} visit',
   assignCount_other: 'Assign {{count}} visits',
   notifyNote: '{{name}} will be notified.',
+  notifyBothNote: 'Both promoters will be notified.',
   saveChanges: 'Save changes',
 
   visit: {
     edit: 'Edit or reassign',
     editTitle: 'Edit visit',
     reassign: 'Reassign visit',
-    reassignNote: 'Both promoters will be notified.',
     cancel: 'Cancel visit',
     cancelTitle: 'Cancel this visit?',
-    cancelMessage: '{{store}}, {{date}}. {{name}} will be notified. This can’t be undone.',
+    cancelMessage:
+      'The visit to {{store}} on {{date}} leaves the plan of {{name}}. This can’t be undone.',
     keep: 'Keep it',
-    goneTitle: 'This visit can’t be edited',
-    goneMessage: 'It has started, was cancelled or was moved to another week.',
+    goneTitle: 'This visit has started, moved or been cancelled',
   },
 
   repeat: {
     label: 'Repeat',
     once: 'Once',
-    workweek: 'Weekdays',
+    workweek: 'Mon–Fri',
     weekly: 'Weekly',
     days: 'Days',
     intervalLabel: 'How often',
@@ -87,7 +85,7 @@ export const assignments = {
     noEndDate: 'No end date',
     removeEndDate: 'Remove end date',
     noOccurrence: 'None of these days falls before the end date.',
-    firstVisitNote: 'First visit {{date}}. {{name}} will be notified.',
+    firstVisitNote: 'The first visit is on {{date}}.',
     start_one: 'Start {{count}} route',
     start_other: 'Start {{count}} routes',
   },
@@ -113,8 +111,7 @@ export const assignments = {
       '{{name}} is on a weekly route. End it in Plan, under Weekly routes, then delete the store.',
     blocksDeletion_other:
       '{{name}} is on {{count}} weekly routes. End them in Plan, under Weekly routes, then delete the store.',
-    goneTitle: 'This route has ended',
-    goneMessage: 'It may also have been moved to another promoter.',
+    goneTitle: 'This route has ended or has another promoter',
   },
 
   absence: {

@@ -31,8 +31,8 @@ async function generateAbsenceVisits({ transaction, today }: EditContext, absenc
 }
 
 /** Cancels each unstarted visit and inserts its replacement. Returns the replacements. */
-async function reassignVisits(transaction: Database, absence: Absence): Promise<VisitRow[]> {
-  const { rows } = await sql<VisitRow>`
+async function reassignVisits(transaction: Database, absence: Absence) {
+  const { rows } = await sql<VisitRow & { replacesVisitId: string }>`
     WITH cancelled AS (
       UPDATE visits SET is_cancelled = true
       WHERE promoter_id = ${absence.promoterId}
@@ -68,7 +68,7 @@ export const coverAbsence: EditHandler = async (context, entry) => {
   const remainingAbsence = { ...absence, startDate: startDate > today ? startDate : today };
   await generateAbsenceVisits(context, remainingAbsence);
   for (const visit of await reassignVisits(transaction, remainingAbsence)) {
-    const replacedVisit = { ...visit, id: visit.replacesVisitId!, promoterId };
+    const replacedVisit = { ...visit, id: visit.replacesVisitId, promoterId };
     reportVisitChange({ kind: 'cancelled', visit: replacedVisit });
     reportVisitChange({ kind: 'added', visit });
   }

@@ -66,6 +66,25 @@ describe('syncing a visit', () => {
     expect(await getStatus(supervisor, visit)).toBe('cancelled');
   });
 
+  it('refuses a second reassignment of one visit', async () => {
+    const { supervisor, promoter, visit } = await createPlannedVisit(api);
+    await supervisor.saveRecords('visits', [buildReplacement(visit, supervisor)]);
+
+    const result = await sendRecord(supervisor, 'visits', buildReplacement(visit, promoter));
+
+    expect(result.error.code).toBe('visit_cancelled');
+  });
+
+  it("stores the actor's own replacement of a cancelled visit as cancelled", async () => {
+    const { supervisor, visit } = await createPlannedVisit(api);
+    await supervisor.saveRecords('visits', [{ ...visit, status: 'cancelled' }]);
+    const replacement = buildReplacement(visit, supervisor);
+
+    await supervisor.saveRecords('visits', [replacement]);
+
+    expect(await getStatus(supervisor, replacement)).toBe('cancelled');
+  });
+
   it('stores a reassignment as cancelled when the replaced visit has started', async () => {
     const { supervisor, promoter, visit } = await createPlannedVisit(api);
     await promoter.saveRecords('attendances', [buildAttendance({ visitId: visit.id })]);

@@ -53,13 +53,22 @@ async function writeVisitChanges(
   return visit;
 }
 
-/** Cancels the visit that a reassignment replaces. Returns false if it has already started. */
-async function cancelReplacedVisit(context: EditContext, visitId: string): Promise<boolean> {
+/** Cancels the visit that `edit` replaces. Returns false if `edit` must be stored as cancelled. */
+async function cancelReplacedVisit(
+  context: EditContext,
+  visitId: string,
+  edit: VisitEdit,
+): Promise<boolean> {
   const replacedVisit = await lockTeamVisit(context, visitId);
   if (!replacedVisit) throw buildMissingParentError('replacesVisitId', visitId);
   if (replacedVisit.lastAttendanceType !== null) {
     await notifyRefusedReassignment(context.transaction, context.actor.id, visitId);
     return false;
+  }
+  if (replacedVisit.isCancelled) {
+    // Only the actor can have captures for a visit that the server has not stored yet.
+    if (edit.promoterId === context.actor.id) return false;
+    throw new ApiError('visit_cancelled', `replacesVisitId ${visitId} is cancelled`);
   }
   await writeVisitChanges(context, replacedVisit, { isCancelled: true });
   return true;
@@ -72,7 +81,8 @@ async function createVisit(context: EditContext, edit: VisitEdit): Promise<Visit
   await requireTemplates(transaction, edit.templateIds);
   const hasDeletedStore = await isStoreDeleted(transaction, edit.storeId);
   const isReplacementRefused =
-    edit.replacesVisitId !== null && !(await cancelReplacedVisit(context, edit.replacesVisitId));
+    edit.replacesVisitId !== null &&
+    !(await cancelReplacedVisit(context, edit.replacesVisitId, edit));
   const visit = await transaction
     .insertInto('visits')
     .values({ ...edit, isCancelled: edit.isCancelled || hasDeletedStore || isReplacementRefused })
