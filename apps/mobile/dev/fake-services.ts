@@ -8,6 +8,7 @@ import type { DeviceControls } from './device-controls';
 import { createFakeBarcodeScannerView } from './fake-barcode-scanner';
 import { createFakeCamera, createFakeCameraView, type CameraScene } from './fake-camera';
 import { createFakeFilePicker, type ChooseFile } from './fake-file-picker';
+import { createFakeFileSharer, type ShareSheet } from './fake-file-sharer';
 import { createFakeFiles, type BlobStore, type BlobUris } from './fake-files';
 import { createFakeImageCache } from './fake-image-cache';
 import { createFakeLocation } from './fake-location';
@@ -26,6 +27,7 @@ export interface FakeHost extends Pick<
   'apiUrl' | 'fetch' | 'storage' | 'clock' | 'createId' | 'videos' | 'VideoPlayer' | 'WebView'
 > {
   openSocket: OpenSocket;
+  openShareSheet: ShareSheet;
   controls: DeviceControls;
   blobs: BlobStore;
   blobUris: BlobUris;
@@ -56,6 +58,7 @@ export function createFakeServices(host: FakeHost): Services {
     secureStorage: createFakeSecureStorage(storage),
     files: createFakeFiles(controls, host.blobs, blobUris),
     filePicker: createFakeFilePicker(host.chooseFile, blobUris),
+    fileSharer: createFakeFileSharer(fetch, host.openShareSheet),
     location: createFakeLocation(controls, clock, () => currentStore.coordinates),
     camera: createFakeCamera(controls),
     // The scene's photos are already below the size limit.

@@ -21,6 +21,7 @@ export function createDevice(conditions = {}, hostOverrides = {}) {
   const files = new Map();
   const blobsByUri = new Map();
   const socketMessages = [];
+  const sharedFiles = [];
   let clockOffsetMs = 0;
 
   function openSocket(url) {
@@ -43,6 +44,7 @@ export function createDevice(conditions = {}, hostOverrides = {}) {
     apiUrl: api.apiUrl,
     fetch: api.fetch,
     openSocket,
+    openShareSheet: (content, fileName) => sharedFiles.push({ content, fileName }),
     storage: createFakeStorage(storedValues),
     clock: { getNow: () => new Date(Date.now() + clockOffsetMs) },
     createId: randomUUID,
@@ -62,6 +64,7 @@ export function createDevice(conditions = {}, hostOverrides = {}) {
     services,
     storedValues,
     socketMessages,
+    sharedFiles,
     files,
     cameraScene,
     capturePhoto,

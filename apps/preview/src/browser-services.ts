@@ -44,6 +44,14 @@ function createShelfScene(): CameraScene {
   };
 }
 
+/** The browser's download stands for the share sheet. */
+function saveFile(content: Blob, fileName: string): void {
+  const link = document.createElement('a');
+  link.href = blobUris.createUri(content);
+  link.download = fileName;
+  link.click();
+}
+
 /** The `apiUrl` item of local storage overrides the bundled address, for tests on a free port. */
 export function createBrowserServices(controls: DeviceControls): Services {
   const downloadFile = createFakeFetch(controls, (input, init) => fetch(input, init));
@@ -51,6 +59,7 @@ export function createBrowserServices(controls: DeviceControls): Services {
     apiUrl: localStorage.getItem('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? '',
     fetch: (input, init) => fetch(input, init),
     openSocket: (url) => new WebSocket(url),
+    openShareSheet: saveFile,
     storage: createAsyncStorage('field-visit'),
     clock: { getNow: () => new Date() },
     createId: () => crypto.randomUUID(),

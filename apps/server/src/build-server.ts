@@ -14,6 +14,7 @@ import { registerPlanRoutes } from './features/plan/routes';
 import { registerProductRoutes } from './features/products/routes';
 import { scheduleVisitGeneration } from './features/recurring-assignments/generation';
 import { registerRecurringAssignmentRoutes } from './features/recurring-assignments/routes';
+import { registerReportRoutes } from './features/reports/routes';
 import { registerStoreRoutes } from './features/stores/routes';
 import { registerSyncRoutes } from './features/sync/routes';
 import { registerTeamRoutes } from './features/team/routes';
@@ -66,6 +67,7 @@ export async function buildServer(
     registerTemplateRoutes(authenticatedScope, dependencies);
     registerTeamRoutes(authenticatedScope, dependencies);
     registerAlertRoutes(authenticatedScope, dependencies);
+    registerReportRoutes(authenticatedScope, dependencies);
     await registerMediaRoutes(authenticatedScope, dependencies);
   });
 

@@ -3,18 +3,21 @@ import type { Attendance, AttendanceType, VisitStatus } from './entities';
 export const PERMANENCE_SAMPLE_INTERVAL_MS = 10 * 60_000;
 const MAX_CLOCK_OFFSET_MS = 10 * 60_000;
 
-export interface AttendancePair {
-  checkIn: Attendance;
-  checkOut: Attendance | null;
+/** The fields that pairing depends on. */
+export type AttendanceTiming = Pick<Attendance, 'type' | 'sequenceNumber' | 'at'>;
+
+export interface AttendancePair<Item = Attendance> {
+  checkIn: Item;
+  checkOut: Item | null;
 }
 
 /**
  * Orders one visit's attendances by `sequenceNumber`, then by `at`. If any number is absent, all
  * go by `at`. The database trigger `update_last_attendance_type` applies the same order.
  */
-export function sortAttendances(attendances: readonly Attendance[]): Attendance[] {
+export function sortAttendances<Item extends AttendanceTiming>(attendances: readonly Item[]): Item[] {
   const isNumbered = attendances.every((attendance) => attendance.sequenceNumber !== null);
-  const getRank = (attendance: Attendance) => (isNumbered ? (attendance.sequenceNumber ?? 0) : 0);
+  const getRank = (attendance: Item) => (isNumbered ? (attendance.sequenceNumber ?? 0) : 0);
   return [...attendances].sort(
     (first, second) =>
       getRank(first) - getRank(second) ||
@@ -24,8 +27,8 @@ export function sortAttendances(attendances: readonly Attendance[]): Attendance[
 }
 
 /** A check-in during an open pair, and a check-out with no open pair, are ignored. */
-export function pairAttendances(attendances: readonly Attendance[]): AttendancePair[] {
-  const pairs: AttendancePair[] = [];
+export function pairAttendances<Item extends AttendanceTiming>(attendances: readonly Item[]): AttendancePair<Item>[] {
+  const pairs: AttendancePair<Item>[] = [];
   for (const attendance of sortAttendances(attendances)) {
     const lastPair = pairs.at(-1);
     const isOpen = lastPair?.checkOut === null;
@@ -38,12 +41,12 @@ export function pairAttendances(attendances: readonly Attendance[]): AttendanceP
   return pairs;
 }
 
-export function calculatePairDurationMs({ checkIn, checkOut }: AttendancePair, now: Date): number {
+export function calculatePairDurationMs({ checkIn, checkOut }: AttendancePair<AttendanceTiming>, now: Date): number {
   const endMs = checkOut ? Date.parse(checkOut.at) : now.getTime();
   return Math.max(0, endMs - Date.parse(checkIn.at));
 }
 
-export function calculatePermanenceMs(attendances: readonly Attendance[], now: Date): number {
+export function calculatePermanenceMs(attendances: readonly AttendanceTiming[], now: Date): number {
   return pairAttendances(attendances).reduce(
     (totalMs, pair) => totalMs + calculatePairDurationMs(pair, now),
     0,

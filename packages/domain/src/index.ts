@@ -21,6 +21,7 @@ export * from './numbers';
 export * from './previous-answers';
 export * from './questions';
 export * from './recurrence';
+export * from './reports';
 export * from './responses';
 export * from './schemas/captures';
 export * from './schemas/fields';

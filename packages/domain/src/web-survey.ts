@@ -52,3 +52,11 @@ export function readWebSurveyMessage(webUrl: string, message: WebMessage): WebSu
     ? { type: 'completed', answers }
     : { type: 'refused', problem: 'invalid_answers' };
 }
+
+/** A web survey's JSON as one `[path, value]` pair for each scalar. */
+export function flattenWebAnswers(value: unknown, path: string[] = []): [string[], unknown][] {
+  if (typeof value !== 'object' || value === null) return [[path, value]];
+  return Object.entries(value).flatMap(([key, child], index) =>
+    flattenWebAnswers(child, [...path, Array.isArray(value) ? String(index + 1) : key]),
+  );
+}

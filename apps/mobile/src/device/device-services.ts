@@ -7,6 +7,7 @@ import { NativeBarcodeScannerView } from './barcode-scanner';
 import { deviceCamera, NativeCameraView } from './camera';
 import { openDirections } from './directions';
 import { deviceFilePicker } from './file-picker';
+import { deviceFileSharer } from './file-sharer';
 import { deviceFiles } from './files';
 import { deviceImageCache } from './image-cache';
 import { deviceImages } from './images';
@@ -30,6 +31,7 @@ export function createDeviceServices(
     storage: createAsyncStorage('field-visit'),
     secureStorage: deviceSecureStorage,
     files: deviceFiles,
+    fileSharer: deviceFileSharer,
     filePicker: deviceFilePicker,
     mediaUploader: deviceMediaUploader,
     network: createNetworkMonitor(apiUrl),

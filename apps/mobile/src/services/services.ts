@@ -2,6 +2,7 @@ import type { Coordinates } from '@field-visit/domain';
 import type { ComponentType } from 'react';
 import type { BarcodeScannerViewProps } from './barcode-scanner';
 import type { CameraService, CameraViewProps, ImageProcessor } from './camera';
+import type { FileSharer } from './file-sharer';
 import type { ImageCache } from './image-cache';
 import type { FilePicker } from './file-picker';
 import type { LocationService } from './location';
@@ -28,6 +29,7 @@ export interface Services {
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   files: FileStorage;
+  fileSharer: FileSharer;
   filePicker: FilePicker;
   location: LocationService;
   camera: CameraService;

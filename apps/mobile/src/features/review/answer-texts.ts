@@ -34,14 +34,6 @@ export function listAnswerMediaIds(question: Question, answers: Answers): string
   return question.type === 'photo' && Array.isArray(answer) ? (answer as string[]) : [];
 }
 
-/** A web survey's JSON as one `[path, value]` pair for each scalar. */
-export function flattenWebAnswers(value: unknown, path: string[] = []): [string[], unknown][] {
-  if (typeof value !== 'object' || value === null) return [[path, value]];
-  return Object.entries(value).flatMap(([key, child], index) =>
-    flattenWebAnswers(child, [...path, Array.isArray(value) ? String(index + 1) : key]),
-  );
-}
-
 /** Returns a function that words a scalar answer. A web survey's answer has no `question`. */
 export function useAnswerFormat() {
   const { t } = useTranslation();

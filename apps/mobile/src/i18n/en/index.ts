@@ -15,6 +15,7 @@ import { missedVisit } from './missed-visit';
 import { products } from './products';
 import { password } from './password';
 import { profile } from './profile';
+import { reports } from './reports';
 import { review } from './review';
 import { signIn } from './sign-in';
 import { status } from './status';
@@ -49,6 +50,7 @@ export const en = {
   products,
   password,
   profile,
+  reports,
   review,
   signIn,
   status,

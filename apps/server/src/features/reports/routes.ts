@@ -1,0 +1,75 @@
+import { Readable } from 'node:stream';
+import {
+  REPORT_MIME_TYPES,
+  reportOverviewQuerySchema,
+  reportQuerySchema,
+  type ReportFile,
+  type ReportSummary,
+} from '@field-visit/domain';
+import type { FastifyReply } from 'fastify';
+import type { Dependencies } from '../../dependencies';
+import { sendSnapshot } from '../../http/snapshot';
+import type { Server } from '../../http/validation';
+import { generateCsv } from './csv';
+import { getReportOverview } from './overview';
+import { createPhotoReport } from './photo-report';
+import { requireReport, requireReportScope, type Report } from './report';
+import { getReportTotals, isWorkbookTooLarge } from './summary';
+import { TABLES } from './tables';
+import { createWorkbookBuilder } from './workbook';
+
+const REPORT_OPTIONS = { schema: { querystring: reportQuerySchema }, exposeHeadRoute: false };
+
+function createDisconnectSignal(reply: FastifyReply): AbortSignal {
+  const controller = new AbortController();
+  reply.raw.once('close', () => controller.abort());
+  return controller.signal;
+}
+
+export function registerReportRoutes(server: Server, dependencies: Dependencies): void {
+  const { database, mediaStorage } = dependencies;
+  const buildWorkbook = createWorkbookBuilder();
+
+  function registerFile(
+    file: ReportFile,
+    createContent: (report: Report, reply: FastifyReply) => Readable | Promise<Readable | Buffer>,
+  ): void {
+    server.get(`/reports/${file}`, REPORT_OPTIONS, async ({ user, query }, reply) => {
+      const content = await createContent(await requireReport(dependencies, user, query), reply);
+      const fileName = `${query.startDate}_${query.endDate}_${file}`;
+      return reply
+        .type(REPORT_MIME_TYPES[file])
+        .header('content-disposition', `attachment; filename="${fileName}"`)
+        .header('cache-control', 'no-store')
+        .send(content);
+    });
+  }
+
+  server.get(
+    '/reports/overview',
+    { schema: { querystring: reportOverviewQuerySchema } },
+    async ({ user, query }, reply) => {
+      const scope = await requireReportScope(database, user, query);
+      return sendSnapshot(reply, await getReportOverview(scope, query.date));
+    },
+  );
+
+  server.get('/reports/summary', REPORT_OPTIONS, async ({ user, query }, reply) => {
+    const report = await requireReport(dependencies, user, query);
+    const summary: ReportSummary = {
+      ...(await getReportTotals(report)),
+      isWorkbookTooLarge: await isWorkbookTooLarge(report),
+    };
+    return sendSnapshot(reply, summary);
+  });
+
+  for (const table of TABLES) {
+    registerFile(`${table.name}.csv`, (report) =>
+      Readable.from(generateCsv(report, table), { objectMode: false }),
+    );
+  }
+  registerFile('workbook.xlsx', (report, reply) =>
+    buildWorkbook(report, createDisconnectSignal(reply)),
+  );
+  registerFile('photos.pdf', (report, reply) => createPhotoReport(report, mediaStorage, reply.log));
+}
