@@ -15,7 +15,9 @@ export interface AttendancePair<Item = Attendance> {
  * Orders one visit's attendances by `sequenceNumber`, then by `at`. If any number is absent, all
  * go by `at`. The database trigger `update_last_attendance_type` applies the same order.
  */
-export function sortAttendances<Item extends AttendanceTiming>(attendances: readonly Item[]): Item[] {
+export function sortAttendances<Item extends AttendanceTiming>(
+  attendances: readonly Item[],
+): Item[] {
   const isNumbered = attendances.every((attendance) => attendance.sequenceNumber !== null);
   const getRank = (attendance: Item) => (isNumbered ? (attendance.sequenceNumber ?? 0) : 0);
   return [...attendances].sort(
@@ -27,7 +29,9 @@ export function sortAttendances<Item extends AttendanceTiming>(attendances: read
 }
 
 /** A check-in during an open pair, and a check-out with no open pair, are ignored. */
-export function pairAttendances<Item extends AttendanceTiming>(attendances: readonly Item[]): AttendancePair<Item>[] {
+export function pairAttendances<Item extends AttendanceTiming>(
+  attendances: readonly Item[],
+): AttendancePair<Item>[] {
   const pairs: AttendancePair<Item>[] = [];
   for (const attendance of sortAttendances(attendances)) {
     const lastPair = pairs.at(-1);
@@ -41,7 +45,10 @@ export function pairAttendances<Item extends AttendanceTiming>(attendances: read
   return pairs;
 }
 
-export function calculatePairDurationMs({ checkIn, checkOut }: AttendancePair<AttendanceTiming>, now: Date): number {
+export function calculatePairDurationMs(
+  { checkIn, checkOut }: AttendancePair<AttendanceTiming>,
+  now: Date,
+): number {
   const endMs = checkOut ? Date.parse(checkOut.at) : now.getTime();
   return Math.max(0, endMs - Date.parse(checkIn.at));
 }

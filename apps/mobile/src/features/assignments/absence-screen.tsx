@@ -11,6 +11,8 @@ import {
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DateField } from '@/components/date-field';
+import { FieldPair } from '@/components/field-pair';
 import type { PlanEdit } from '@/data/actions/plan-edits';
 import { usePromoterVisits } from '@/data/assignments';
 import { useUserRuntime } from '@/data/contexts';
@@ -19,7 +21,7 @@ import { AppBar, SectionHeader } from '@/ui/headers';
 import { ListRow } from '@/ui/list-row';
 import { Skeleton, SkeletonRows } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
-import { DateField, FieldPair, FormScreen } from './form-parts';
+import { FormScreen } from './form-parts';
 import { PlanningDataLoader, type PlanningData } from './planning-data';
 import { PromoterField } from './promoter-picker';
 import { usePlanForm } from './use-plan-form';

@@ -1,13 +1,15 @@
 import type { Visit } from '@field-visit/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { DateField } from '@/components/date-field';
+import { FieldPair } from '@/components/field-pair';
 import { MissingRecordScreen } from '@/components/snapshot-placeholder';
 import type { PlanEdit } from '@/data/actions/plan-edits';
 import { useWeekVisits } from '@/data/assignments';
 import { useUserRuntime } from '@/data/contexts';
 import { AppBar } from '@/ui/headers';
 import { listTemplateErrors, listTimeErrors } from './draft-errors';
-import { DateField, FieldPair, FormScreen, TimeField } from './form-parts';
+import { FormScreen, TimeField } from './form-parts';
 import { PlanningDataLoader, type PlanningData } from './planning-data';
 import { PromoterField } from './promoter-picker';
 import { TemplateFields } from './template-fields';

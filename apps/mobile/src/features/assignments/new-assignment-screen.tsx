@@ -4,6 +4,8 @@ import type { TFunction } from 'i18next';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DateField } from '@/components/date-field';
+import { FieldPair } from '@/components/field-pair';
 import { useWeekVisits } from '@/data/assignments';
 import { useUserRuntime } from '@/data/contexts';
 import { useFormat } from '@/i18n/use-format';
@@ -21,7 +23,7 @@ import {
   type AssignmentDraft,
   type RepeatPreset,
 } from './assignment-draft';
-import { DateField, FieldPair, FormScreen } from './form-parts';
+import { FormScreen } from './form-parts';
 import { PlanningDataLoader, type PlanningData } from './planning-data';
 import { PromoterField } from './promoter-picker';
 import { RecurrenceFields } from './recurrence-fields';

@@ -1,10 +1,10 @@
 import type { User } from '@field-visit/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SearchList } from '@/components/search-list';
 import { BottomSheet, SheetHeading } from '@/ui/bottom-sheet';
 import { RadioRow } from '@/ui/choice-rows';
 import { PickerField } from '@/ui/select';
-import { SearchList } from './search-list';
 
 interface PromoterPickerProps {
   users: User[];

@@ -8,6 +8,8 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DateField } from '@/components/date-field';
+import { FieldPair } from '@/components/field-pair';
 import { useFormat } from '@/i18n/use-format';
 import { TextButton } from '@/ui/button';
 import { Field } from '@/ui/field';
@@ -17,7 +19,6 @@ import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { CAPPED_FONT_SCALE, MIN_TARGET_SIZE, radii } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { DateField, FieldPair } from './form-parts';
 import type { FormErrors } from './use-plan-form';
 
 interface RecurrenceFieldsProps {

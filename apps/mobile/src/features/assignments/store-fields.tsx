@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SearchList } from '@/components/search-list';
 import { BottomSheet, SheetHeading } from '@/ui/bottom-sheet';
 import { Button, IconButton, TextButton } from '@/ui/button';
 import { CheckboxRow } from '@/ui/choice-rows';
@@ -14,7 +15,6 @@ import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import { TimeField } from './form-parts';
-import { SearchList } from './search-list';
 import type { FormErrors } from './use-plan-form';
 
 const TIME_FIELD_WIDTH = 82;

@@ -1,4 +1,5 @@
 import {
+  flattenWebAnswers,
   findAnswer,
   isBlankAnswer,
   listVisibleQuestions,
@@ -15,7 +16,6 @@ import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { AnswerRow } from './answer-row';
 import {
-  flattenWebAnswers,
   listAnswerMediaIds,
   listSubmissions,
   useAnswerFormat,

@@ -13,7 +13,7 @@ import { GUTTER, spacing } from '@/ui/tokens';
 import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
 import type { AttentionItem } from './attention-items';
 import { OrderButton, sortPromoters, type PromoterOrder } from './promoter-order';
-import { AttentionRow, PromoterRow } from './team-rows';
+import { AttentionRow, PromoterRow, ReportsRow } from './team-rows';
 
 const COLLAPSED_ITEM_COUNT = 4;
 const MIN_SEARCHABLE_COUNT = 13;
@@ -102,6 +102,7 @@ export function TeamList({ summary, banner, attentionItems, promoters, ...dates 
           {summary}
           <View style={[styles.gutters, styles.section]}>
             {banner}
+            <ReportsRow />
             <SectionHeader title={t('team.attention')} trailing={attentionControl} />
             {count === 0 && (
               <Text variant="bodySmall" color="textSecondary">

@@ -1,9 +1,13 @@
 import type { CalendarDate, PromoterCoverage } from '@field-visit/domain';
+import { router } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { openPromoterDay } from '@/components/navigation';
 import { useFormat } from '@/i18n/use-format';
 import { Avatar } from '@/ui/avatar';
+import { Icon } from '@/ui/icon';
 import { IconTile } from '@/ui/icon-tile';
 import { ListRow } from '@/ui/list-row';
 import { buildSegments, SegmentedProgress } from '@/ui/progress';
@@ -12,6 +16,19 @@ import { Text } from '@/ui/text';
 import { describeLastSync, type AttentionItem } from './attention-items';
 
 const LEADING_COLUMN_WIDTH = 52;
+
+export function ReportsRow() {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={<IconTile icon={ChartColumn} />}
+      title={t('reports.title')}
+      subtitle={t('reports.entrySubtitle')}
+      trailing={<Icon source={ChevronRight} color="textSecondary" />}
+      onPress={() => router.navigate('/reports')}
+    />
+  );
+}
 
 export function AttentionRow({ item, hasDivider }: { item: AttentionItem; hasDivider: boolean }) {
   const { icon, tone, label, subtitle, note, time } = item;

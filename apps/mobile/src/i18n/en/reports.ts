@@ -1,6 +1,6 @@
 export const reports = {
   title: 'Reports',
-  entrySubtitle: 'Coverage trend, Excel and photo report',
+  entrySubtitle: 'Trend, Excel and photo report',
   errorTitle: 'Couldn’t load the reports',
   promoter: 'Promoter',
   allPromoters: 'All promoters',
@@ -23,7 +23,6 @@ export const reports = {
   create: 'Create report',
   period: 'Period',
   lastWeek: 'Last week',
-  customPeriod: 'Other dates',
   startDate: 'From',
   endDate: 'To',
   format: 'Format',

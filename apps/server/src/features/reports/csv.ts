@@ -10,13 +10,7 @@ export async function* generateCsv(report: Report, table: Table): AsyncGenerator
     record_delimiter: 'windows',
     quoted_match: /[\r\n]/,
     escape_formulas: true,
-    cast: {
-      number: (number) => {
-        const value = String(number).replace('.', csv.decimalSeparator);
-        // A negative number would otherwise be escaped as a formula, and become text.
-        return number < 0 ? { value, escape_formulas: false } : value;
-      },
-    },
+    cast: { number: (value) => String(value).replace('.', csv.decimalSeparator) },
   };
   const headings = table.columns.map((column) => heading[column.heading]);
   yield stringify([headings], { ...options, bom: true });
