@@ -35,9 +35,13 @@ export async function insertNotifications(
     .execute();
 }
 
-export async function getNotification(database: Database, id: string): Promise<UserNotification> {
-  const query = database.selectFrom('notifications').selectAll().where('id', '=', id);
-  return toNotification(await query.executeTakeFirstOrThrow());
+export async function getNotificationsById(database: Database, ids: string[]) {
+  const rows = await database
+    .selectFrom('notifications')
+    .selectAll()
+    .where('id', '=', anyOf(ids))
+    .execute();
+  return new Map(rows.map((row) => [row.id, toNotification(row)]));
 }
 
 /** Newest first. */

@@ -1,16 +1,22 @@
 import type { WebSocket } from '@fastify/websocket';
-import { SOCKET_CLOSE_CODES, type SocketMessage } from '@field-visit/domain';
+import { groupBy, listDistinct, SOCKET_CLOSE_CODES, type SocketMessage } from '@field-visit/domain';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Actor } from '../authorization/authentication';
 import type { Database } from '../database/connection';
 import { startDatabaseListener } from './database-listener';
-import { getNotification, listActiveSessionIds } from './queries';
+import { getNotificationsById, listActiveSessionIds } from './queries';
 
 const MAX_BUFFERED_BYTES = 256 * 1024;
 
 interface Subscriber {
   socket: WebSocket;
   actor: Actor;
+}
+
+/** The payload of the trigger `publish_notification`. */
+interface PublishedNotification {
+  id: string;
+  userId: string;
 }
 
 export type SocketHub = Awaited<ReturnType<typeof startSocketHub>>;
@@ -27,59 +33,91 @@ export async function startSocketHub(
   databaseUrl: string,
   logger: FastifyBaseLogger,
 ) {
-  const subscribers = new Set<Subscriber>();
+  const subscribersByUserId = new Map<string, Set<Subscriber>>();
+  let pendingNotifications: PublishedNotification[] = [];
   let lastTask = Promise.resolve();
 
-  /**
-   * Runs `task` for each recipient whose session is active, and closes the other sockets.
-   * Calls run one at a time, which keeps the commit order and uses one pooled connection.
-   */
-  function enqueueTask(recipients: Subscriber[], task?: (socket: WebSocket) => unknown): void {
-    if (recipients.length === 0) return;
-    lastTask = lastTask
-      .then(async () => {
-        const sessionIds = recipients.map(({ actor }) => actor.sessionId);
-        const activeIds = new Set(await listActiveSessionIds(database, sessionIds));
-        for (const { socket, actor } of recipients) {
-          if (activeIds.has(actor.sessionId)) await task?.(socket);
-          else socket.close(SOCKET_CLOSE_CODES.unauthorized, 'unauthorized');
-        }
-      })
-      .catch((error: unknown) => {
-        logger.warn(`A socket delivery failed: ${String(error)}`);
-        // The clients reconnect, and download what they missed.
-        for (const { socket } of recipients) socket.close(SOCKET_CLOSE_CODES.unavailable);
-      });
+  /** Tasks run one at a time, which keeps the commit order and uses one pooled connection. */
+  function enqueueTask(task: () => Promise<void>): void {
+    lastTask = lastTask.then(task);
   }
 
-  function listUserSubscribers(userId: string): Subscriber[] {
-    return [...subscribers].filter(({ actor }) => actor.id === userId);
+  /** Passes `send` the subscribers of `userIds` whose session is active, and closes the others. */
+  async function checkSubscribers(
+    userIds: string[],
+    send?: (activeSubscribers: Subscriber[]) => unknown,
+  ): Promise<void> {
+    const subscribers = userIds.flatMap((userId) => [...(subscribersByUserId.get(userId) ?? [])]);
+    if (subscribers.length === 0) return;
+    try {
+      const sessionIds = subscribers.map(({ actor }) => actor.sessionId);
+      const activeIds = new Set(await listActiveSessionIds(database, sessionIds));
+      const isActive = ({ actor }: Subscriber) => activeIds.has(actor.sessionId);
+      for (const { socket } of subscribers.filter((subscriber) => !isActive(subscriber))) {
+        socket.close(SOCKET_CLOSE_CODES.unauthorized, 'unauthorized');
+      }
+      await send?.(subscribers.filter(isActive));
+    } catch (error) {
+      logger.warn(`A socket delivery failed: ${String(error)}`);
+      // The clients reconnect, and download what they missed.
+      for (const { socket } of subscribers) socket.close(SOCKET_CLOSE_CODES.unavailable);
+    }
   }
 
-  function deliverNotification(payload: string): void {
-    const { id, userId } = JSON.parse(payload) as { id: string; userId: string };
-    enqueueTask(listUserSubscribers(userId), async (socket) =>
-      sendMessage(socket, await getNotification(database, id)),
-    );
+  /** Two queries deliver everything that was published during the previous task. */
+  function deliverPendingNotifications(): Promise<void> {
+    const batch = pendingNotifications;
+    pendingNotifications = [];
+    const userIds = listDistinct(batch.map(({ userId }) => userId));
+    return checkSubscribers(userIds, async (subscribers) => {
+      const notificationsById = await getNotificationsById(
+        database,
+        batch.map(({ id }) => id),
+      );
+      const recipientsByUserId = groupBy(subscribers, ({ actor }) => actor.id);
+      for (const { id, userId } of batch) {
+        const notification = notificationsById.get(id);
+        if (!notification) continue;
+        for (const { socket } of recipientsByUserId.get(userId) ?? [])
+          sendMessage(socket, notification);
+      }
+    });
+  }
+
+  function receiveNotification(payload: string): void {
+    const notification = JSON.parse(payload) as PublishedNotification;
+    if (!subscribersByUserId.has(notification.userId)) return;
+    if (pendingNotifications.length === 0) enqueueTask(deliverPendingNotifications);
+    pendingNotifications.push(notification);
+  }
+
+  function requestCatchUp(): Promise<void> {
+    return checkSubscribers([...subscribersByUserId.keys()], (subscribers) => {
+      for (const { socket } of subscribers) sendMessage(socket, { type: 'catch_up' });
+    });
   }
 
   const stopListener = await startDatabaseListener({
     databaseUrl,
     logger,
     handlers: {
-      notifications: deliverNotification,
-      access_changes: (userId) => enqueueTask(listUserSubscribers(userId)),
+      notifications: receiveNotification,
+      access_changes: (userId) => enqueueTask(() => checkSubscribers([userId])),
     },
-    onReconnect: () =>
-      enqueueTask([...subscribers], (socket) => sendMessage(socket, { type: 'catch_up' })),
+    onReconnect: () => enqueueTask(requestCatchUp),
   });
 
   return {
     addSubscriber(subscriber: Subscriber): void {
+      const { socket, actor } = subscriber;
       // A socket that closed while it was being authenticated emits no further event.
-      if (subscriber.socket.readyState !== subscriber.socket.OPEN) return;
-      subscribers.add(subscriber);
-      subscriber.socket.once('close', () => subscribers.delete(subscriber));
+      if (socket.readyState !== socket.OPEN) return;
+      const userSubscribers = subscribersByUserId.get(actor.id) ?? new Set();
+      subscribersByUserId.set(actor.id, userSubscribers.add(subscriber));
+      socket.once('close', () => {
+        userSubscribers.delete(subscriber);
+        if (userSubscribers.size === 0) subscribersByUserId.delete(actor.id);
+      });
     },
 
     async stop(): Promise<void> {

@@ -6,6 +6,7 @@ import { setUpTestServer } from '../../test/set-up-test-server';
 import { openSocket, openUserSocket } from '../../test/sockets';
 import { startServer } from '../start-server';
 import { LISTENER_APPLICATION_NAME } from './database-listener';
+import { insertNotifications } from './queries';
 import { AUTHENTICATION_TIMEOUT_MS, PING_INTERVAL_MS } from './socket-connection';
 
 const api = setUpTestServer();
@@ -46,6 +47,26 @@ describe('the notification socket', () => {
     const { visit } = await assignVisit(team);
 
     expect((await client.waitForMessage('new_assignment')).data.visitId).toBe(visit.id);
+  });
+
+  it('delivers a burst of notifications in order to each socket of the user', async () => {
+    const { promoter } = await createTeam(api);
+    const clients = [await openUserSocket(api, promoter), await openUserSocket(api, promoter)];
+    const alertCounts = Array.from({ length: 50 }, (_, index) => index + 1);
+
+    await insertNotifications(
+      api.database,
+      alertCounts.map((alertCount) => ({
+        userId: promoter.id,
+        type: 'zero_sales',
+        data: { alertCount },
+      })),
+    );
+
+    for (const { messages } of clients) {
+      const listAlertCounts = () => messages.flatMap(({ data }) => data?.alertCount ?? []);
+      await expect.poll(listAlertCounts, { timeout: 10_000 }).toEqual(alertCounts);
+    }
   });
 
   it('registers the device once, however often it connects', async () => {

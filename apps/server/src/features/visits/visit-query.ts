@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@field-visit/domain';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { selectTeamMemberIds } from '../../authorization/access-rules';
 import type { Actor } from '../../authorization/authentication';
 import type { Database } from '../../database/connection';
@@ -8,10 +8,11 @@ import type { Tables } from '../../database/tables';
 /** `database.selectFrom('visits')` with any conditions, and no selected columns. */
 export type VisitQuery = SelectQueryBuilder<Tables, 'visits', object>;
 
+/** The array keeps this an index lookup per member. With `IN`, a large team scans the table. */
 export function selectTeamVisits(database: Database, actor: Actor, date: CalendarDate): VisitQuery {
   return database
     .selectFrom('visits')
-    .where('visits.promoterId', 'in', selectTeamMemberIds(database, actor))
+    .where('visits.promoterId', '=', sql<string>`ANY(ARRAY${selectTeamMemberIds(database, actor)})`)
     .where('visits.planDate', '=', date);
 }
 
