@@ -69,6 +69,7 @@ export function ColumnForm({ kind, layout, onSubmit }: ColumnFormProps) {
                 label={getFieldLabel(t, field)}
                 options={columnOptions}
                 value={mapping[field]}
+                placeholder={t('imports.columns.placeholder')}
                 error={cause && t(`imports.columns.${cause}`)}
                 onSelect={(index) => setMapping({ ...mapping, [field]: index })}
               />

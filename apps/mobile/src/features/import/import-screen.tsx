@@ -1,4 +1,4 @@
-import { MAX_IMPORT_BYTES, type AppImportKind, type ImportOptions } from '@field-visit/domain';
+import { MAX_IMPORT_BYTES, type AppImportKind, type ImportOptions, type ImportPreview } from '@field-visit/domain';
 import { useLocalSearchParams } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FileX from 'lucide-react-native/icons/file-x';
@@ -85,7 +85,8 @@ export function ImportScreen() {
   const kind: AppImportKind = params.kind === 'products' ? 'products' : 'stores';
   const { source, preview, result, sentFraction, pickAction, previewAction, applyAction } =
     useImport(kind);
-  const [isEditingColumns, setIsEditingColumns] = useState(false);
+  // The column form closes by itself when another preview replaces this one.
+  const [editedPreview, setEditedPreview] = useState<ImportPreview>();
   const pickFile = () => pickAction.run();
 
   function renderStep(): ReactNode {
@@ -97,11 +98,8 @@ export function ImportScreen() {
     }
     if (!preview) return <PreviewSkeleton sentFraction={sentFraction} />;
 
-    const changeOptions = (options: ImportOptions) => {
-      setIsEditingColumns(false);
-      previewAction.run({ file: source.file, options });
-    };
-    if (isEditingColumns || preview.unresolvedFields.length > 0) {
+    const changeOptions = (options: ImportOptions) => previewAction.run({ file: source.file, options });
+    if (editedPreview === preview || preview.unresolvedFields.length > 0) {
       return <ColumnForm kind={kind} layout={preview} onSubmit={changeOptions} />;
     }
     return (
@@ -109,7 +107,7 @@ export function ImportScreen() {
         <PreviewList
           kind={kind}
           preview={preview}
-          onEditColumns={applyAction.isRunning ? undefined : () => setIsEditingColumns(true)}
+          onEditColumns={applyAction.isRunning ? undefined : () => setEditedPreview(preview)}
         />
         <ApplyBar
           kind={kind}

@@ -98,8 +98,8 @@ const styles = StyleSheet.create({
   tiles: { flexWrap: 'wrap', paddingVertical: spacing.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '26%',
-    paddingHorizontal: spacing.md,
+    minWidth: '22%',
+    paddingHorizontal: 10,
     paddingVertical: spacing.md,
     borderRadius: radii.button,
   },

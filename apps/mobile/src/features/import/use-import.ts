@@ -17,6 +17,7 @@ export function useImport(kind: AppImportKind) {
   const [source, setSource] = useState<Source>();
   const [preview, setPreview] = useState<ImportPreview>();
   const [result, setResult] = useState<ImportPreview>();
+  const [appliedSource, setAppliedSource] = useState<Source>();
   const [sentFraction, setSentFraction] = useState(0);
 
   const previewAction = useAction(async (nextSource: Source) => {
@@ -32,11 +33,15 @@ export function useImport(kind: AppImportKind) {
     if (file) previewAction.run({ file, options: {} });
   });
 
-  const applyAction = useAction(async (appliedSource: Source) => {
-    const request = { kind, ...appliedSource, onProgress: setSentFraction };
+  const applyAction = useAction(async (confirmedSource: Source) => {
+    setAppliedSource(confirmedSource);
+    const request = { kind, ...confirmedSource, onProgress: setSentFraction };
     setResult(await applyImport(userRuntime, request));
     playHaptic('success');
   });
 
-  return { source, preview, result, sentFraction, pickAction, previewAction, applyAction };
+  // A failure says nothing about a file that was chosen after it.
+  const applyError = appliedSource === source ? applyAction.error : null;
+
+  return { source, preview, result, sentFraction, pickAction, previewAction, applyAction: { ...applyAction, error: applyError } };
 }

@@ -72,6 +72,7 @@ export const imports = {
     heading: 'Match the columns',
     message: 'Choose which column of your file holds each detail.',
     sheet: 'Sheet',
+    placeholder: 'Choose a column',
     none: 'Not imported',
     option: '{{letters}} · {{header}}',
     example: 'For example: {{example}}',
@@ -111,7 +112,7 @@ export const imports = {
     missing: '{{field}} is missing',
     unreadable_text: '{{field}} has unreadable letters. Save the file as Excel (.xlsx).',
     too_long: '{{field}} is longer than {{limit}} characters',
-    out_of_range: '{{field}} must be {{min, number}} to {{max, number}}, not {{value}}',
+    out_of_range: '{{field}} must be {{min, number}} to {{max, number}}',
     scientific_notation: 'Excel shortened this to {{value}}. Format the column as text.',
     ambiguous_reference: 'More than one match for “{{value}}”',
     unknown_reference: {

@@ -13,6 +13,7 @@ describe('readPosition', () => {
     { lat: '19,5', lng: '−99,250' },
     { lat: '19.5° N', lng: '99.25° O' },
     { lat: `19°30'00"N`, lng: `99°15'0"W` },
+    { lat: '1.95E+01', lng: '-9.925e1' },
     { coordinates: '19.5, -99.25' },
   ])('reads %j', (cells) => {
     expect(readPosition(cells)).toEqual({ lat: 19.5, lng: -99.25 });
@@ -35,6 +36,7 @@ it.each([
   ['150 m', 150],
   ['1.000', 1000],
   ['1,000', 1000],
+  ['1 000', 1000],
 ])('reads the radius %j as %d m', (text, expectedRadiusM) => {
   expect(readRadiusM({ radiusM: text })).toBe(expectedRadiusM);
 });

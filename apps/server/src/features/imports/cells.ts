@@ -4,7 +4,7 @@ import type { Cells } from './file/source-table';
 
 const MAX_QUOTED_LENGTH = 60;
 // What remains of bytes that were decoded with the wrong encoding.
-const UNDECODED_PATTERN = /[\ufffd\u0080-\u009f]/;
+const UNDECODED_PATTERN = /[\ufffd\p{Cc}]/u;
 // Excel shows, and saves to CSV, a long code as 7.50106E+12. The other digits are lost.
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
 

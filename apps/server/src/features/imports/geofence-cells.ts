@@ -16,24 +16,28 @@ const AXES = {
   lng: { limit: 180, positiveLetters: 'EL', negativeLetters: 'WO' },
 };
 
-const NUMBER = String.raw`(\d+(?:\.\d+)?)`;
+const NUMBER = String.raw`(\d+(?:\.\d+)?(?:E[-+]?\d+)?)`;
 /** -99.1557, 99.1557° W or 99°09'20.5"W, once spaces are removed and commas are points. */
 const DEGREES_PATTERN = new RegExp(
   `^([-+]?)${NUMBER}(?:[°º](?:${NUMBER}['′’](?:${NUMBER}(?:["″”]|''))?)?)?([NSELWO]?)$`,
 );
-const RADIUS_PATTERN = /^(\d+)(?:[.,](\d+))? ?(?:m|mts?|met(?:er|re|ro)s)?\.?$/i;
+const RADIUS_PATTERN = new RegExp(String.raw`^${NUMBER}(?:M|MTS?|MET(?:ER|RE|RO)S)?\.?$`);
 
 function roundDegrees(degrees: number): number {
   // Adding 0 turns -0 into 0.
   return Number(degrees.toFixed(STORED_DECIMAL_COUNT)) + 0;
 }
 
+/** Upper case, with no spaces, a decimal point and a plain minus sign. */
+function normalizeNumberText(text: string): string {
+  return text.toUpperCase().replace(/ /g, '').replace(/,/g, '.').replace(/[−–]/, '-');
+}
+
 function readDegrees(cells: Cells, field: keyof typeof AXES): number {
   const text = requireValue(field, cells[field] ?? null);
   const { limit, positiveLetters, negativeLetters } = AXES[field];
-  const compactText = text.toUpperCase().replace(/ /g, '').replace(/,/g, '.').replace(/[−–]/, '-');
   const [, sign, degrees, minutes = '0', seconds = '0', letter = ''] =
-    DEGREES_PATTERN.exec(compactText) ?? [];
+    DEGREES_PATTERN.exec(normalizeNumberText(text)) ?? [];
   if (degrees === undefined || !(positiveLetters + negativeLetters).includes(letter)) {
     throw buildValueError('invalid', field, text);
   }
@@ -61,10 +65,9 @@ export function readPosition(cells: Cells): Coordinates {
 
 export function readRadiusM({ radiusM: text }: Cells): number | null {
   if (text === undefined) return null;
-  const [, whole, fraction = ''] = RADIUS_PATTERN.exec(text) ?? [];
-  if (whole === undefined) throw buildValueError('invalid', 'radiusM', text);
+  const [, numberText] = RADIUS_PATTERN.exec(normalizeNumberText(text)) ?? [];
+  if (numberText === undefined) throw buildValueError('invalid', 'radiusM', text);
   // "1.000" and "1,000" can only be a thousand, because 1 is out of range.
-  const isGrouped = whole === '1' && fraction.length === 3;
-  const radiusM = Math.round(Number(isGrouped ? whole + fraction : `${whole}.${fraction}`));
+  const radiusM = Math.round(Number(numberText.replace(/^1\.(\d{3})$/, '1$1')));
   return requireRange('radiusM', radiusM, MIN_RADIUS_M, MAX_RADIUS_M);
 }

@@ -6,10 +6,14 @@ import { appendRow, MAX_HEADER_ROW_COUNT, type Sheet, type SheetRow } from './sh
 
 /** What Excel writes for English, Spanish and Portuguese. */
 const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252', 'ISO-8859-1'];
+const ENCODING_SAMPLE_BYTES = 64 * 1024;
 const MAX_HEADER_SEARCH_LENGTH = 64 * 1024;
 
 function decodeText(bytes: Uint8Array): string {
-  const match = chardet.analyse(bytes).find(({ name }) => ENCODINGS.includes(name));
+  // Detection is slow, and the ASCII before the first other byte tells it nothing.
+  const sampleEnd = bytes.findIndex((byte) => byte > 0x7f) + ENCODING_SAMPLE_BYTES / 2;
+  const sample = bytes.subarray(Math.max(0, sampleEnd - ENCODING_SAMPLE_BYTES), sampleEnd);
+  const match = chardet.analyse(sample).find(({ name }) => ENCODINGS.includes(name));
   // Without `stream`, Node 20 decodes the bytes 0x80 to 0x9F of windows-1252 as control characters.
   return new TextDecoder(match?.name ?? 'windows-1252').decode(bytes, { stream: true });
 }

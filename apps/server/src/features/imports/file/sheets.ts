@@ -20,7 +20,7 @@ export interface Sheet {
 function cleanCell(text: string): string {
   return text
     .normalize('NFC')
-    .replace(/[\u200b-\u200f\u2060]/g, '')
+    .replace(/[\u200b\u200e\u200f\u2060]/g, '')
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/^="(.*)"$|^'(\d+)$/, '$1$2');
