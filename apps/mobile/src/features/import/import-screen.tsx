@@ -1,4 +1,9 @@
-import { MAX_IMPORT_BYTES, type AppImportKind, type ImportOptions, type ImportPreview } from '@field-visit/domain';
+import {
+  MAX_IMPORT_BYTES,
+  type AppImportKind,
+  type ImportOptions,
+  type ImportPreview,
+} from '@field-visit/domain';
 import { useLocalSearchParams } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FileX from 'lucide-react-native/icons/file-x';
@@ -98,7 +103,8 @@ export function ImportScreen() {
     }
     if (!preview) return <PreviewSkeleton sentFraction={sentFraction} />;
 
-    const changeOptions = (options: ImportOptions) => previewAction.run({ file: source.file, options });
+    const changeOptions = (options: ImportOptions) =>
+      previewAction.run({ file: source.file, options });
     if (editedPreview === preview || preview.unresolvedFields.length > 0) {
       return <ColumnForm kind={kind} layout={preview} onSubmit={changeOptions} />;
     }

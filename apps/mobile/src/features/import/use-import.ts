@@ -43,5 +43,13 @@ export function useImport(kind: AppImportKind) {
   // A failure says nothing about a file that was chosen after it.
   const applyError = appliedSource === source ? applyAction.error : null;
 
-  return { source, preview, result, sentFraction, pickAction, previewAction, applyAction: { ...applyAction, error: applyError } };
+  return {
+    source,
+    preview,
+    result,
+    sentFraction,
+    pickAction,
+    previewAction,
+    applyAction: { ...applyAction, error: applyError },
+  };
 }

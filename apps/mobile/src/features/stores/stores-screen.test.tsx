@@ -169,7 +169,5 @@ it('opens a visit that blocks a deletion in the Plan tab', async () => {
   await tap('Open in Plan');
 
   expect(await screen.findByRole('tab', { name: 'Plan', selected: true })).toBeOnTheScreen();
-  expect(
-    await screen.findByRole('button', { name: new RegExp(name) }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: new RegExp(name) })).toBeOnTheScreen();
 });

@@ -53,11 +53,14 @@ describe('a CSV file', () => {
     expect((await readCells(bytes))[0].name).toBe('Sam’s');
   });
 
-  it.each(['utf8', 'latin1'])('in %s whose only accent is on row 5,002 is decoded', async (encoding) => {
-    const text = `${HEADER}\n${'1,Alba,Liverpool 88,19.4,-99.1\n'.repeat(5000)}${ROW}`;
+  it.each(['utf8', 'latin1'])(
+    'in %s whose only accent is on row 5,002 is decoded',
+    async (encoding) => {
+      const text = `${HEADER}\n${'1,Alba,Liverpool 88,19.4,-99.1\n'.repeat(5000)}${ROW}`;
 
-    expect((await readCells(Buffer.from(text, encoding))).at(-1)).toEqual(EXPECTED_CELLS);
-  });
+      expect((await readCells(Buffer.from(text, encoding))).at(-1)).toEqual(EXPECTED_CELLS);
+    },
+  );
 
   it('numbers rows as a spreadsheet application does', async () => {
     const { rows } = await readStoreFile(`Title\n\n${HEADER}\n\n${ROW}`);
