@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import {
+  ApiError,
   REPORT_MIME_TYPES,
   reportOverviewQuerySchema,
   reportQuerySchema,
@@ -20,9 +21,12 @@ import { createWorkbookBuilder } from './workbook';
 
 const REPORT_OPTIONS = { schema: { querystring: reportQuerySchema }, exposeHeadRoute: false };
 
+/** The reason is an `ApiError`, so that a cancelled download is not logged as a fault. */
 function createDisconnectSignal(reply: FastifyReply): AbortSignal {
   const controller = new AbortController();
-  reply.raw.once('close', () => controller.abort());
+  reply.raw.once('close', () =>
+    controller.abort(new ApiError('unavailable', 'The client disconnected')),
+  );
   return controller.signal;
 }
 

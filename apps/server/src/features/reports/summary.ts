@@ -50,8 +50,10 @@ export async function isWorkbookTooLarge(report: Report): Promise<boolean> {
       UNION ALL
       SELECT 1 FROM alerts WHERE visit_id = visit.id
       UNION ALL
-      SELECT 1 FROM survey_responses,
-        jsonb_path_query(answers, 'strict $.** ? (@.type() != "object" && @.type() != "array")')
+      SELECT generate_series(1, jsonb_array_length(jsonb_path_query_array(
+        answers, 'strict $.** ? (@.type() != "object" && @.type() != "array")'
+      )))
+      FROM survey_responses
       WHERE visit_id = visit.id
       OFFSET 0
     ) AS workbook_row

@@ -45,7 +45,7 @@ function buildTableSheet({ name, columns }: Table, texts: ReportTexts): Sheet<Bu
     sheet: texts.table[name],
     columns: columns.map(({ width }) => ({ width })),
     stickyRowsCount: 1,
-    autoFilter: true,
+    autoFilter: { from: { row: 1, column: 1 }, to: { row: 1, column: columns.length } },
     data: [columns.map(({ heading }) => ({ value: texts.heading[heading], ...HEADING_STYLE }))],
   };
 }
@@ -85,6 +85,8 @@ async function buildWorkbook(report: Report, signal: AbortSignal): Promise<Buffe
       sendRows(worker, report, signal),
     ]);
     return Buffer.from(bytes);
+  } catch (error) {
+    throw signal.aborted ? signal.reason : error;
   } finally {
     await worker.terminate();
   }

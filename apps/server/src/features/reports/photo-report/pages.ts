@@ -3,11 +3,11 @@ import { formatPeriod, type Report } from '../report';
 import { COLORS, CONTENT_WIDTH, drawLine, joinParts, PAGE, type Document } from './document';
 import type { Photo } from './photos';
 
-const COLUMN_COUNT = 2;
-const COLUMN_GAP = 15;
+const COLUMN_COUNT = 3;
+const COLUMN_GAP = 12;
 const PHOTO_WIDTH = (CONTENT_WIDTH + COLUMN_GAP) / COLUMN_COUNT - COLUMN_GAP;
-const PHOTO_HEIGHT = 168;
-const ROW_HEIGHT = PHOTO_HEIGHT + 42;
+const PHOTO_HEIGHT = 190;
+const ROW_HEIGHT = PHOTO_HEIGHT + 50;
 const STORE_HEADER_HEIGHT = 44;
 const FOOTER_Y = PAGE.height - 34;
 
@@ -65,9 +65,9 @@ export async function* drawPhotoPages(
       drawLine(document, photoReport.unavailablePhoto, { ...line, ...middle });
     }
     document.restore();
-    const caption = joinParts([time, photo.promoterName]);
-    drawLine(document, caption, { ...line, y: y + PHOTO_HEIGHT + 6, color: 'text' });
-    drawLine(document, photo.questionLabel ?? '', { ...line, y: y + PHOTO_HEIGHT + 19 });
+    drawLine(document, time, { ...line, y: y + PHOTO_HEIGHT + 5, color: 'text' });
+    drawLine(document, photo.promoterName, { ...line, y: y + PHOTO_HEIGHT + 17 });
+    drawLine(document, photo.questionLabel ?? '', { ...line, y: y + PHOTO_HEIGHT + 29 });
   }
 
   for (const storePhotos of groupBy(photos, ({ storeId }) => storeId).values()) {
