@@ -10,6 +10,7 @@ import { Column, Row } from './stack';
 import { Text } from './text';
 import { ThemeProvider, useTheme } from './theme';
 import { GUTTER, MIN_TARGET_SIZE, radii, spacing } from './tokens';
+import { typography } from './typography';
 
 /** A screen that the app was launched on has nothing to go back to. */
 export function navigateBack(): void {
@@ -23,21 +24,21 @@ interface PageHeaderProps {
   trailing?: ReactNode;
 }
 
-/** The header of a tab. */
+/** The header of a tab. `trailing` moves under a title that leaves it no room. */
 export function PageHeader({ title, overline, trailing }: PageHeaderProps) {
   const { top } = useSafeAreaInsets();
   return (
-    <Row gap="sm" style={[styles.pageHeader, { marginTop: top }]}>
-      <Column style={styles.pageTitle}>
-        <Text variant="bodySmall" color="textSecondary">
-          {overline}
-        </Text>
-        <Text variant="title" role="heading">
+    <View style={[styles.pageHeader, { marginTop: top }]}>
+      <Text variant="bodySmall" color="textSecondary">
+        {overline}
+      </Text>
+      <Row justify="space-between" style={styles.pageTitleRow}>
+        <Text variant="title" role="heading" style={styles.pageTitle}>
           {title}
         </Text>
-      </Column>
-      {trailing}
-    </Row>
+        <Row gap="sm">{trailing}</Row>
+      </Row>
+    </View>
   );
 }
 
@@ -104,13 +105,13 @@ export function SectionHeader({ title, trailing }: { title: string; trailing?: R
 }
 
 const styles = StyleSheet.create({
-  pageHeader: {
-    minHeight: 72,
-    flexWrap: 'wrap',
-    paddingHorizontal: GUTTER,
-    paddingVertical: spacing.sm,
+  pageHeader: { paddingHorizontal: GUTTER, paddingTop: spacing.sm },
+  // The row is as tall as a control, so the margin keeps the title next to its overline.
+  pageTitleRow: { flexWrap: 'wrap', columnGap: spacing.sm, marginTop: -6, paddingBottom: 2 },
+  pageTitle: {
+    flexShrink: 1,
+    paddingVertical: (MIN_TARGET_SIZE - typography.title.lineHeight) / 2,
   },
-  pageTitle: { flexGrow: 1, flexBasis: 120 },
   appBar: {
     minHeight: 56,
     paddingLeft: spacing.sm,
