@@ -16,7 +16,7 @@ import { BottomSheet, SheetHeading } from './bottom-sheet';
 import { IconButton } from './button';
 import { Row } from './stack';
 import { Text } from './text';
-import { CAPPED_FONT_SCALE, MIN_TARGET_SIZE, radii } from './tokens';
+import { CAPPED_FONT_SCALE, MIN_TARGET_SIZE, radii, spacing } from './tokens';
 import { Touchable } from './touchable';
 
 // Always six, so that the sheet keeps its height from month to month.
@@ -73,7 +73,7 @@ function MonthCalendar(props: CalendarProps) {
   const shiftMonth = (monthCount: number) =>
     setMonth(toCalendarDate(addMonths(parseCalendarDate(month), monthCount)));
   return (
-    <View>
+    <View style={styles.calendar}>
       <Row justify="space-between">
         <IconButton
           icon={ChevronLeft}
@@ -139,6 +139,8 @@ export function DateSheet({ title, isOpen, onClose, onSelect, ...calendarProps }
 }
 
 const styles = StyleSheet.create({
+  // Reaches into the gutters, so that a day is a full target on a 360 dp screen.
+  calendar: { marginHorizontal: -spacing.sm },
   weekday: { flex: 1, paddingVertical: 8 },
   cell: {
     flex: 1,

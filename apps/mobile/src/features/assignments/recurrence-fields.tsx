@@ -17,6 +17,7 @@ import { playHaptic } from '@/ui/haptics';
 import { Select } from '@/ui/select';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useIsNarrow, useTheme } from '@/ui/theme';
 import { CAPPED_FONT_SCALE, MIN_TARGET_SIZE, radii } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import type { FormErrors } from './use-plan-form';
@@ -30,7 +31,10 @@ interface RecurrenceFieldsProps {
 
 function WeekdayField({ value, today, errors, onChange }: RecurrenceFieldsProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { formatDate } = useFormat();
+  // Seven targets of the minimum size do not fit on one line of a narrow screen.
+  const isNarrow = useIsNarrow();
 
   function toggleWeekday(weekday: number): void {
     playHaptic('selection');
@@ -42,7 +46,7 @@ function WeekdayField({ value, today, errors, onChange }: RecurrenceFieldsProps)
 
   return (
     <Field label={t('assignments.repeat.days')} error={errors.get('weekdays')}>
-      <Row gap="xs">
+      <Row style={styles.weekdays}>
         {listWeekDates(today).map((date) => {
           const isSelected = value.weekdays.includes(getWeekday(date));
           return (
@@ -51,17 +55,23 @@ function WeekdayField({ value, today, errors, onChange }: RecurrenceFieldsProps)
               role="checkbox"
               aria-label={formatDate(date, 'weekday')}
               aria-checked={isSelected}
-              fill={isSelected ? 'selected' : 'surface'}
               onPress={() => toggleWeekday(getWeekday(date))}
-              style={styles.weekday}
+              style={[styles.target, isNarrow ? styles.wrappedTarget : styles.inlineTarget]}
             >
-              <Text
-                variant="chip"
-                color={isSelected ? 'onSelected' : 'textSecondary'}
-                maxFontSizeMultiplier={CAPPED_FONT_SCALE}
+              <View
+                style={[
+                  styles.weekday,
+                  { backgroundColor: colors[isSelected ? 'selected' : 'surface'] },
+                ]}
               >
-                {formatDate(date, 'weekdayShort')}
-              </Text>
+                <Text
+                  variant="chip"
+                  color={isSelected ? 'onSelected' : 'textSecondary'}
+                  maxFontSizeMultiplier={CAPPED_FONT_SCALE}
+                >
+                  {formatDate(date, 'weekdayShort')}
+                </Text>
+              </View>
             </Touchable>
           );
         })}
@@ -109,8 +119,12 @@ export function RecurrenceFields(props: RecurrenceFieldsProps) {
 }
 
 const styles = StyleSheet.create({
+  weekdays: { flexWrap: 'wrap', margin: -2 },
+  // The gap between two days is part of their targets.
+  target: { padding: 2 },
+  inlineTarget: { flex: 1 },
+  wrappedTarget: { width: '25%' },
   weekday: {
-    flex: 1,
     minHeight: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
