@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { use, type ComponentProps, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from './theme';
 import { GUTTER, spacing } from './tokens';
 
@@ -32,17 +33,25 @@ export function Screen({
   );
 }
 
+/** The padding that lets the end of a screen's content scroll clear of the system's bottom bar. */
+export function useContentBottomPadding(): number {
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const { bottom } = useSafeAreaInsets();
+  return spacing.lg + (isAboveTabBar ? 0 : bottom);
+}
+
 /** A screen's scrolling content, inside the gutters. It keeps a focused field above the keyboard. */
 export function ScreenScrollView({
   contentContainerStyle,
   ...props
 }: ComponentProps<typeof KeyboardAwareScrollView>) {
+  const paddingBottom = useContentBottomPadding();
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       style={styles.screen}
-      contentContainerStyle={[styles.content, contentContainerStyle]}
+      contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
       {...props}
     />
   );
@@ -53,5 +62,5 @@ export const LIST_CONTENT_STYLE = { paddingHorizontal: GUTTER, paddingBottom: sp
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { flexGrow: 1, ...LIST_CONTENT_STYLE },
+  content: { flexGrow: 1, paddingHorizontal: GUTTER },
 });

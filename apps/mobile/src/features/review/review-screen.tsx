@@ -19,7 +19,7 @@ import { useUserRuntime } from '@/data/contexts';
 import { useAction } from '@/data/use-action';
 import type { SnapshotQuery } from '@/data/use-snapshot';
 import { useFormat } from '@/i18n/use-format';
-import { ActionBar, useBottomPadding } from '@/ui/action-bar';
+import { ActionBar } from '@/ui/action-bar';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { AppBar } from '@/ui/headers';
@@ -84,7 +84,6 @@ function ReviewContent({ review, query }: ReviewContentProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const refreshControl = usePullToRefresh(query.refetch);
-  const paddingBottom = useBottomPadding();
   const alerts = useAlerts(query.snapshot);
   const openAlerts = alerts.filter(isOpenAlert);
   const { visit, store, promoter, flags } = review;
@@ -102,7 +101,7 @@ function ReviewContent({ review, query }: ReviewContentProps) {
         title={store.name}
         subtitle={t('review.subtitle', { promoter: promoter.fullName, date })}
       />
-      <ScreenScrollView refreshControl={refreshControl} contentContainerStyle={{ paddingBottom }}>
+      <ScreenScrollView refreshControl={refreshControl}>
         <ReviewMap review={review} />
         <OutdatedBanner query={query} />
         <Column gap="md" style={styles.findings}>

@@ -21,7 +21,7 @@ export function SignInScreen() {
 
   return (
     <Screen hasBrandHeader>
-      <ScreenScrollView bounces={false}>
+      <ScreenScrollView bounces={false} contentContainerStyle={styles.content}>
         <SignInHero />
         <Column gap="lg" style={styles.form}>
           <SignInProblem error={form.error} offlineTitle={t('signIn.offline')} />
@@ -50,4 +50,7 @@ export function SignInScreen() {
   );
 }
 
-const styles = StyleSheet.create({ form: { paddingTop: spacing.xxl } });
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.lg },
+  form: { paddingTop: spacing.xxl },
+});

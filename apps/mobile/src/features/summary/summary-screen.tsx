@@ -2,7 +2,6 @@ import { calculateDaySummary, type CalendarDate } from '@field-visit/domain';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { LoadError } from '@/components/error-states';
 import { openOwnVisit } from '@/components/navigation';
 import { SyncBadge } from '@/components/sync-badge';
@@ -16,12 +15,12 @@ import { ActionBar } from '@/ui/action-bar';
 import { BrandBar } from '@/ui/brand-bar';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { AppBar, PageHeader, SummaryHeader } from '@/ui/headers';
+import { AppBar, PageHeader } from '@/ui/headers';
 import { Screen, ScreenScrollView } from '@/ui/screen';
 import { Skeleton, SkeletonRows } from '@/ui/skeleton';
 import { Column } from '@/ui/stack';
+import { SummaryScrollView } from '@/ui/summary-scroll-view';
 import { useIsNarrow } from '@/ui/theme';
-import { GUTTER, spacing } from '@/ui/tokens';
 import { SummaryFigures } from './summary-figures';
 import { Timeline } from './timeline';
 import { UnfinishedVisits } from './unfinished-visits';
@@ -68,22 +67,15 @@ function MissingSummary() {
   );
 }
 
-/** The figures scroll under the title bar, so that a small phone has room for the lists. */
 function SummaryContent({ details }: { details: VisitDetail[] }) {
   const now = useNow(REFRESH_INTERVAL_MS);
   return (
-    // A bounce would open a gap between the title bar and the figures.
-    <ScreenScrollView bounces={false}>
-      <View style={styles.header}>
-        <SummaryHeader>
-          <SummaryFigures summary={calculateDaySummary(details, now)} />
-        </SummaryHeader>
-      </View>
+    <SummaryScrollView summary={<SummaryFigures summary={calculateDaySummary(details, now)} />}>
       <Column gap="md">
         <Timeline details={details} now={now} />
         <UnfinishedVisits details={details} />
       </Column>
-    </ScreenScrollView>
+    </SummaryScrollView>
   );
 }
 
@@ -114,7 +106,3 @@ export function SummaryScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { marginHorizontal: -GUTTER, marginBottom: spacing.sm },
-});

@@ -21,7 +21,7 @@ import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
 import { AppBar, SectionHeader } from '@/ui/headers';
 import { Pill } from '@/ui/pill';
-import { LIST_CONTENT_STYLE, Screen } from '@/ui/screen';
+import { LIST_CONTENT_STYLE, Screen, useContentBottomPadding } from '@/ui/screen';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
@@ -75,6 +75,7 @@ export function SyncQueueScreen() {
   const isSessionExpired = useIsSessionExpired();
   const deferredKinds = useDeferredKinds();
   const today = useToday();
+  const paddingBottom = useContentBottomPadding();
   const [discardCandidate, setDiscardCandidate] = useState<DiscardCandidate | null>(null);
   const retryAll = useAction(syncEngine.retryAll);
   const appBar = {
@@ -135,7 +136,7 @@ export function SyncQueueScreen() {
           </Column>
         }
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={LIST_CONTENT_STYLE}
+        contentContainerStyle={{ ...LIST_CONTENT_STYLE, paddingBottom }}
       />
       {canRetry && !isSessionExpired && (
         <ActionBar>

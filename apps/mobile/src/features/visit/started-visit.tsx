@@ -5,7 +5,6 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { SaveError } from '@/components/error-states';
 import {
   AddMediaTile,
@@ -19,11 +18,12 @@ import type { VisitDetail } from '@/data/plan';
 import { useToday } from '@/data/use-clock';
 import { ActionBar } from '@/ui/action-bar';
 import { Banner } from '@/ui/banner';
-import { AppBar, SectionHeader, SummaryHeader } from '@/ui/headers';
-import { Screen, ScreenScrollView } from '@/ui/screen';
+import { BrandBar } from '@/ui/brand-bar';
+import { AppBar, SectionHeader } from '@/ui/headers';
+import { Screen } from '@/ui/screen';
 import { Column } from '@/ui/stack';
+import { SummaryScrollView } from '@/ui/summary-scroll-view';
 import { Text } from '@/ui/text';
-import { spacing } from '@/ui/tokens';
 import { AttendanceButton } from './attendance-button';
 import { ForgottenCheckOutBanner } from './forgotten-check-out';
 import { LocationProblemBanner, LocationRemedyButton } from './location-problem';
@@ -114,11 +114,10 @@ export function StartedVisit({ detail, flow }: StartedVisitProps) {
   const isCancelled = visit.status === 'cancelled';
   return (
     <Screen hasBrandHeader>
-      <SummaryHeader>
+      <BrandBar>
         <AppBar title={store.name} subtitle={store.address} trailing={<SyncBadge />} />
-        <PermanenceSummary detail={detail} />
-      </SummaryHeader>
-      <ScreenScrollView contentContainerStyle={styles.content}>
+      </BrandBar>
+      <SummaryScrollView summary={<PermanenceSummary detail={detail} />}>
         <Column gap="sm">
           {flow.forgottenCheckOut && <ForgottenCheckOutBanner {...flow.forgottenCheckOut} />}
           {isCancelled && (
@@ -131,13 +130,9 @@ export function StartedVisit({ detail, flow }: StartedVisitProps) {
         </Column>
         <Tasks detail={detail} />
         <Evidence detail={detail} />
-      </ScreenScrollView>
+      </SummaryScrollView>
       {isOpen && <CheckOutBar detail={detail} flow={flow} />}
       {!isOpen && !isCancelled && visit.planDate === today && <ReentryBar flow={flow} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingTop: spacing.md, paddingBottom: spacing.xxxl },
-});
