@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { SnapshotQuery } from '@/data/use-snapshot';
 import { SectionHeader } from '@/ui/headers';
-import { LIST_CONTENT_STYLE } from '@/ui/screen';
 import { spacing } from '@/ui/tokens';
-import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
+import { LibraryList } from './library-list';
 
 interface Archivable {
   id: string;
@@ -19,7 +18,7 @@ interface ArchivableListProps<Item> {
   renderRow: (record: Item, hasDivider: boolean) => ReactElement;
   describeCount: (count: number) => string;
   emptyState: ReactElement;
-  onRefresh: () => Promise<unknown>;
+  query: SnapshotQuery<unknown>;
 }
 
 /** The active records, then the archived ones under a heading. */
@@ -28,10 +27,9 @@ export function ArchivableList<Item extends Archivable>({
   renderRow,
   describeCount,
   emptyState,
-  onRefresh,
+  query,
 }: ArchivableListProps<Item>) {
   const { t } = useTranslation();
-  const refreshControl = usePullToRefresh(onRefresh);
   const { items, archivedCount } = useMemo(() => {
     const archivedRecords = records.filter((record) => record.archived);
     const listItems: (Item | typeof SECTION_ITEM)[] = records.filter((record) => !record.archived);
@@ -40,7 +38,8 @@ export function ArchivableList<Item extends Archivable>({
   }, [records]);
 
   return (
-    <FlashList
+    <LibraryList
+      query={query}
       data={items}
       keyExtractor={(item) => (item === SECTION_ITEM ? item : item.id)}
       getItemType={(item) => typeof item}
@@ -54,11 +53,6 @@ export function ArchivableList<Item extends Archivable>({
         )
       }
       ListEmptyComponent={emptyState}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={LIST_CONTENT_STYLE}
     />
   );
 }

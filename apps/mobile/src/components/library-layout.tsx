@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ComponentProps, PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { SnapshotQuery } from '@/data/use-snapshot';
 import { PageHeader } from '@/ui/headers';
 import { SegmentedControl } from '@/ui/option-group';
 import { Screen } from '@/ui/screen';
@@ -9,6 +10,7 @@ import { SearchField } from '@/ui/search-field';
 import { Column } from '@/ui/stack';
 import { GUTTER, spacing } from '@/ui/tokens';
 import { ProfileButton } from './profile-button';
+import { SnapshotPlaceholder } from './snapshot-placeholder';
 
 const SECTIONS = ['stores', 'surveys', 'products'] as const;
 type LibrarySection = (typeof SECTIONS)[number];
@@ -21,15 +23,19 @@ const SECTION_PATHS: Record<LibrarySection, string> = {
 
 interface LibraryLayoutProps {
   section: LibrarySection;
+  query: SnapshotQuery<unknown>;
+  errorTitle: string;
   /** The section's counts, such as "148 stores, 4 chains". */
   overline: string;
   /** Omit while there is nothing to search. */
   search?: ComponentProps<typeof SearchField>;
 }
 
-/** The whole `Screen` of a Library section. `children` are its list and its `ActionBar`. */
+/** The `Screen` of a Library section. `children`, its list and `ActionBar`, need a snapshot. */
 export function LibraryLayout({
   section,
+  query,
+  errorTitle,
   overline,
   search,
   children,
@@ -37,7 +43,11 @@ export function LibraryLayout({
   const { t } = useTranslation();
   return (
     <Screen>
-      <PageHeader overline={overline} title={t('library.title')} trailing={<ProfileButton />} />
+      <PageHeader
+        overline={query.snapshot ? overline : t(`library.section.${section}`)}
+        title={t('library.title')}
+        trailing={<ProfileButton />}
+      />
       <Column gap="md" style={styles.controls}>
         <SegmentedControl
           label={t('library.title')}
@@ -47,9 +57,9 @@ export function LibraryLayout({
             if (value !== section) router.replace(SECTION_PATHS[value]);
           }}
         />
-        {search && <SearchField {...search} />}
+        {query.snapshot && search && <SearchField {...search} />}
       </Column>
-      {children}
+      {query.snapshot ? children : <SnapshotPlaceholder errorTitle={errorTitle} query={query} />}
     </Screen>
   );
 }

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { VisitDetail } from '@/data/plan';
 import { usePlanQuery, useVisitDetail } from '@/data/plan-provider';
 import { AppBar } from '@/ui/headers';
-import { Screen, ScreenScrollView } from '@/ui/screen';
-import { Skeleton, SkeletonRows } from '@/ui/skeleton';
-import { LoadError } from './error-states';
+import { Screen } from '@/ui/screen';
 import { MessageScreen } from './message-screen';
+import { SnapshotPlaceholder } from './snapshot-placeholder';
 
 function MissingVisit() {
   const { t } = useTranslation();
@@ -28,15 +27,7 @@ function MissingVisit() {
   return (
     <Screen>
       <AppBar {...appBar} />
-      {query.error ? (
-        <LoadError title={t('today.errorTitle')} query={query} />
-      ) : (
-        <ScreenScrollView>
-          <Skeleton>
-            <SkeletonRows count={5} />
-          </Skeleton>
-        </ScreenScrollView>
-      )}
+      <SnapshotPlaceholder errorTitle={t('today.errorTitle')} query={query} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
-import { LoadError } from '@/components/error-states';
+import { SnapshotPlaceholder } from '@/components/snapshot-placeholder';
 import { markNotificationsRead } from '@/data/actions/notifications';
 import { useUserRuntime } from '@/data/contexts';
 import { useNotifications } from '@/data/notifications';
@@ -8,8 +8,7 @@ import { useAction } from '@/data/use-action';
 import { IconButton } from '@/ui/button';
 import { PageHeader } from '@/ui/headers';
 import { Pill } from '@/ui/pill';
-import { Screen, ScreenScrollView } from '@/ui/screen';
-import { Skeleton, SkeletonRows } from '@/ui/skeleton';
+import { Screen } from '@/ui/screen';
 import { useIsNarrow } from '@/ui/theme';
 import { NotificationList } from './notification-list';
 
@@ -30,15 +29,7 @@ export function NotificationsScreen() {
     return (
       <Screen>
         <PageHeader overline={t('tabs.inbox')} title={t('notifications.title')} />
-        {query.error ? (
-          <LoadError title={t('notifications.errorTitle')} query={query} />
-        ) : (
-          <ScreenScrollView>
-            <Skeleton>
-              <SkeletonRows count={6} />
-            </Skeleton>
-          </ScreenScrollView>
-        )}
+        <SnapshotPlaceholder errorTitle={t('notifications.errorTitle')} query={query} />
       </Screen>
     );
   }

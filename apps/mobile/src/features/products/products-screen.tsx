@@ -12,7 +12,6 @@ import { ArchivableList } from '@/components/archivable-list';
 import { LibraryLayout } from '@/components/library-layout';
 import { openImport } from '@/components/navigation';
 import { describeProduct, getProductSearchText } from '@/components/product-texts';
-import { SnapshotPlaceholder } from '@/components/snapshot-placeholder';
 import { useSearch } from '@/components/use-search';
 import { useUnsentStatus } from '@/components/use-unsent-status';
 import { useProducts } from '@/data/products';
@@ -44,19 +43,14 @@ export function ProductsScreen() {
   const [searchText, setSearchText] = useState('');
   const matchingProducts = useSearch(products, getProductSearchText, searchText);
 
-  if (!query.snapshot) {
-    return (
-      <LibraryLayout section="products" overline={t('products.overline')}>
-        <SnapshotPlaceholder query={query} errorTitle={t('products.loadFailed')} />
-      </LibraryLayout>
-    );
-  }
   const isEmpty = products.length === 0;
   const describeCount = (count: number) => t('products.count', { count });
   const search = { label: t('products.search'), value: searchText, onChange: setSearchText };
   return (
     <LibraryLayout
       section="products"
+      query={query}
+      errorTitle={t('products.loadFailed')}
       overline={describeCount(products.filter((product) => !product.archived).length)}
       search={isEmpty ? undefined : search}
     >
@@ -73,7 +67,7 @@ export function ProductsScreen() {
             message={t(isEmpty ? 'products.emptyMessage' : 'products.noMatchMessage')}
           />
         }
-        onRefresh={query.refetch}
+        query={query}
       />
       <ActionBar>
         <ButtonRow emphasis="last">

@@ -2,8 +2,8 @@ import { calculateDaySummary, type CalendarDate } from '@field-visit/domain';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import { useTranslation } from 'react-i18next';
-import { LoadError } from '@/components/error-states';
 import { openOwnVisit } from '@/components/navigation';
+import { SnapshotPlaceholder } from '@/components/snapshot-placeholder';
 import { SyncBadge } from '@/components/sync-badge';
 import { useSession } from '@/data/contexts';
 import { buildDayPlan } from '@/data/day-plan';
@@ -17,7 +17,6 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { AppBar, PageHeader } from '@/ui/headers';
 import { Screen, ScreenScrollView } from '@/ui/screen';
-import { Skeleton, SkeletonRows } from '@/ui/skeleton';
 import { Column } from '@/ui/stack';
 import { SummaryScrollView } from '@/ui/summary-scroll-view';
 import { useIsNarrow } from '@/ui/theme';
@@ -47,22 +46,15 @@ function TitleBar({ today }: { today: CalendarDate }) {
 function MissingSummary() {
   const { t } = useTranslation();
   const query = usePlanQuery();
-  if (!query.snapshot && query.error) {
-    return <LoadError title={t('today.errorTitle')} query={query} />;
-  }
+  if (!query.snapshot)
+    return <SnapshotPlaceholder errorTitle={t('today.errorTitle')} query={query} />;
   return (
     <ScreenScrollView>
-      {query.snapshot ? (
-        <EmptyState
-          icon={ChartPie}
-          title={t('summary.emptyTitle')}
-          message={t('summary.emptyMessage')}
-        />
-      ) : (
-        <Skeleton>
-          <SkeletonRows count={6} />
-        </Skeleton>
-      )}
+      <EmptyState
+        icon={ChartPie}
+        title={t('summary.emptyTitle')}
+        message={t('summary.emptyMessage')}
+      />
     </ScreenScrollView>
   );
 }

@@ -12,7 +12,6 @@ import { useTranslation } from 'react-i18next';
 import { ArchivableList } from '@/components/archivable-list';
 import { SaveError } from '@/components/error-states';
 import { LibraryLayout } from '@/components/library-layout';
-import { SnapshotPlaceholder } from '@/components/snapshot-placeholder';
 import { useSearch } from '@/components/use-search';
 import { saveTemplate } from '@/data/actions/catalog';
 import { useUserRuntime } from '@/data/contexts';
@@ -60,19 +59,14 @@ export function TemplatesScreen() {
     ];
   }
 
-  if (!query.snapshot) {
-    return (
-      <LibraryLayout section="surveys" overline={t('templates.overline')}>
-        <SnapshotPlaceholder query={query} errorTitle={t('templates.loadFailed')} />
-      </LibraryLayout>
-    );
-  }
   const isEmpty = templates.length === 0;
   const activeCount = templates.filter((template) => !template.archived).length;
   const search = { label: t('templates.search'), value: searchText, onChange: setSearchText };
   return (
     <LibraryLayout
       section="surveys"
+      query={query}
+      errorTitle={t('templates.loadFailed')}
       overline={t('templates.activeCount', { count: activeCount })}
       search={isEmpty ? undefined : search}
     >
@@ -89,7 +83,7 @@ export function TemplatesScreen() {
             message={t(isEmpty ? 'templates.emptyMessage' : 'templates.noMatchMessage')}
           />
         }
-        onRefresh={query.refetch}
+        query={query}
       />
       <ActionBar>
         <SaveError error={toggleArchived.error} />

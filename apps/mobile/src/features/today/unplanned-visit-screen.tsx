@@ -7,7 +7,8 @@ import Store from 'lucide-react-native/icons/store';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LoadError, SaveError } from '@/components/error-states';
+import { SaveError } from '@/components/error-states';
+import { SnapshotPlaceholder } from '@/components/snapshot-placeholder';
 import { useSearch } from '@/components/use-search';
 import { saveUnplannedVisit } from '@/data/actions/unplanned-visits';
 import { useUserRuntime } from '@/data/contexts';
@@ -24,7 +25,6 @@ import { EmptyState } from '@/ui/empty-state';
 import { AppBar, SectionHeader } from '@/ui/headers';
 import { LIST_CONTENT_STYLE, Screen, ScreenScrollView } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
-import { Skeleton, SkeletonRows } from '@/ui/skeleton';
 import { GUTTER, spacing } from '@/ui/tokens';
 
 function getSearchText({ store }: StoreOption): string {
@@ -123,21 +123,15 @@ function UnplannedVisitContent() {
       <StorePicker options={options} orderLabel={isLocating ? t('location.locating') : order} />
     );
   }
-  if (!query.snapshot && query.error)
-    return <LoadError title={t('today.errorTitle')} query={query} />;
+  if (!query.snapshot)
+    return <SnapshotPlaceholder errorTitle={t('today.errorTitle')} query={query} />;
   return (
     <ScreenScrollView>
-      {query.snapshot ? (
-        <EmptyState
-          icon={Store}
-          title={t('unplannedVisit.emptyTitle')}
-          message={t('unplannedVisit.emptyMessage')}
-        />
-      ) : (
-        <Skeleton>
-          <SkeletonRows count={6} />
-        </Skeleton>
-      )}
+      <EmptyState
+        icon={Store}
+        title={t('unplannedVisit.emptyTitle')}
+        message={t('unplannedVisit.emptyMessage')}
+      />
     </ScreenScrollView>
   );
 }
