@@ -1,9 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ServerOff from 'lucide-react-native/icons/server-off';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { SnapshotQuery } from '@/data/use-snapshot';
+import { useIsOnline } from '@/data/use-sync-status';
 import { useFormat } from '@/i18n/use-format';
 import { ActionBar } from '@/ui/action-bar';
 import { Banner } from '@/ui/banner';
@@ -13,7 +16,9 @@ import { Icon } from '@/ui/icon';
 import { ScreenScrollView } from '@/ui/screen';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { spacing } from '@/ui/tokens';
 import { describeRequestError } from './describe-failure';
+import { SessionBanner } from './session-banner';
 
 export function RetryBar({ onRetry, isLoading }: { onRetry: () => unknown; isLoading?: boolean }) {
   const { t } = useTranslation();
@@ -38,11 +43,13 @@ interface LoadErrorProps {
 export function LoadError({ title, query }: LoadErrorProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
+  const isOnline = useIsOnline();
   const message = query.error ? describeRequestError(t, query.error) : undefined;
   return (
     <>
       <ScreenScrollView>
-        <EmptyState icon={ServerOff} title={title} message={message}>
+        <SessionBanner style={styles.banner} />
+        <EmptyState icon={isOnline ? ServerOff : CloudOff} title={title} message={message}>
           <Row gap="sm">
             <Icon source={Clock} size={16} color="textSecondary" />
             <Text variant="bodySmall" color="textSecondary">
@@ -69,3 +76,5 @@ export function SaveError({ error }: { error: Error | null }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ banner: { marginTop: spacing.lg } });

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/data/use-clock';
 import type { SnapshotQuery } from '@/data/use-snapshot';
-import { useIsOnline } from '@/data/use-sync-status';
+import { useIsOnline, useIsSessionExpired } from '@/data/use-sync-status';
 import { useFormat } from '@/i18n/use-format';
 import { Banner } from '@/ui/banner';
 import { spacing } from '@/ui/tokens';
+import { SessionBanner } from './session-banner';
 
 /** Says how old the shown data is, while it cannot be refreshed. Otherwise it renders nothing. */
 export function OutdatedBanner({ query: { snapshot, error } }: { query: SnapshotQuery<unknown> }) {
@@ -15,6 +16,8 @@ export function OutdatedBanner({ query: { snapshot, error } }: { query: Snapshot
   const { formatDateTime } = useFormat();
   const today = useToday();
   const isOnline = useIsOnline();
+  const isSessionExpired = useIsSessionExpired();
+  if (isSessionExpired) return <SessionBanner style={styles.banner} />;
   if (!snapshot || (isOnline && !error)) return null;
   return (
     <View style={styles.banner}>

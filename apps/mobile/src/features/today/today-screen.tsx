@@ -3,11 +3,9 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { LoadError } from '@/components/error-states';
 import { openOwnVisit } from '@/components/navigation';
 import { ProfileButton } from '@/components/profile-button';
-import { SessionBanner } from '@/components/session-banner';
 import { SyncBadge } from '@/components/sync-badge';
 import { useSession } from '@/data/contexts';
 import { buildDayPlan, type DayPlan } from '@/data/day-plan';
@@ -18,7 +16,6 @@ import { ActionBar } from '@/ui/action-bar';
 import { Button, type ButtonProps } from '@/ui/button';
 import { PageHeader } from '@/ui/headers';
 import { Screen, ScreenScrollView } from '@/ui/screen';
-import { GUTTER, spacing } from '@/ui/tokens';
 import { WeekStrip } from '@/ui/week-strip';
 import { DayList } from './day-list';
 import { TodaySkeleton } from './today-skeleton';
@@ -61,14 +58,7 @@ function DayContent(props: DayProps) {
   const primaryAction = usePrimaryAction(dayPlan, props);
   const hasNoData = query.snapshot === null && visits.length === 0;
 
-  if (hasNoData && query.error) {
-    return (
-      <>
-        <SessionBanner style={styles.banner} />
-        <LoadError title={t('today.errorTitle')} query={query} />
-      </>
-    );
-  }
+  if (hasNoData && query.error) return <LoadError title={t('today.errorTitle')} query={query} />;
   if (hasNoData) {
     return (
       <>
@@ -130,5 +120,3 @@ export function TodayScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ banner: { marginTop: spacing.lg, marginHorizontal: GUTTER } });
