@@ -19,6 +19,7 @@ import { Screen, ScreenScrollView } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { TextField, type TextFieldProps } from '@/ui/text-field';
 import { spacing } from '@/ui/tokens';
+import { useInputOrder } from '@/ui/use-input-order';
 import { listProductErrors } from './product-errors';
 
 const FIELD_NAMES = ['name', 'brand', 'code', 'barcode'] as const;
@@ -45,6 +46,7 @@ export function ProductEditor({ product }: { product?: Product }) {
   const [draft, setDraft] = useState(baseProduct);
   const [errors, setErrors] = useState(new Map<string, string>());
   const [isSaved, setIsSaved] = useState(false);
+  const { focusInput, getOrderProps } = useInputOrder(FIELD_NAMES);
   const { archived: isArchived } = baseProduct;
   const hasChanges = FIELD_NAMES.some((name) => (draft[name] ?? '') !== (baseProduct[name] ?? ''));
 
@@ -52,6 +54,8 @@ export function ProductEditor({ product }: { product?: Product }) {
     const record = { ...draft, ...toQuestionProduct(draft), archived };
     const recordErrors = listProductErrors(t, record, products);
     setErrors(recordErrors);
+    const invalidName = FIELD_NAMES.find((name) => recordErrors.has(name));
+    if (invalidName) focusInput(invalidName);
     if (recordErrors.size > 0) return playHaptic('error');
     await saveProduct(localStore, record, product ? baseProduct.updatedAt : null);
     playHaptic('success');
@@ -65,7 +69,7 @@ export function ProductEditor({ product }: { product?: Product }) {
       value: draft[name] ?? '',
       error: errors.get(name),
       autoCorrect: false,
-      returnKeyType: 'done',
+      ...getOrderProps(name),
       onChangeText: (text) => {
         setDraft({ ...draft, [name]: text });
         setErrors(new Map([...errors].filter(([field]) => field !== name)));

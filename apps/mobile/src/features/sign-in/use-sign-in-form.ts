@@ -5,6 +5,7 @@ import { describePasswordFailure } from '@/components/describe-password-failure'
 import { useRuntime } from '@/data/contexts';
 import { useAction } from '@/data/use-action';
 import type { ButtonProps } from '@/ui/button';
+import { playHaptic } from '@/ui/haptics';
 import type { TextFieldProps } from '@/ui/text-field';
 
 /** The password field and the button that sign `username` in. */
@@ -19,7 +20,8 @@ export function useSignInForm(username: string) {
 
   function submitCredentials(): void {
     setHasSubmitted(true);
-    if (!isUsernameBlank && password !== '') signIn(username, password);
+    if (isUsernameBlank || password === '') playHaptic('error');
+    else signIn(username, password);
   }
 
   const passwordProps: TextFieldProps = {

@@ -1,11 +1,11 @@
 import type { Store } from '@field-visit/domain';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 import { savePlanEdits } from '@/data/actions/plan-edits';
 import { useUserRuntime } from '@/data/contexts';
 import { useAction } from '@/data/use-action';
 import { playHaptic } from '@/ui/haptics';
+import { useInputOrder } from '@/ui/use-input-order';
 import { createStoreDraft, listDraftErrors, toStoreFields, type StoreDraft } from './store-draft';
 
 /** In screen order. */
@@ -18,7 +18,7 @@ export function useStoreForm(store: Store | undefined, otherStores: Store[], onS
   const { localStore, services, userId } = useUserRuntime();
   const [draft, setDraft] = useState(() => createStoreDraft(store));
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
-  const inputsRef = useRef(new Map<InputName, TextInput | null>());
+  const { focusInput, getOrderProps } = useInputOrder(INPUT_NAMES);
   const errors = hasTriedToSave ? listDraftErrors(t, draft, otherStores) : undefined;
 
   const save = useAction(async () => {
@@ -27,7 +27,7 @@ export function useStoreForm(store: Store | undefined, otherStores: Store[], onS
     const invalidName = INPUT_NAMES.find((name) => currentErrors.has(name));
     if (invalidName || !draft.pin) {
       playHaptic('error');
-      inputsRef.current.get(invalidName ?? 'pin')?.focus();
+      focusInput(invalidName ?? 'pin');
       return;
     }
     const now = services.clock.getNow().toISOString();
@@ -41,6 +41,7 @@ export function useStoreForm(store: Store | undefined, otherStores: Store[], onS
     const record = { ...identity, ...toStoreFields(draft), ...draft.pin };
     const baseUpdatedAt = store?.updatedAt ?? null;
     await savePlanEdits(localStore, [{ table: 'stores', op: 'upsert', record, baseUpdatedAt }]);
+    playHaptic('success');
     onSaved();
   });
 
@@ -52,7 +53,7 @@ export function useStoreForm(store: Store | undefined, otherStores: Store[], onS
       setDraft((previousDraft) => ({ ...previousDraft, ...changes })),
     getInputProps: (name: InputName) => ({
       error: errors?.get(name),
-      ref: (input: TextInput | null) => void inputsRef.current.set(name, input),
+      ...getOrderProps(name),
     }),
   };
 }

@@ -7,6 +7,7 @@ import { useSearch } from '@/components/use-search';
 import { useUserRuntime } from '@/data/contexts';
 import { TextButton } from '@/ui/button';
 import { SectionHeader } from '@/ui/headers';
+import { ScreenScrollView } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
 import { Text } from '@/ui/text';
 import { GUTTER, spacing } from '@/ui/tokens';
@@ -113,9 +114,8 @@ export function TeamList({ summary, banner, attentionItems, promoters, ...dates 
         </>
       }
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={ScreenScrollView}
       keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
       contentContainerStyle={styles.content}
       refreshControl={refreshControl}
     />
@@ -123,7 +123,7 @@ export function TeamList({ summary, banner, attentionItems, promoters, ...dates 
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.lg },
+  content: { paddingHorizontal: 0 },
   gutters: { paddingHorizontal: GUTTER },
   section: { paddingTop: spacing.sm },
   noMatches: { paddingVertical: spacing.xxl },
