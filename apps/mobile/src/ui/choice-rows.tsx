@@ -8,7 +8,7 @@ import { radii } from './tokens';
 
 interface ChoiceRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'value' | 'action' | 'hasDivider'
+  'title' | 'subtitle' | 'value' | 'action' | 'hasDivider' | 'disabled'
 > {
   isChecked: boolean;
   onPress: () => void;

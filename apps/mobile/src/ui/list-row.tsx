@@ -8,7 +8,7 @@ import { useHasLargeText, useTheme } from './theme';
 import { GUTTER, MIN_TARGET_SIZE, spacing } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
-export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
+export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
   title: string;
   titleColor?: ColorName;
   isStruckThrough?: boolean;

@@ -26,7 +26,17 @@ export interface OptionsProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-export function RadioList<Value>({ label, options, value, onSelect }: OptionsProps<Value>) {
+interface RadioListProps<Value> extends OptionsProps<Value> {
+  isDisabled?: boolean;
+}
+
+export function RadioList<Value>({
+  label,
+  options,
+  value,
+  isDisabled,
+  onSelect,
+}: RadioListProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label}>
       {options.map((option, index) => (
@@ -35,6 +45,7 @@ export function RadioList<Value>({ label, options, value, onSelect }: OptionsPro
           title={option.label}
           isChecked={option.value === value}
           hasDivider={index > 0}
+          disabled={isDisabled}
           onPress={() => onSelect(option.value)}
         />
       ))}
@@ -43,8 +54,8 @@ export function RadioList<Value>({ label, options, value, onSelect }: OptionsPro
 }
 
 /** Buttons side by side, or radio rows when there are many options or long ones. */
-export function OptionGroup<Value>(props: OptionsProps<Value> & { isInvalid?: boolean }) {
-  const { label, options, value, onSelect, isInvalid = false } = props;
+export function OptionGroup<Value>(props: RadioListProps<Value> & { isInvalid?: boolean }) {
+  const { label, options, value, onSelect, isDisabled, isInvalid = false } = props;
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
   const longestLength = Math.max(...options.map((option) => option.label.length));
@@ -64,6 +75,7 @@ export function OptionGroup<Value>(props: OptionsProps<Value> & { isInvalid?: bo
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
+            disabled={isDisabled}
             fill={isSelected ? 'selected' : 'background'}
             onPress={() => {
               playHaptic('selection');

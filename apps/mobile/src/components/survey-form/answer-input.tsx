@@ -69,6 +69,7 @@ export function AnswerInput(props: AnswerInputProps) {
       options={options}
       value={value}
       isInvalid={isInvalid}
+      isDisabled={isReadOnly}
       // Selecting an optional answer again clears it.
       onSelect={(selected) => form.setValue(id, selected === value && !required ? '' : selected)}
     />

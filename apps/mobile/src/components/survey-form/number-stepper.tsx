@@ -2,11 +2,12 @@ import { formatTypedNumber, parseTypedNumber } from '@field-visit/domain';
 import Diff from 'lucide-react-native/icons/diff';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/ui/button';
 import { playHaptic } from '@/ui/haptics';
-import { Icon, type IconSource } from '@/ui/icon';
+import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/stack';
 import { TextField, type TextFieldProps } from '@/ui/text-field';
 import { radii } from '@/ui/tokens';
@@ -23,19 +24,12 @@ interface NumberStepperProps extends TextFieldProps {
   max: number | null;
 }
 
-function StepButton({
-  icon,
-  label,
-  onPress,
-}: {
-  icon: IconSource;
-  label: string;
-  onPress: () => void;
-}) {
+function StepButton({ icon, label, isDisabled, onPress }: ComponentProps<typeof IconButton>) {
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
+      disabled={isDisabled}
       fill="surface"
       pressedFill="border"
       style={styles.button}
@@ -47,7 +41,7 @@ function StepButton({
 
 export function NumberStepper({ min, max, ...fieldProps }: NumberStepperProps) {
   const { t } = useTranslation();
-  const { label, value, onChangeText } = fieldProps;
+  const { label, value, readOnly, onChangeText } = fieldProps;
 
   function stepBy(delta: number): void {
     const parsedNumber = parseTypedNumber(value);
@@ -61,17 +55,28 @@ export function NumberStepper({ min, max, ...fieldProps }: NumberStepperProps) {
   const signButton = min !== null && min < 0 && (
     <IconButton
       icon={Diff}
+      isDisabled={readOnly}
       label={t('survey.toggleSign')}
       onPress={() => onChangeText(value.startsWith('-') ? value.slice(1) : `-${value}`)}
     />
   );
   return (
     <Row gap="sm" align="stretch">
-      <StepButton icon={Minus} label={t('survey.decrease', { label })} onPress={() => stepBy(-1)} />
+      <StepButton
+        icon={Minus}
+        isDisabled={readOnly}
+        label={t('survey.decrease', { label })}
+        onPress={() => stepBy(-1)}
+      />
       <Column isFlexible>
         <TextField {...fieldProps} inputMode="decimal" suffix={signButton} style={styles.input} />
       </Column>
-      <StepButton icon={Plus} label={t('survey.increase', { label })} onPress={() => stepBy(1)} />
+      <StepButton
+        icon={Plus}
+        isDisabled={readOnly}
+        label={t('survey.increase', { label })}
+        onPress={() => stepBy(1)}
+      />
     </Row>
   );
 }

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
 import { FieldError } from '@/ui/field';
 import { Column, Row } from '@/ui/stack';
@@ -38,7 +38,7 @@ export const QuestionField = memo(function QuestionField({
   number,
   ...inputProps
 }: QuestionFieldProps) {
-  const { form, question, isReadOnly } = inputProps;
+  const { form, question } = inputProps;
   const { t } = useTranslation();
   const formatters = useFormat();
   const { value, problem, inputRef } = useField(form, question.id);
@@ -47,14 +47,13 @@ export const QuestionField = memo(function QuestionField({
     <>
       <QuestionHeading question={question} number={number} />
       <Column gap="sm" style={styles.answer}>
-        <View style={isReadOnly && question.type !== 'photo' && styles.inert}>
-          <AnswerInput
-            {...inputProps}
-            value={value}
-            isInvalid={problem !== undefined}
-            inputRef={inputRef}
-          />
-        </View>
+        <AnswerInput
+          {...inputProps}
+          value={value}
+          isInvalid={problem !== undefined}
+          inputRef={inputRef}
+        />
+
         <FieldError message={problem && describeProblem(t, formatters, question, problem)} />
       </Column>
     </>
@@ -66,5 +65,4 @@ const styles = StyleSheet.create({
   answer: { paddingHorizontal: GUTTER },
   label: { flex: 1 },
   constraints: { maxWidth: '40%', textAlign: 'right' },
-  inert: { pointerEvents: 'none' },
 });
