@@ -4,6 +4,7 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { describeTemplateContent } from '@/components/template-texts';
 import { CheckboxRow } from '@/ui/choice-rows';
 import { FieldError } from '@/ui/field';
 import { SectionHeader } from '@/ui/headers';
@@ -59,13 +60,10 @@ export function TemplateFields({ templates, value, error, onChange }: TemplateFi
     .filter(({ id, archived }) => !archived || initialIds.includes(id))
     .sort((first, second) => first.title.localeCompare(second.title));
 
-  function renderTemplate({ id, title, kind, questions }: SurveyTemplate, index: number) {
+  function renderTemplate(template: SurveyTemplate, index: number) {
+    const { id, title } = template;
     const isSelected = templateIds.includes(id);
     const isRequired = requiredTemplateIds.includes(id);
-    const summary =
-      kind === 'web'
-        ? t('assignments.webSurvey')
-        : t('common.questionCount', { count: questions.length });
     const toggleRequired = () =>
       onChange({
         templateIds,
@@ -75,7 +73,7 @@ export function TemplateFields({ templates, value, error, onChange }: TemplateFi
       <CheckboxRow
         key={id}
         title={title}
-        value={isSelected ? undefined : summary}
+        value={isSelected ? undefined : describeTemplateContent(t, template)}
         isChecked={isSelected}
         hasDivider={index > 0}
         action={

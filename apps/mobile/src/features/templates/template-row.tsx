@@ -1,21 +1,14 @@
-import { listDistinct, type SurveyTemplate } from '@field-visit/domain';
-import type { TFunction } from 'i18next';
+import { type SurveyTemplate } from '@field-visit/domain';
 import Archive from 'lucide-react-native/icons/archive';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { getTemplateIcon } from '@/components/template-icon';
+import { describeTemplateContent } from '@/components/template-texts';
 import { useUnsentStatus } from '@/components/use-unsent-status';
 import { IconButton } from '@/ui/button';
 import { IconTile } from '@/ui/icon-tile';
 import { ListRow } from '@/ui/list-row';
 import { openTemplate } from './navigation';
-
-function describeContent(t: TFunction, { kind, questions }: SurveyTemplate): string {
-  if (kind === 'web') return t('templates.webSurvey');
-  const productIds = questions.flatMap(({ products }) => products ?? []).map(({ id }) => id);
-  if (productIds.length > 0) return t('products.count', { count: listDistinct(productIds).length });
-  return t('common.questionCount', { count: questions.length });
-}
 
 interface TemplateRowProps {
   template: SurveyTemplate;
@@ -27,7 +20,7 @@ export function TemplateRow({ template, hasDivider, onOpenMenu }: TemplateRowPro
   const { t } = useTranslation();
   const { id, title, version, archived } = template;
   const unsentStatus = useUnsentStatus('survey_templates', id);
-  const content = describeContent(t, template);
+  const content = describeTemplateContent(t, template);
   return (
     <ListRow
       title={title}

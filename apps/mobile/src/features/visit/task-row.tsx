@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { openSurvey } from '@/components/navigation';
 import { getStatus } from '@/components/statuses';
 import { getTemplateIcon } from '@/components/template-icon';
+import { describeTemplateContent } from '@/components/template-texts';
 import { useLocalState } from '@/data/contexts';
 import type { VisitDetail } from '@/data/plan';
 import { usePlan } from '@/data/plan-provider';
@@ -48,9 +49,7 @@ function useTaskProgress({ detail, template: latestTemplate }: TaskRowProps): {
     return { status: getStatus(t, 'draft'), progress };
   }
   const progress =
-    template.kind === 'web'
-      ? t('visit.webSurvey')
-      : t('common.questionCount', { count: questions.length });
+    template.kind === 'web' ? t('visit.webSurvey') : describeTemplateContent(t, template);
   return { status: getStatus(t, 'pending'), progress };
 }
 
