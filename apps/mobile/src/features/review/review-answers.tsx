@@ -3,7 +3,6 @@ import {
   findAnswer,
   isBlankAnswer,
   listVisibleQuestions,
-  type Answers,
   type Question,
   type SurveyResponse,
   type VisitReview,
@@ -23,6 +22,7 @@ import {
 } from './answer-texts';
 import { ProductTable } from './product-table';
 import { ReviewFiles } from './review-files';
+import { WebAnswers } from './web-answers';
 
 interface QuestionAnswerProps {
   review: VisitReview;
@@ -60,27 +60,6 @@ function QuestionAnswer({ review, response, question }: QuestionAnswerProps) {
       isZeroSales={question.zeroSalesFlag && answer === 0}
     />
   );
-}
-
-function WebAnswers({ answers }: { answers: Answers }) {
-  const { t } = useTranslation();
-  const formatAnswer = useAnswerFormat();
-  const pairs = flattenWebAnswers(answers);
-  if (pairs.length === 0) {
-    return (
-      <Text variant="bodySmall" color="textSecondary">
-        {t('review.noWebAnswers')}
-      </Text>
-    );
-  }
-  return pairs.map(([path, answer], index) => (
-    <AnswerRow
-      key={index}
-      label={path.join(' › ')}
-      text={formatAnswer(answer)}
-      isBlank={isBlankAnswer(answer)}
-    />
-  ));
 }
 
 function SubmissionSection({ review, response, template }: Submission & { review: VisitReview }) {

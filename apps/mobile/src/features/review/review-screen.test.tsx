@@ -100,6 +100,15 @@ it("shows a web survey's nested answers", async () => {
   expect(screen.getByLabelText('display › facings, 6')).toBeOnTheScreen();
 });
 
+it("shows a web survey's data URL as an image", async () => {
+  const template = { kind: 'web', webUrl: 'https://surveys.example/promo', questions: [] };
+  const uri = 'data:image/png;base64,iVBORw0KGgo=';
+
+  await renderReview(await createAnsweredVisit(template, { shelf: uri }));
+
+  expect(screen.getByLabelText('shelf')).toHaveProp('source', [{ uri }]);
+});
+
 it('shows a photo that has not arrived as pending', async () => {
   const questions = [buildQuestion({ id: 'shelf', type: 'photo' })];
 
