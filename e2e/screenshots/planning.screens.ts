@@ -1,12 +1,14 @@
 import { seedRecurringAssignments } from '../../apps/server/dev/demo/recurring-assignments';
 import { createSignedInUser } from '../../apps/server/test/factories';
 import { getDateFromToday } from '../../apps/server/test/recurring-assignments';
+import { showOnlyDemoLibrary } from '../support/demo-library';
 import { createDemoDay, defineScreens } from '../support/screenshots';
 
 async function openPlan(phone) {
   const { api, supervisor, promoter } = await createDemoDay();
   await createSignedInUser(api, { supervisor: supervisor.username, fullName: 'Iván Robles' });
   await seedRecurringAssignments(supervisor, { id: promoter.id, index: 1 }, getDateFromToday(3));
+  await showOnlyDemoLibrary(phone);
   await phone.signIn(supervisor);
   await phone.tap('Plan', 'tab');
   await phone.waitForText(/visits this week/);

@@ -1,7 +1,9 @@
+import { showOnlyDemoLibrary } from '../support/demo-library';
 import { createDemoDay, defineScreens } from '../support/screenshots';
 
 defineScreens('stores', async (phone, capture) => {
   const { supervisor } = await createDemoDay();
+  await showOnlyDemoLibrary(phone);
   await phone.signIn(supervisor);
   await phone.tap('Library', 'tab');
   await phone.waitForText('Alba Roma Norte');

@@ -1,9 +1,11 @@
 import { createTeam } from '../../apps/server/test/factories';
+import { showOnlyDemoLibrary } from '../support/demo-library';
 import { connectToApi } from '../support/phone';
 import { defineScreens } from '../support/screenshots';
 
 async function openLibrarySection(phone, section) {
   const { supervisor } = await createTeam(connectToApi());
+  await showOnlyDemoLibrary(phone);
   await phone.signIn(supervisor);
   await phone.tap('Library', 'tab');
   await phone.tap(section, 'tab');
