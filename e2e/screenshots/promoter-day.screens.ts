@@ -1,4 +1,5 @@
 import { createTeam } from '../../apps/server/test/factories';
+import { holdRequests } from '../support/held-requests';
 import { connectToApi } from '../support/phone';
 import { createDemoDay, defineScreens } from '../support/screenshots';
 
@@ -16,16 +17,14 @@ defineScreens('sign-in', async (phone, capture) => {
 
 defineScreens('today before the plan arrives', async (phone, capture) => {
   const { promoter } = await createTeam(connectToApi());
-  const heldRoutes = [];
-  await phone.page.route('**/plan?*', (route) => heldRoutes.push(route));
+  const requests = await holdRequests(phone, /^\/plan$/);
   await phone.signIn(promoter);
   await phone.waitForText('Loading your plan…');
   await capture('today-loading');
-  for (const route of heldRoutes)
-    await route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } });
+  await requests.failRequests();
   await phone.waitForText('Couldn’t load your plan');
   await capture('today-error');
-  await phone.page.unroute('**/plan?*');
+  await requests.stopHolding();
   await phone.tap('Try again');
   await phone.waitForText('No stores planned for today.');
   await phone.setConditions({ isAirplaneMode: true });

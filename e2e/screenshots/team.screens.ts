@@ -13,6 +13,7 @@ import {
 import { DEMO_PASSWORD, DEMO_SUPERVISOR } from '../../apps/server/dev/demo/accounts';
 import { assignVisit, createSignedInUser, createTeam } from '../../apps/server/test/factories';
 import { buildMediaFields } from '../../apps/server/test/media';
+import { holdRequests } from '../support/held-requests';
 import { connectToApi } from '../support/phone';
 import { defineScreens } from '../support/screenshots';
 
@@ -96,15 +97,13 @@ defineScreens('team dashboard', async (phone, capture) => {
 
 defineScreens('team before it arrives', async (phone, capture) => {
   const supervisor = await createSignedInUser(connectToApi(), { role: 'supervisor' });
-  const heldRoutes = [];
-  await phone.page.route('**/team/coverage?*', (route) => heldRoutes.push(route));
+  const requests = await holdRequests(phone, /^\/team\/coverage$/);
   await openTeam(phone, supervisor);
   await capture('team-loading');
-  for (const route of heldRoutes)
-    await route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } });
+  await requests.failRequests();
   await phone.waitForText('Couldn’t load your team');
   await capture('team-error');
-  await phone.page.unroute('**/team/coverage?*');
+  await requests.stopHolding();
   await phone.tap('Try again');
   await phone.waitForText('No promoters yet');
   await capture('team-empty');
