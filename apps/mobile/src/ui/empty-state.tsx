@@ -4,8 +4,10 @@ import { Icon, type IconSource } from './icon';
 import { EmptyShelfIllustration } from './illustrations';
 import { Column } from './stack';
 import { Text } from './text';
-import { useTheme } from './theme';
+import { useIsShort, useTheme } from './theme';
 import { radii, spacing } from './tokens';
+
+const TILE_SIZE = 64;
 
 interface EmptyStateProps {
   icon: IconSource;
@@ -13,13 +15,19 @@ interface EmptyStateProps {
   message?: string;
 }
 
-/** Centres itself in the space that it is given. */
+/** Centres itself in the space that it is given. A short screen gets no shelf behind the icon. */
 export function EmptyState({ icon, title, message, children }: PropsWithChildren<EmptyStateProps>) {
   const { colors } = useTheme();
+  const isShort = useIsShort();
   return (
-    <Column gap="sm" align="center" justify="center" style={styles.container}>
-      <View aria-hidden style={styles.illustration}>
-        <EmptyShelfIllustration />
+    <Column
+      gap="sm"
+      align="center"
+      justify="center"
+      style={[styles.container, isShort && styles.shortContainer]}
+    >
+      <View aria-hidden style={[styles.illustration, isShort && styles.shortIllustration]}>
+        {!isShort && <EmptyShelfIllustration />}
         <View
           style={[styles.tile, { backgroundColor: colors.brand, borderColor: colors.background }]}
         >
@@ -41,12 +49,14 @@ export function EmptyState({ icon, title, message, children }: PropsWithChildren
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: spacing.xxl },
+  shortContainer: { paddingVertical: spacing.md },
   illustration: { alignItems: 'center', marginBottom: spacing.md },
+  shortIllustration: { width: TILE_SIZE, height: TILE_SIZE, marginBottom: 0 },
   tile: {
     position: 'absolute',
     bottom: 0,
-    width: 64,
-    height: 64,
+    width: TILE_SIZE,
+    height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 4,

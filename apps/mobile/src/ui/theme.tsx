@@ -4,6 +4,7 @@ import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
 const LARGE_FONT_SCALE = 1.4;
 const MIN_REGULAR_WIDTH = 375;
+const MIN_REGULAR_HEIGHT = 700;
 
 export type ColorScheme = 'light' | 'dark';
 
@@ -71,4 +72,10 @@ export function useHasLargeText(): boolean {
 export function useIsNarrow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;
+}
+
+/** Whether a screen holds fewer lines than a regular phone's, by its height or its text size. */
+export function useIsShort(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < MIN_REGULAR_HEIGHT;
 }

@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { SearchField } from '@/ui/search-field';
+import { useIsShort } from '@/ui/theme';
 import { GUTTER, spacing } from '@/ui/tokens';
 import type { FormStore } from './form-store';
 import { focusFirstMatch } from './product-navigation';
 
-// In a shorter window, the keyboard and the search field together would leave room for one row.
-const MIN_WINDOW_HEIGHT_WHILE_EDITING = 700;
-
 export function ProductSearch({ form, productCount }: { form: FormStore; productCount: number }) {
   const { t } = useTranslation();
-  const isShortWindow = useWindowDimensions().height < MIN_WINDOW_HEIGHT_WHILE_EDITING;
+  const isShort = useIsShort();
   const searchText = useStore(form.state, (state) => state.searchText);
   const isEditing = useStore(form.state, (state) => state.activeFieldKey !== null);
 
-  if (isShortWindow && isEditing && searchText === '') return null;
+  // The keyboard and the search field together would leave room for one row.
+  if (isShort && isEditing && searchText === '') return null;
   return (
     <View style={styles.search}>
       <SearchField

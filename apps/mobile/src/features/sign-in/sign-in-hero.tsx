@@ -4,14 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo, StockedShelfIllustration } from '@/ui/illustrations';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { useTheme } from '@/ui/theme';
+import { useIsShort, useTheme } from '@/ui/theme';
 import { GUTTER, spacing } from '@/ui/tokens';
 
-/** The shelf takes whatever height the form leaves. */
+/** The shelf takes whatever height the form leaves, which on a short screen is too little. */
 export function SignInHero() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  const isShort = useIsShort();
   return (
     <View style={[styles.hero, { backgroundColor: colors.brand, paddingTop: top + spacing.xxl }]}>
       <Column gap="md" style={styles.texts}>
@@ -23,11 +24,13 @@ export function SignInHero() {
         </Row>
         <Text color="onBrandSecondary">{t('signIn.tagline')}</Text>
       </Column>
-      <View aria-hidden style={styles.illustration}>
-        <View style={StyleSheet.absoluteFill}>
-          <StockedShelfIllustration />
+      {!isShort && (
+        <View aria-hidden style={styles.illustration}>
+          <View style={StyleSheet.absoluteFill}>
+            <StockedShelfIllustration />
+          </View>
         </View>
-      </View>
+      )}
     </View>
   );
 }
