@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ColorName } from './colors';
 import { Icon, type IconSource } from './icon';
 import { Text } from './text';
-import { useTheme } from './theme';
+import { useIsNarrow, useTheme } from './theme';
 import { MAP_SHADOW, MIN_TARGET_SIZE, radii, spacing } from './tokens';
 import { Touchable } from './touchable';
 
@@ -37,6 +37,8 @@ export function Button({
   isLoading = false,
 }: ButtonProps) {
   const { colors } = useTheme();
+  // Without its icon, a secondary button still fits beside another on a narrow screen.
+  const isIconHidden = useIsNarrow() && variant !== 'primary';
   const isInactive = isDisabled || isLoading;
   const { fill, pressedFill, content }: Appearance = isInactive
     ? DISABLED_APPEARANCE
@@ -52,7 +54,7 @@ export function Button({
       style={[styles.button, isCompact && styles.compactButton]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {icon && !isLoading && <Icon source={icon} color={content} />}
+      {icon && !isLoading && !isIconHidden && <Icon source={icon} color={content} />}
       <Text
         variant={variant === 'primary' ? 'subheading' : 'bodyStrong'}
         color={content}

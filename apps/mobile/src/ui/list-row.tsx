@@ -4,7 +4,7 @@ import type { ColorName } from './colors';
 import { Column, Row } from './stack';
 import { StatusChip, type Status } from './status-chip';
 import { Text } from './text';
-import { useHasLargeText, useTheme } from './theme';
+import { useHasLargeText, useIsNarrow, useTheme } from './theme';
 import { GUTTER, MIN_TARGET_SIZE, spacing } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -48,6 +48,17 @@ export function ListRow({
 }: PropsWithChildren<ListRowProps>) {
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
+  // Beside a status, a narrow screen would leave the subtitle one word per line.
+  const hasWideSubtitle = useIsNarrow() && !hasLargeText && status !== undefined;
+  const titleText = (
+    <Text
+      variant="bodyStrong"
+      color={titleColor}
+      style={[isStruckThrough && styles.struck, hasWideSubtitle && styles.sharedTitle]}
+    >
+      {title}
+    </Text>
+  );
   const details = (
     <>
       {value !== undefined && (
@@ -63,9 +74,14 @@ export function ListRow({
       <Row gap="md">
         {leading}
         <Column isFlexible align="flex-start">
-          <Text variant="bodyStrong" color={titleColor} style={isStruckThrough && styles.struck}>
-            {title}
-          </Text>
+          {hasWideSubtitle ? (
+            <Row style={styles.titleLine}>
+              {titleText}
+              {details}
+            </Row>
+          ) : (
+            titleText
+          )}
           {subtitle !== undefined && (
             <Text variant="bodySmall" color={subtitleColor}>
               {subtitle}
@@ -73,7 +89,7 @@ export function ListRow({
           )}
           {hasLargeText && details}
         </Column>
-        {!hasLargeText && details}
+        {!hasLargeText && !hasWideSubtitle && details}
         {trailing}
       </Row>
       {children}
@@ -130,6 +146,8 @@ const styles = StyleSheet.create({
   bleedRight: { marginRight: -GUTTER, paddingRight: GUTTER },
   action: { marginRight: -spacing.md },
   value: { maxWidth: '50%', textAlign: 'right' },
+  titleLine: { alignSelf: 'stretch', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 2 },
+  sharedTitle: { flexGrow: 1, flexShrink: 1, flexBasis: 108 },
   struck: { textDecorationLine: 'line-through' },
   time: { minWidth: 44 },
 });

@@ -24,7 +24,7 @@ import { ProductSummary } from './product-summary';
 import { describeProblem } from './question-texts';
 
 // Below this width at normal text size, the input moves under the name.
-const MIN_SUMMARY_WIDTH = 150;
+const MIN_SUMMARY_WIDTH = 120;
 // In a narrower window, the name needs the icon's space.
 const MIN_WINDOW_WIDTH_FOR_ICON = 360;
 

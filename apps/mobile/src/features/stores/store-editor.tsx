@@ -15,7 +15,7 @@ import { AppBar } from '@/ui/headers';
 import { Screen, ScreenScrollView } from '@/ui/screen';
 import { Column, Row } from '@/ui/stack';
 import { TextField } from '@/ui/text-field';
-import { useHasLargeText } from '@/ui/theme';
+import { useIsNarrow } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 import { DeletionSheet } from './deletion-sheet';
 import { GeofenceFields } from './geofence-fields';
@@ -47,8 +47,8 @@ export function StoreEditor({ store, otherStores }: StoreEditorProps) {
   const [isDeletionOpen, setIsDeletionOpen] = useState(false);
   const finishEditing = () => setIsFinished(true);
   const form = useStoreForm(store, otherStores, finishEditing);
-  const hasLargeText = useHasLargeText();
-  const FieldPair = hasLargeText ? Column : Row;
+  const isNarrow = useIsNarrow();
+  const FieldPair = isNarrow ? Column : Row;
 
   const getTextProps = (name: 'name' | 'chain' | 'code' | 'address') => ({
     ...form.getInputProps(name),
@@ -78,15 +78,15 @@ export function StoreEditor({ store, otherStores }: StoreEditorProps) {
       <ScreenScrollView contentContainerStyle={styles.content}>
         {store && <RejectionBanner storeId={store.id} />}
         <TextField {...getTextProps('name')} autoCapitalize="words" />
-        <FieldPair gap="sm" align="stretch">
-          <Column isFlexible={!hasLargeText}>
+        <FieldPair gap={isNarrow ? 'md' : 'sm'} align="stretch">
+          <Column isFlexible={!isNarrow}>
             <TextField
               {...getTextProps('chain')}
               placeholder={t('stores.optional')}
               autoCapitalize="words"
             />
           </Column>
-          <Column style={!hasLargeText && styles.address}>
+          <Column style={!isNarrow && styles.address}>
             <TextField {...getTextProps('address')} autoCapitalize="words" />
           </Column>
         </FieldPair>

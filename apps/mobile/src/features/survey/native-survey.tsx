@@ -17,18 +17,23 @@ import { Icon } from '@/ui/icon';
 import { Screen } from '@/ui/screen';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useIsNarrow } from '@/ui/theme';
 import { UnusualPricesSheet } from './unusual-prices-sheet';
 import { useDraftForm } from './use-draft-form';
 import { useSurveySubmission } from './use-survey-submission';
 
 function DraftSavedMark() {
   const { t } = useTranslation();
+  const label = t('survey.draftSaved');
+  const isNarrow = useIsNarrow();
   return (
-    <Row gap="xs">
+    <Row accessible aria-label={label} gap="xs">
       <Icon source={Check} size={16} color="success" />
-      <Text variant="bodySmall" color="textSecondary">
-        {t('survey.draftSaved')}
-      </Text>
+      {!isNarrow && (
+        <Text variant="bodySmall" color="textSecondary">
+          {label}
+        </Text>
+      )}
     </Row>
   );
 }

@@ -9,7 +9,7 @@ import { FieldError } from '@/ui/field';
 import { Select } from '@/ui/select';
 import { Column, Row } from '@/ui/stack';
 import { TextField } from '@/ui/text-field';
-import { useHasLargeText } from '@/ui/theme';
+import { useIsNarrow } from '@/ui/theme';
 import { GUTTER, spacing } from '@/ui/tokens';
 import type { EditorStore } from './editor-store';
 
@@ -18,7 +18,7 @@ const FIELDS_SCHEMA = surveyTemplateSchema.pick(['title', 'kind', 'webUrl']);
 /** The fields above the questions. */
 export function TemplateFields({ editor }: { editor: EditorStore }) {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const title = useStore(editor.state, (state) => state.draft.title);
   const kind = useStore(editor.state, (state) => state.draft.kind);
   const webUrl = useStore(editor.state, (state) => state.draft.webUrl);
@@ -27,12 +27,12 @@ export function TemplateFields({ editor }: { editor: EditorStore }) {
   const errors = wasRefused
     ? listFormErrors(t, FIELDS_SCHEMA, { title: title.trim(), kind, webUrl: webUrl.trim() })
     : undefined;
-  const FieldPair = hasLargeText ? Column : Row;
+  const FieldPair = isNarrow ? Column : Row;
 
   return (
     <Column gap="md" style={styles.fields}>
-      <FieldPair gap="sm" align="stretch">
-        <Column isFlexible={!hasLargeText}>
+      <FieldPair gap={isNarrow ? 'md' : 'sm'} align="stretch">
+        <Column isFlexible={!isNarrow}>
           <TextField
             label={t('templates.title')}
             value={title}
@@ -41,7 +41,7 @@ export function TemplateFields({ editor }: { editor: EditorStore }) {
             onChangeText={(text) => editor.updateTemplate({ title: text })}
           />
         </Column>
-        <Column style={!hasLargeText && styles.kind}>
+        <Column style={!isNarrow && styles.kind}>
           <Select
             label={t('templates.kindLabel')}
             options={TEMPLATE_KINDS.map((value) => ({
