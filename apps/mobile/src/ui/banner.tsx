@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TONE_COLORS, type Tone } from './colors';
 import { Icon, type IconSource } from './icon';
 import { Column, Row } from './stack';
@@ -43,7 +43,7 @@ export function Banner({
             {message}
           </Text>
         )}
-        {children}
+        {children && <View style={styles.action}>{children}</View>}
       </Column>
     </Row>
   );
@@ -51,5 +51,7 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { padding: spacing.md, borderRadius: radii.control },
+  // The target of a `TextButton` is much taller than its text.
+  action: { marginTop: -spacing.sm, marginBottom: -spacing.md },
   texts: { gap: 2, paddingLeft: 2 },
 });

@@ -47,11 +47,14 @@ interface AppBarProps {
   subtitle?: string;
   /** `close` is for editors and the camera. */
   navigation?: 'back' | 'close';
+  /** A status or a text control. */
   trailing?: ReactNode;
+  /** `IconButton`s. Their icons align with the gutter. */
+  actions?: ReactNode;
 }
 
 /** The header of a pushed screen. */
-export function AppBar({ title, subtitle, navigation = 'back', trailing }: AppBarProps) {
+export function AppBar({ title, subtitle, navigation = 'back', trailing, actions }: AppBarProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
@@ -72,6 +75,7 @@ export function AppBar({ title, subtitle, navigation = 'back', trailing }: AppBa
         )}
       </Column>
       {trailing}
+      {actions && <Row style={styles.appBarActions}>{actions}</Row>}
     </Row>
   );
 }
@@ -118,6 +122,7 @@ const styles = StyleSheet.create({
     paddingRight: GUTTER,
     paddingVertical: spacing.xs,
   },
+  appBarActions: { marginRight: -spacing.md },
   summaryHeader: {
     paddingBottom: spacing.xl,
     borderBottomLeftRadius: radii.sheet,

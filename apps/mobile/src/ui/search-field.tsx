@@ -34,6 +34,7 @@ export function SearchField({ label, value, onChange, onFocus, onSubmit }: Searc
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        style={styles.input}
       />
       {value !== '' && (
         <IconButton icon={X} label={t('common.clearSearch')} onPress={() => onChange('')} />
@@ -42,4 +43,7 @@ export function SearchField({ label, value, onChange, onFocus, onSubmit }: Searc
   );
 }
 
-const styles = StyleSheet.create({ box: { paddingLeft: spacing.lg, borderRadius: radii.control } });
+const styles = StyleSheet.create({
+  box: { paddingLeft: spacing.lg, borderRadius: radii.control },
+  input: { marginRight: spacing.sm },
+});

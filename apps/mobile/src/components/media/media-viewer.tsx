@@ -48,7 +48,7 @@ function ViewerContent({
   });
   return (
     <Screen>
-      <AppBar title={title} subtitle={caption} navigation="close" trailing={renderAction?.(item)} />
+      <AppBar title={title} subtitle={caption} navigation="close" actions={renderAction?.(item)} />
       <FullMedia key={item.id} item={item} label={caption} />
       <ActionBar hasDivider={false}>
         <Row justify="space-between">

@@ -53,7 +53,7 @@ export function CaptureSession({ detail, target }: { detail: VisitDetail; target
   );
   return (
     <Screen>
-      <AppBar {...appBar} trailing={flashButton} />
+      <AppBar {...appBar} actions={flashButton} />
       <View style={styles.viewfinder}>
         <CameraView
           ref={cameraRef}

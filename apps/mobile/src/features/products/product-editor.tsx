@@ -2,7 +2,7 @@ import { toQuestionProduct, type Product } from '@field-visit/domain';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ArchiveButton } from '@/components/archive-button';
 import { DiscardGuard } from '@/components/discard-guard';
 import { SaveError } from '@/components/error-states';
@@ -83,16 +83,14 @@ export function ProductEditor({ product }: { product?: Product }) {
         navigation="close"
         title={t(product ? 'products.editProduct' : 'products.newProduct')}
         subtitle={isArchived ? t('products.archived') : undefined}
-        trailing={
+        actions={
           product && (
-            <View style={styles.appBarAction}>
-              <ArchiveButton
-                name={baseProduct.name}
-                message={t('products.archiveMessage')}
-                isArchived={isArchived}
-                onToggle={() => save.run({ archived: !isArchived })}
-              />
-            </View>
+            <ArchiveButton
+              name={baseProduct.name}
+              message={t('products.archiveMessage')}
+              isArchived={isArchived}
+              onToggle={() => save.run({ archived: !isArchived })}
+            />
           )
         }
       />
@@ -121,6 +119,5 @@ export function ProductEditor({ product }: { product?: Product }) {
 }
 
 const styles = StyleSheet.create({
-  appBarAction: { marginRight: -spacing.md },
   fields: { gap: spacing.md, paddingTop: spacing.xs },
 });

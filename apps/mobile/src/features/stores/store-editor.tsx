@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { describeFailure } from '@/components/describe-failure';
 import { DiscardGuard } from '@/components/discard-guard';
 import { SaveError } from '@/components/error-states';
@@ -59,21 +59,19 @@ export function StoreEditor({ store, otherStores }: StoreEditorProps) {
   });
 
   const deleteButton = (
-    <View style={styles.deleteButton}>
-      <IconButton
-        icon={Trash}
-        color="danger"
-        label={t('stores.deletion.delete')}
-        onPress={() => setIsDeletionOpen(true)}
-      />
-    </View>
+    <IconButton
+      icon={Trash}
+      color="danger"
+      label={t('stores.deletion.delete')}
+      onPress={() => setIsDeletionOpen(true)}
+    />
   );
   return (
     <Screen>
       <AppBar
         navigation="close"
         title={t(store ? 'stores.editStore' : 'stores.newStore')}
-        trailing={store && deleteButton}
+        actions={store && deleteButton}
       />
       <ScreenScrollView contentContainerStyle={styles.content}>
         {store && <RejectionBanner storeId={store.id} />}
@@ -117,5 +115,4 @@ export function StoreEditor({ store, otherStores }: StoreEditorProps) {
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
   address: { flex: 1.5 },
-  deleteButton: { marginRight: -spacing.md },
 });

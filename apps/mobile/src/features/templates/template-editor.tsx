@@ -5,7 +5,6 @@ import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { ArchiveButton } from '@/components/archive-button';
 import { DiscardGuard } from '@/components/discard-guard';
@@ -21,8 +20,6 @@ import { Button, ButtonRow, IconButton } from '@/ui/button';
 import { playHaptic } from '@/ui/haptics';
 import { AppBar } from '@/ui/headers';
 import { Screen } from '@/ui/screen';
-import { Row } from '@/ui/stack';
-import { spacing } from '@/ui/tokens';
 import { createEditorStore } from './editor-store';
 import { openTemplateCopy } from './navigation';
 import { QuestionList } from './question-list';
@@ -89,8 +86,8 @@ export function TemplateEditor({ template, initialContent = BLANK_CONTENT }: Tem
       <AppBar
         navigation="close"
         title={t(baseTemplate ? 'templates.editSurvey' : 'templates.newSurvey')}
-        trailing={
-          <Row style={styles.appBarActions}>
+        actions={
+          <>
             {!isWeb && (
               <IconButton
                 icon={Eye}
@@ -113,7 +110,7 @@ export function TemplateEditor({ template, initialContent = BLANK_CONTENT }: Tem
                 />
               </>
             )}
-          </Row>
+          </>
         }
       />
       <QuestionList editor={editor} />
@@ -148,5 +145,3 @@ export function TemplateEditor({ template, initialContent = BLANK_CONTENT }: Tem
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ appBarActions: { marginRight: -spacing.md } });

@@ -164,11 +164,12 @@ export function UnstartedVisit({ detail, flow }: { detail: VisitDetail; flow: At
 const styles = StyleSheet.create({
   panel: {
     flexShrink: 1,
+    paddingTop: spacing.md,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     boxShadow: MAP_SHADOW,
   },
-  panelContent: { gap: spacing.lg, padding: GUTTER, paddingBottom: 0 },
+  panelContent: { gap: spacing.lg, paddingHorizontal: GUTTER, paddingTop: spacing.sm },
   heading: { gap: 2 },
   wrapping: { flexWrap: 'wrap' },
 });
