@@ -118,6 +118,8 @@ defineScreens('visit review', async (phone, capture) => {
   await capture('review-answers');
   await phone.tap(/^Photo taken/);
   await capture('review-photo');
+  await phone.page.mouse.dblclick(100, 300, { delay: 40 });
+  await capture('review-photo-zoomed');
   await phone.tap('Close');
   await phone.tap('Back');
   await phone.setConditions({ isAirplaneMode: true });

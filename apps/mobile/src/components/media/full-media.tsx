@@ -9,6 +9,7 @@ import { useServices } from '@/services/context';
 import { TextButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { useTheme } from '@/ui/theme';
+import { ZoomableView } from './zoomable-view';
 
 /** A photo at full size, or a playing video, from this phone or from the server. */
 export function FullMedia({ item, label }: { item: MediaItem; label: string }) {
@@ -39,14 +40,18 @@ export function FullMedia({ item, label }: { item: MediaItem; label: string }) {
         <VideoPlayer source={source} label={label} {...handlers} />
       )}
       {item.kind === 'photo' && (
-        <Image
-          accessible
-          accessibilityLabel={label}
-          source={source}
-          contentFit="contain"
-          style={StyleSheet.absoluteFill}
-          {...handlers}
-        />
+        <ZoomableView>
+          <Image
+            accessible
+            accessibilityLabel={label}
+            source={source}
+            contentFit="contain"
+            // The default decodes at the size of the view, which blurs a zoomed photo.
+            allowDownscaling={false}
+            style={StyleSheet.absoluteFill}
+            {...handlers}
+          />
+        </ZoomableView>
       )}
       {loadState === 'loading' && (
         <ActivityIndicator aria-label={t('common.loading')} color={colors.textSecondary} />
