@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -16,6 +16,7 @@ import {
 import type { ColorName } from '@/ui/colors';
 import type { IconSource } from '@/ui/icon';
 import { Pill } from '@/ui/pill';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 function useBadgeContent(): { label: string; icon: IconSource; iconColor?: ColorName } {
   const { t } = useTranslation();
@@ -50,10 +51,16 @@ function useBadgeContent(): { label: string; icon: IconSource; iconColor?: Color
 export function SyncBadge() {
   const { t } = useTranslation();
   const content = useBadgeContent();
+  const isOnline = useIsOnline();
+  const hasFailures = useFailedCount() > 0;
+  // Several screens have a badge. Routine progress is not announced, because it changes too often.
+  const isAnnounced = useIsFocused() && (hasFailures || !isOnline);
+  const accessibilityLabel = t('syncQueue.badge.label', { status: content.label });
+  useAnnouncement(isAnnounced ? accessibilityLabel : undefined);
   return (
     <Pill
       {...content}
-      accessibilityLabel={t('syncQueue.badge.label', { status: content.label })}
+      accessibilityLabel={accessibilityLabel}
       onPress={() => router.navigate('/sync-queue')}
     />
   );
