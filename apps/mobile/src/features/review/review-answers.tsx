@@ -1,5 +1,4 @@
 import {
-  flattenWebAnswers,
   findAnswer,
   isBlankAnswer,
   listVisibleQuestions,

@@ -1,4 +1,4 @@
-import { isBlankAnswer, type Answers } from '@field-visit/domain';
+import { flattenWebAnswers, isBlankAnswer, type Answers } from '@field-visit/domain';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,7 +7,7 @@ import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { radii } from '@/ui/tokens';
 import { AnswerRow } from './answer-row';
-import { flattenWebAnswers, useAnswerFormat } from './answer-texts';
+import { useAnswerFormat } from './answer-texts';
 
 // Raster formats only: an SVG can refer to remote content.
 const IMAGE_DATA_URL_PATTERN = /^data:image\/(?:jpeg|png|webp|gif);base64,/i;
