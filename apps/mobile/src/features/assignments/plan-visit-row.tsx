@@ -39,6 +39,7 @@ export function PlanVisitRow(props: PlanVisitRowProps) {
   const isOfVisit = ({ visitId }: { visitId: string }) => visitId === visit.id;
   const responses = week?.responses.filter(isOfVisit) ?? [];
   const missedVisitReports = week?.missedVisitReports.filter(isOfVisit) ?? [];
+  const status = getVisitStatus(t, { visit, responses, missedVisitReports });
   const hasStatusChip = !isPlanned || findMissedVisitReport(visit, missedVisitReports);
   const templateTitles = visit.templateIds.flatMap(
     (id) => templates.find((template) => template.id === id)?.title ?? [],
@@ -49,7 +50,7 @@ export function PlanVisitRow(props: PlanVisitRowProps) {
   const rowProps = {
     title: storeName,
     subtitle: describeTemplates(t, templateTitles),
-    status: hasStatusChip ? getVisitStatus(t, { visit, responses, missedVisitReports }) : undefined,
+    status: hasStatusChip ? status : undefined,
     ...unsentStatus,
   };
   return (
@@ -60,7 +61,12 @@ export function PlanVisitRow(props: PlanVisitRowProps) {
       isStruckThrough={isCancelled}
       trailing={isPlanned && <Icon source={Ellipsis} color="textSecondary" />}
       hasDivider={hasDivider}
-      accessibilityLabel={[visit.plannedTime, storeName, rowProps.subtitle, rowProps.status?.label]
+      accessibilityLabel={[
+        visit.plannedTime,
+        storeName,
+        rowProps.subtitle,
+        (rowProps.status ?? status).label,
+      ]
         .filter(Boolean)
         .join(', ')}
       onPress={isPlanned ? onSelectPlanned : onSelectOther}
