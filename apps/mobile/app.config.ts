@@ -14,10 +14,12 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: { es: './locales/es.json', pt: './locales/pt.json' },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
       NSCameraUsageDescription: 'Field Visit uses the camera to capture evidence of your visits.',
       NSMicrophoneUsageDescription:
         'Field Visit uses the microphone to record sound in your videos.',
@@ -55,6 +57,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    // On Android, the list would strip the libraries' regional resources, such as `pt-rBR`.
+    ['expo-localization', { supportedLocales: { ios: ['en', 'es', 'pt'] } }],
     'expo-background-task',
     './plugins/with-capture-queries',
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY }],

@@ -15,6 +15,8 @@ export interface DeviceConditions {
   isCameraAllowed: boolean;
   isMicrophoneAllowed: boolean;
   isStorageLow: boolean;
+  /** BCP 47. The app reads it at launch and on returning to the foreground. */
+  languageTag: string;
 }
 
 export type DeviceControls = StoreApi<DeviceConditions>;
@@ -29,6 +31,7 @@ export const DEFAULT_CONDITIONS: DeviceConditions = {
   isCameraAllowed: true,
   isMicrophoneAllowed: true,
   isStorageLow: false,
+  languageTag: 'en-US',
 };
 
 export function createDeviceControls(conditions: Partial<DeviceConditions> = {}): DeviceControls {

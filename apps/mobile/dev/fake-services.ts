@@ -65,6 +65,7 @@ export function createFakeServices(host: FakeHost): Services {
     images: { resizePhoto: (uri) => Promise.resolve(uri) },
     videos: host.videos,
     imageCache: createFakeImageCache(fetch, host.blobs, blobUris),
+    listLanguageTags: () => [controls.getState().languageTag],
     // Stands for a user who grants every permission in the system settings.
     openAppSettings: () =>
       Promise.resolve(controls.setState({ locationPermission: 'granted', isCameraAllowed: true })),

@@ -1,19 +1,22 @@
 import { createStore } from 'zustand/vanilla';
+import { LANGUAGE_CODES } from '@/i18n/languages';
 import type { KeyValueStorage } from '@/services/storage';
 
 const SETTINGS_KEY = 'settings';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
+export const LANGUAGE_SETTINGS = ['system', ...LANGUAGE_CODES] as const;
 export const DATA_SAVER_MODES = ['off', 'videos', 'media'] as const;
 
 /** Preferences of the phone, shared by everyone who signs in on it. */
 export interface Settings {
   appearance: (typeof APPEARANCES)[number];
+  language: (typeof LANGUAGE_SETTINGS)[number];
   /** Which files are sent on Wi-Fi only. */
   dataSaver: (typeof DATA_SAVER_MODES)[number];
 }
 
-const DEFAULT_SETTINGS: Settings = { appearance: 'system', dataSaver: 'off' };
+const DEFAULT_SETTINGS: Settings = { appearance: 'system', language: 'system', dataSaver: 'off' };
 
 export type SettingsStore = ReturnType<typeof createSettingsStore>;
 

@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
 import { Linking, Platform } from 'react-native';
 import type { Services } from '@/services/services';
 import { NativeBarcodeScannerView } from './barcode-scanner';
@@ -42,6 +43,7 @@ export function createDeviceServices(
     imageCache: deviceImageCache,
     clock: { getNow: () => new Date() },
     createId: randomUUID,
+    listLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
     openAppSettings: () => Linking.openSettings(),
     openDirections,
     CameraView: NativeCameraView,

@@ -6,9 +6,10 @@ import {
 } from '@field-visit/domain';
 import { format } from 'date-fns/format';
 import type { TFunction } from 'i18next';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext } from 'react';
+import { useRequiredContext } from '@/services/context';
 import type { en } from './en';
+import { LANGUAGES, type AppLocale } from './languages';
 
 const MINUTE_MS = 60_000;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -41,13 +42,16 @@ function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-function createFormatters(t: TFunction, language: string) {
-  const decimalFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
-  const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 6 });
-  const priceFormat = new Intl.NumberFormat(language, { minimumFractionDigits: 2 });
+export function createFormatters(t: TFunction, { language, numberTag }: AppLocale) {
+  const { dateLocale } = LANGUAGES[language];
+  const decimalFormat = new Intl.NumberFormat(numberTag, { maximumFractionDigits: 1 });
+  const numberFormat = new Intl.NumberFormat(numberTag, { maximumFractionDigits: 6 });
+  const priceFormat = new Intl.NumberFormat(numberTag, { minimumFractionDigits: 2 });
 
+  /** Capitalized, to stand alone. Inside a sentence, a translation writes `{{date, lowercase}}`. */
   function formatDate(date: CalendarDate, style: DateStyle): string {
-    return format(parseCalendarDate(date), t(`format.date.${style}`));
+    const text = format(parseCalendarDate(date), t(`format.date.${style}`), { locale: dateLocale });
+    return text.charAt(0).toUpperCase() + text.slice(1);
   }
 
   /** 24-hour time on this phone's clock, or on the clock that `utcOffsetMinutes` describes. */
@@ -118,16 +122,8 @@ function createFormatters(t: TFunction, language: string) {
 
 export type Formatters = ReturnType<typeof createFormatters>;
 
-// Constructing `Intl.NumberFormat` is slow on Hermes, so all components share one set.
-const formattersByLanguage = new Map<string, Formatters>();
-
-function getFormatters(t: TFunction, language: string): Formatters {
-  const formatters = formattersByLanguage.get(language) ?? createFormatters(t, language);
-  formattersByLanguage.set(language, formatters);
-  return formatters;
-}
+export const FormattersContext = createContext<Formatters | null>(null);
 
 export function useFormat(): Formatters {
-  const { t, i18n } = useTranslation();
-  return useMemo(() => getFormatters(t, i18n.language), [t, i18n.language]);
+  return useRequiredContext(FormattersContext, 'FormattersContext');
 }

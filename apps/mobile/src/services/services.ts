@@ -38,6 +38,8 @@ export interface Services {
   imageCache: ImageCache;
   clock: Clock;
   createId: () => string;
+  /** The phone's BCP 47 language tags, most preferred first. */
+  listLanguageTags: () => string[];
   openAppSettings: () => Promise<void>;
   /** Hands `destination` to the phone's maps app. Rejects if there is none. */
   openDirections: (destination: Coordinates) => Promise<void>;

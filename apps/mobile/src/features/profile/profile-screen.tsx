@@ -22,6 +22,7 @@ import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import { DataSaverRow } from './data-saver-row';
+import { LanguageRow } from './language-row';
 import { SettingRow } from './setting-row';
 import { SignOutSheet } from './sign-out-sheet';
 
@@ -64,6 +65,7 @@ export function ProfileScreen() {
           onPress={() => router.push('/sync-queue')}
         />
         <DataSaverRow />
+        <LanguageRow onSelect={(language) => updateSettings.run({ language })} />
         <SettingRow
           icon={SunMoon}
           title={t('profile.appearance')}

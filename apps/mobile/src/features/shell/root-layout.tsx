@@ -6,17 +6,17 @@ import {
   Stack,
   ThemeProvider as NavigationThemeProvider,
 } from 'expo-router';
-import { useEffect, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { useRuntime, useSettings } from '@/data/contexts';
-import { createI18n } from '@/i18n/create-i18n';
+import { LocaleProvider } from '@/i18n/locale-provider';
 import { ModalLockProvider } from '@/ui/modal-lock';
 import { ThemeProvider, useTheme } from '@/ui/theme';
 import { FONT_SOURCES } from '@/ui/typography';
 import { StorageGate } from './storage-gate';
+import { useLocale } from './use-locale';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -48,7 +48,7 @@ export function RootLayout() {
   const { restoreState } = useRuntime();
   const { appearance } = useSettings();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const [i18n] = useState(createI18n);
+  const locale = useLocale();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   // Without the fonts, the app still works in the system's.
   const isReady = areFontsLoaded || fontError !== null;
@@ -60,7 +60,7 @@ export function RootLayout() {
 
   if (!isReady) return null;
   return (
-    <I18nextProvider i18n={i18n}>
+    <LocaleProvider {...locale}>
       <ThemeProvider scheme={appearance === 'system' ? systemScheme : appearance}>
         <KeyboardProvider>
           <ModalLockProvider>
@@ -68,6 +68,6 @@ export function RootLayout() {
           </ModalLockProvider>
         </KeyboardProvider>
       </ThemeProvider>
-    </I18nextProvider>
+    </LocaleProvider>
   );
 }

@@ -2,6 +2,8 @@ export const profile = {
   title: 'Profile',
   role: { promoter: 'Promoter', supervisor: 'Supervisor' },
   supervisor: 'Supervisor',
+  language: 'Language',
+  systemLanguage: 'Same as phone',
   appearance: 'Appearance',
   appearanceOption: { system: 'System', light: 'Light', dark: 'Dark' },
   appVersion: 'App version',

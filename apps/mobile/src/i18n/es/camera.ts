@@ -1,0 +1,43 @@
+export const camera = {
+  evidence: 'Evidencia',
+  questionSubtitle: '{{survey}} · pregunta {{number}}',
+  takePhoto: 'Tomar foto',
+  switchCamera: 'Cambiar de cámara',
+  turnFlashOn: 'Activar flash',
+  turnFlashOff: 'Desactivar flash',
+  mode: 'Foto o video',
+  startRecording: 'Empezar a grabar',
+  stopRecording: 'Detener grabación',
+  recordingTime: 'Grabando, {{elapsed}} de {{limit}}',
+  noSound: 'Sin sonido: micrófono sin permiso',
+  preview: {
+    photo: 'Vista previa de la foto',
+    video: 'Vista previa del video',
+  },
+  previewFailed: 'No se puede reproducir este video',
+  previousPhoto: {
+    toggle: 'Superponer foto anterior',
+    badge: 'Última visita',
+  },
+  retake: 'Repetir',
+  keep: 'Guardar',
+  captureFailed: {
+    photo: 'No se tomó la foto. Inténtalo de nuevo.',
+    video: 'No se grabó el video. Inténtalo de nuevo.',
+  },
+  discardTitle: {
+    photo: '¿Descartar esta foto?',
+    video: '¿Descartar este video?',
+  },
+  discardMessage: 'No se ha guardado, así que no será parte de la visita.',
+  goBack: 'Volver',
+  lowStorageTitle: 'Poco espacio: quedan {{size}}.',
+  lowStorageMessage: 'Libera espacio para seguir capturando.',
+  permissionTitle: 'Permite la cámara para tomar fotos',
+  permissionMessage:
+    'Las fotos son la evidencia de tu visita. En los ajustes, permite Cámara para esta app.',
+  unavailableTitle: 'No se pudo iniciar la cámara',
+  unavailableMessage: 'Cierra cualquier otra app que la esté usando e inténtalo de nuevo.',
+  closedTitle: 'Esta visita está cerrada',
+  closedMessage: 'Reingresa a la visita para agregar evidencia.',
+};

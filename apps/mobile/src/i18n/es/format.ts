@@ -1,0 +1,23 @@
+export const format = {
+  date: {
+    long: "EEEE d 'de' MMMM",
+    short: 'EEE d MMM',
+    month: "MMMM 'de' yyyy",
+    weekday: 'EEEE',
+    weekdayShort: 'EEE',
+    day: 'd',
+    weekdayAndDay: 'EEEE d',
+    dayAndMonth: "d 'de' MMMM",
+    dayAndMonthShort: 'd MMM',
+  },
+  dateTime: '{{date}}, {{time}}',
+  hourUnit: 'h',
+  minuteUnit: 'min',
+  secondUnit: 's',
+  metres: '{{value}} m',
+  kilometres: '{{value}} km',
+  megabytes: '{{value}} MB',
+  percent: '{{value}}%',
+  price: '{{symbol}}{{value}}',
+  noValue: '–',
+};

@@ -1,0 +1,9 @@
+export const library = {
+  title: 'Catálogo',
+  section: {
+    stores: 'PDV',
+    surveys: 'Encuestas',
+    products: 'Productos',
+  },
+  import: 'Importar',
+};

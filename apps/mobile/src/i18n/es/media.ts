@@ -1,0 +1,28 @@
+export const media = {
+  add: 'Agregar',
+  addEvidence: 'Agregar evidencia',
+  addPhotoTo: 'Agregar una foto a {{label}}',
+  kind: {
+    photo: 'Foto',
+    video: 'Video',
+  },
+  takenAt: '{{kind}} de las {{time}}',
+  photoCount_one: '{{count}} foto',
+  photoCount_other: '{{count}} fotos',
+  videoCount_one: '{{count}} video',
+  videoCount_other: '{{count}} videos',
+  position: '{{number}} de {{count}}',
+  previous: 'Anterior',
+  next: 'Siguiente',
+  unavailableTitle: 'No se pudo cargar este archivo',
+  unavailableMessage: 'No está en este teléfono. Revisa tu conexión e inténtalo de nuevo.',
+  goneTitle: 'Este archivo se quitó',
+  remove: 'Quitar',
+  removeFile: 'Quitar este archivo',
+  keep: 'Conservar',
+  removeTitle: '¿Quitar este archivo de la visita?',
+  removeMessage: 'Se borra de este teléfono y tu supervisor ya no lo verá.',
+  answerTitle: 'Esta foto es una respuesta enviada',
+  answerMessage:
+    'Se borra de este teléfono y de la encuesta. Si la reemplazas, envía la encuesta de nuevo.',
+};

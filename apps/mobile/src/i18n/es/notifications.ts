@@ -1,0 +1,38 @@
+export const notifications = {
+  title: 'Avisos',
+  unreadCount_zero: 'Nada sin leer',
+  unreadCount_one: '{{count}} sin leer',
+  unreadCount_other: '{{count}} sin leer',
+  unread: 'Sin leer',
+  markAllRead: 'Marcar leídos',
+  today: 'Hoy',
+  earlier: 'Anteriores',
+  errorTitle: 'No se pudieron cargar tus avisos',
+  emptyTitle: 'Aún no hay avisos',
+  emptyMessage: {
+    promoter: 'Aquí aparecen las nuevas asignaciones y los cambios en tu plan.',
+    supervisor: 'Aquí aparecen las alertas de venta cero y los cambios en tu propio plan.',
+  },
+  offlineTitle: 'Trabajando sin conexión',
+  offlineMessage: 'Los avisos nuevos llegan cuando tengas señal.',
+  readEntry: 'Aviso marcado como leído',
+  dismiss: 'Cerrar aviso',
+  type: {
+    new_assignment: 'Nueva asignación',
+    plan_changed: 'Plan actualizado',
+    zero_sales: 'Venta cero',
+    reassignment_refused: 'Visita no reasignada',
+  },
+  dateAtTime: '{{date}} a las {{time}}',
+  visitAdded: '{{store}}, el {{when, lowercase}}.',
+  visitUpdated: 'Tu visita a {{store}} cambió. Quedó para el {{when, lowercase}}.',
+  visitCancelled: 'Se canceló tu visita a {{store}} del {{when, lowercase}}.',
+  visitsAdded: '{{count}} visitas. La primera: {{store}}, el {{when, lowercase}}.',
+  visitsCancelled:
+    'Se cancelaron {{count}} visitas. La primera: {{store}}, el {{when, lowercase}}.',
+  visitsChanged: 'Cambiaron {{count}} visitas. La primera: {{store}}, el {{when, lowercase}}.',
+  zeroSales_one: '{{promoter}} reportó venta cero en {{store}}.',
+  zeroSales_other: '{{promoter}} reportó venta cero en {{count}} respuestas en {{store}}.',
+  reassignmentRefused:
+    '{{promoter}} ya había registrado su entrada en {{store}} y conserva la visita.',
+};

@@ -1,0 +1,25 @@
+export const signIn = {
+  tagline: 'Tus visitas, encuestas y fotos.\nCon o sin señal.',
+  username: 'Usuario',
+  password: 'Contraseña',
+  showPassword: 'Mostrar contraseña',
+  hidePassword: 'Ocultar contraseña',
+  help: 'Tu empresa te da el usuario y la contraseña. Si los necesitas, pídelos a tu supervisor.',
+  submit: 'Iniciar sesión',
+  submitting: 'Iniciando sesión…',
+  usernameRequired: 'Escribe tu usuario.',
+  passwordRequired: 'Escribe tu contraseña.',
+  offline: 'Conéctate para iniciar sesión por primera vez.',
+  offlineAgain: 'Conéctate para iniciar sesión.',
+  tooManyAttempts_one: 'Demasiados intentos fallidos. Inténtalo en {{count}} minuto.',
+  tooManyAttempts_other: 'Demasiados intentos fallidos. Inténtalo en {{count}} minutos.',
+  expiredTitle: 'Inicia sesión para enviar tu trabajo.',
+  expiredMessage: 'Puedes seguir trabajando. Todo se guarda en este teléfono.',
+  signInAgain: 'Volver a entrar',
+  unsentAfterExpiry_zero: 'Tu sesión terminó. Inicia sesión para mantener tu plan al día.',
+  unsentAfterExpiry_one:
+    'Tu sesión terminó. {{count}} registro guardado se enviará cuando inicies sesión.',
+  unsentAfterExpiry_other:
+    'Tu sesión terminó. {{count}} registros guardados se enviarán cuando inicies sesión.',
+  codeHelp: 'Si recibiste un código de acceso, escríbelo como contraseña.',
+};

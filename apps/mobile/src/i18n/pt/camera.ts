@@ -1,0 +1,43 @@
+export const camera = {
+  evidence: 'Evidência',
+  questionSubtitle: '{{survey}} · pergunta {{number}}',
+  takePhoto: 'Tirar foto',
+  switchCamera: 'Trocar de câmera',
+  turnFlashOn: 'Ligar flash',
+  turnFlashOff: 'Desligar flash',
+  mode: 'Foto ou vídeo',
+  startRecording: 'Iniciar gravação',
+  stopRecording: 'Parar gravação',
+  recordingTime: 'Gravando, {{elapsed}} de {{limit}}',
+  noSound: 'Sem som: microfone sem permissão',
+  preview: {
+    photo: 'Prévia da foto',
+    video: 'Prévia do vídeo',
+  },
+  previewFailed: 'Não é possível reproduzir este vídeo',
+  previousPhoto: {
+    toggle: 'Sobrepor foto anterior',
+    badge: 'Última visita',
+  },
+  retake: 'Refazer',
+  keep: 'Salvar',
+  captureFailed: {
+    photo: 'A foto não foi tirada. Tente de novo.',
+    video: 'O vídeo não foi gravado. Tente de novo.',
+  },
+  discardTitle: {
+    photo: 'Descartar esta foto?',
+    video: 'Descartar este vídeo?',
+  },
+  discardMessage: 'O arquivo não foi salvo e não fará parte da visita.',
+  goBack: 'Voltar',
+  lowStorageTitle: 'Pouco espaço: restam {{size}}.',
+  lowStorageMessage: 'Libere espaço para continuar registrando.',
+  permissionTitle: 'Permita a câmera para tirar fotos',
+  permissionMessage:
+    'As fotos são a evidência da sua visita. Nas configurações, permita Câmera para este app.',
+  unavailableTitle: 'Não foi possível iniciar a câmera',
+  unavailableMessage: 'Feche qualquer outro app que a esteja usando e tente de novo.',
+  closedTitle: 'Esta visita está encerrada',
+  closedMessage: 'Reabra a visita para adicionar evidências.',
+};

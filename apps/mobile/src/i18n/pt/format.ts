@@ -1,0 +1,23 @@
+export const format = {
+  date: {
+    long: "EEE, d 'de' MMMM",
+    short: 'EEEEEE, d MMM',
+    month: "MMMM 'de' yyyy",
+    weekday: 'EEE',
+    weekdayShort: 'EEEEEE',
+    day: 'd',
+    weekdayAndDay: 'EEE, d',
+    dayAndMonth: "d 'de' MMMM",
+    dayAndMonthShort: 'd MMM',
+  },
+  dateTime: '{{date}}, {{time}}',
+  hourUnit: 'h',
+  minuteUnit: 'min',
+  secondUnit: 's',
+  metres: '{{value}} m',
+  kilometres: '{{value}} km',
+  megabytes: '{{value}} MB',
+  percent: '{{value}}%',
+  price: '{{symbol}}\u00a0{{value}}',
+  noValue: '–',
+};

@@ -1,0 +1,28 @@
+export const media = {
+  add: 'Incluir',
+  addEvidence: 'Adicionar evidência',
+  addPhotoTo: 'Adicionar uma foto a {{label}}',
+  kind: {
+    photo: 'Foto',
+    video: 'Vídeo',
+  },
+  takenAt: '{{kind}} das {{time}}',
+  photoCount_one: '{{count}} foto',
+  photoCount_other: '{{count}} fotos',
+  videoCount_one: '{{count}} vídeo',
+  videoCount_other: '{{count}} vídeos',
+  position: '{{number}} de {{count}}',
+  previous: 'Anterior',
+  next: 'Próximo',
+  unavailableTitle: 'Não foi possível carregar o arquivo',
+  unavailableMessage: 'Ele não está neste celular. Confira a conexão e tente de novo.',
+  goneTitle: 'Este arquivo foi removido',
+  remove: 'Remover',
+  removeFile: 'Remover este arquivo',
+  keep: 'Manter',
+  removeTitle: 'Remover este arquivo da visita?',
+  removeMessage: 'Ele é apagado deste celular e seu supervisor não o verá mais.',
+  answerTitle: 'Esta foto é uma resposta enviada',
+  answerMessage:
+    'Ela é apagada deste celular e da pesquisa. Se você a substituir, envie a pesquisa de novo.',
+};

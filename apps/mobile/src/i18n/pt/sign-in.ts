@@ -1,0 +1,25 @@
+export const signIn = {
+  tagline: 'Suas visitas, pesquisas e fotos.\nCom ou sem sinal.',
+  username: 'Usuário',
+  password: 'Senha',
+  showPassword: 'Mostrar senha',
+  hidePassword: 'Ocultar senha',
+  help: 'Sua empresa fornece o usuário e a senha. Se precisar, peça ao seu supervisor.',
+  submit: 'Entrar',
+  submitting: 'Entrando…',
+  usernameRequired: 'Digite seu usuário.',
+  passwordRequired: 'Digite sua senha.',
+  offline: 'Conecte-se para entrar pela primeira vez.',
+  offlineAgain: 'Conecte-se para entrar.',
+  tooManyAttempts_one: 'Muitas tentativas erradas. Tente em {{count}} minuto.',
+  tooManyAttempts_other: 'Muitas tentativas erradas. Tente em {{count}} minutos.',
+  expiredTitle: 'Entre para enviar seu trabalho.',
+  expiredMessage: 'Você pode continuar trabalhando. Tudo fica salvo neste celular.',
+  signInAgain: 'Entrar de novo',
+  unsentAfterExpiry_zero: 'Sua sessão terminou. Entre para manter sua agenda em dia.',
+  unsentAfterExpiry_one:
+    'Sua sessão terminou. {{count}} item salvo será enviado quando você entrar.',
+  unsentAfterExpiry_other:
+    'Sua sessão terminou. {{count}} itens salvos serão enviados quando você entrar.',
+  codeHelp: 'Se você recebeu um código de acesso, digite-o como senha.',
+};

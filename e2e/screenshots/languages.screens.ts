@@ -1,0 +1,102 @@
+import { DEMO_PASSWORD, DEMO_SUPERVISOR } from '../../apps/server/dev/demo/accounts';
+import { es } from '../../apps/mobile/src/i18n/es';
+import { pt } from '../../apps/mobile/src/i18n/pt';
+import { TEST_PASSWORD } from '../../apps/server/test/factories';
+import { createDemoDay, defineScreens } from '../support/screenshots';
+
+// The other walks cover English.
+const LANGUAGES = [
+  { languageTag: 'es-MX', texts: es },
+  { languageTag: 'pt-BR', texts: pt },
+];
+
+const matchPrefix = (text) => new RegExp(`^${text}`);
+
+async function walkPromoterScreens(phone, capture, texts) {
+  const { common, tabs, visit } = texts;
+  await phone.waitForText(texts.today.openNextVisit);
+  await capture('today');
+  await phone.setConditions({ distanceM: 420 });
+  await phone.tap(texts.today.openNextVisit);
+  await capture('visit-before-check-in');
+  await phone.tap(visit.checkIn);
+  await capture('visit-outside-confirmation');
+  await phone.setConditions({ distanceM: 40, isAirplaneMode: true });
+  await phone.tap(visit.confirmOutside.check_in);
+  await capture('visit-in-progress');
+  await phone.tap(/^Display check/);
+  await phone.tap(texts.survey.submit);
+  await capture('survey-error');
+  await phone.tap(common.back);
+  await phone.tap(visit.checkOut);
+  await capture('visit-pending-confirmation');
+  await phone.tap(visit.checkOutWithPending);
+  await phone.waitForText(visit.reenter);
+  await phone.tap(matchPrefix(texts.syncQueue.title));
+  await capture('sync-queue');
+  await phone.tap(common.back);
+  await phone.tap(common.back);
+  for (const tab of ['summary', 'inbox', 'profile']) {
+    await phone.tap(matchPrefix(tabs[tab]), 'tab');
+    await capture(tab);
+  }
+  await phone.tap(matchPrefix(texts.profile.language));
+  await capture('profile-language');
+}
+
+async function walkSupervisorScreens(phone, capture, texts) {
+  const { common, library, tabs, team } = texts;
+  await phone.tap(matchPrefix(tabs.team), 'tab');
+  await phone.waitForText(team.attention);
+  await capture('team');
+  await phone.tap(team.reviewFirstAlert);
+  await phone.waitForText(texts.review.timeline);
+  await capture('review');
+  await phone.tap(common.back);
+  await phone.tap(/^Ximena Mora, /);
+  await phone.waitForText(team.day.timeOnSite);
+  await capture('promoter-day');
+  await phone.tap(common.back);
+  await phone.tap(matchPrefix(texts.reports.title));
+  await phone.waitForText(texts.reports.trendTitle);
+  await capture('reports');
+  await phone.tap(common.back);
+  await phone.tap(tabs.plan, 'tab');
+  await capture('plan');
+  await phone.tap(texts.assignments.newAssignment);
+  await phone.tap(texts.assignments.repeat.weekly, 'radio');
+  await capture('assignment');
+  await phone.page.goto(`${process.env.TEST_PREVIEW_URL}/library`);
+  await phone.tap(texts.stores.newStore);
+  await capture('store-editor');
+  await phone.tap(common.back);
+  await capture('stores');
+  await phone.getByText(matchPrefix(`${library.section.surveys}$`)).click();
+  await capture('templates');
+  await phone.tap(/^Display check/);
+  await capture('template-editor');
+}
+
+for (const { languageTag, texts } of LANGUAGES) {
+  /** Signs in on a phone set to the language. Returns a `capture` that prefixes each name. */
+  async function signIn(phone, capture, { username, password = TEST_PASSWORD }) {
+    const capturePrefixed = (name) => capture(`${languageTag}-${name}`);
+    await phone.setConditions({ languageTag });
+    await phone.restart();
+    await phone.fill(texts.signIn.username, username);
+    await phone.fill(texts.signIn.password, password);
+    await capturePrefixed('sign-in');
+    await phone.tap(texts.signIn.submit);
+    return capturePrefixed;
+  }
+
+  defineScreens(`promoter in ${languageTag}`, async (phone, capture) => {
+    const { promoter } = await createDemoDay();
+    await walkPromoterScreens(phone, await signIn(phone, capture, promoter), texts);
+  });
+
+  defineScreens(`supervisor in ${languageTag}`, async (phone, capture) => {
+    const supervisor = { ...DEMO_SUPERVISOR, password: DEMO_PASSWORD };
+    await walkSupervisorScreens(phone, await signIn(phone, capture, supervisor), texts);
+  });
+}
