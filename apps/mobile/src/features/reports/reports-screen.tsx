@@ -5,8 +5,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LoadError } from '@/components/error-states';
 import { OutdatedBanner } from '@/components/outdated-banner';
-import { SnapshotPlaceholder } from '@/components/snapshot-placeholder';
 import { useReportOverview } from '@/data/reports';
 import { useToday } from '@/data/use-clock';
 import { ActionBar } from '@/ui/action-bar';
@@ -14,11 +14,14 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { AppBar } from '@/ui/headers';
 import { Screen, ScreenScrollView } from '@/ui/screen';
+import { Skeleton, SkeletonBlock, SkeletonRows } from '@/ui/skeleton';
 import { GUTTER, spacing } from '@/ui/tokens';
 import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
 import { CoverageTrend } from './coverage-trend';
 import { FilterFields } from './filter-fields';
 import { UnvisitedStores } from './unvisited-stores';
+
+const TREND_SKELETON_HEIGHT = 256;
 
 function Overview({ weeks, stores, today }: ReportOverview & { today: CalendarDate }) {
   const { t } = useTranslation();
@@ -45,20 +48,32 @@ export function ReportsScreen() {
   const [filter, setFilter] = useState<ReportFilter>({});
   const query = useReportOverview(today, filter);
   const refreshControl = usePullToRefresh(query.refetch);
+  const filterFields = <FilterFields filter={filter} onChange={setFilter} />;
+
+  if (query.error && !query.snapshot) {
+    return (
+      <Screen>
+        <AppBar title={t('reports.title')} />
+        <View style={styles.gutters}>{filterFields}</View>
+        <LoadError title={t('reports.errorTitle')} query={query} />
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <AppBar title={t('reports.title')} />
-      <View style={styles.filters}>
-        <FilterFields filter={filter} onChange={setFilter} />
-      </View>
-      {query.snapshot ? (
-        <ScreenScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
-          <OutdatedBanner query={query} />
+      <ScreenScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+        {filterFields}
+        <OutdatedBanner query={query} />
+        {query.snapshot ? (
           <Overview {...query.snapshot.body} today={today} />
-        </ScreenScrollView>
-      ) : (
-        <SnapshotPlaceholder query={query} errorTitle={t('reports.errorTitle')} />
-      )}
+        ) : (
+          <Skeleton>
+            <SkeletonBlock width="100%" height={TREND_SKELETON_HEIGHT} />
+            <SkeletonRows count={3} />
+          </Skeleton>
+        )}
+      </ScreenScrollView>
       <ActionBar>
         <Button
           icon={FileText}
@@ -71,6 +86,6 @@ export function ReportsScreen() {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: GUTTER, paddingBottom: spacing.lg },
-  content: { gap: spacing.sm },
+  gutters: { paddingHorizontal: GUTTER },
+  content: { gap: spacing.lg },
 });

@@ -35,7 +35,7 @@ function buildSummarySheet(report: Report, totals: ReportTotals): Sheet<Buffer> 
     columns: [{ width: 26 }, { width: 48 }],
     data: entries.map(([label, value, format]) => [
       { value: label, ...HEADING_STYLE },
-      { value, format, align: 'left' } as Cell,
+      { value, format, align: 'left' },
     ]),
   };
 }
