@@ -30,6 +30,9 @@ export function createDatabase(databaseUrl: string): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // PostgreSQL overestimates the reports' JSON functions, and then spends longer compiling
+    // each query than running it.
+    options: '-c jit=off',
     types: createTypeParsers(),
   });
   pool.on('error', ignoreConnectionError);

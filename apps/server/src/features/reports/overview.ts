@@ -35,18 +35,20 @@ async function listUnvisitedStores(scope: ReportScope, date: CalendarDate) {
     endDate: addCalendarDays(date, -1),
   })
     .where('isCancelled', '=', false)
-    .select('visits.storeId');
+    .select('visits.storeId')
+    .distinct();
   const { rows } = await sql<UnvisitedStore>`
     SELECT stores.id, name, chain, last_visit.plan_date AS last_visit_date
-    FROM stores LEFT JOIN LATERAL (
+    FROM ${plannedStoreIds} AS planned
+    JOIN stores ON stores.id = planned.store_id
+    LEFT JOIN LATERAL (
       SELECT plan_date FROM visits
-      WHERE store_id = stores.id AND plan_date <= ${date}
+      WHERE store_id = planned.store_id AND plan_date <= ${date}
         AND promoter_id = ${anyOf(scope.promoterIds)} AND last_attendance_type IS NOT NULL
       ORDER BY plan_date DESC
       LIMIT 1
     ) AS last_visit ON true
-    WHERE stores.id IN ${plannedStoreIds} AND deleted_at IS NULL
-      AND last_visit.plan_date IS DISTINCT FROM ${date}
+    WHERE deleted_at IS NULL AND last_visit.plan_date IS DISTINCT FROM ${date}
     ORDER BY last_visit.plan_date NULLS FIRST, name, stores.id
     LIMIT ${STORE_COUNT}
   `.execute(scope.database);
