@@ -10,6 +10,7 @@ import { registerAccountRoutes, registerSignInRoutes } from './features/auth/rou
 import { registerHealthRoutes } from './features/health/routes';
 import { registerImportRoutes } from './features/imports/routes';
 import { registerMediaRoutes } from './features/media/routes';
+import { scheduleTemporaryFileSweep } from './features/media/temporary-file-sweep';
 import { registerPlanRoutes } from './features/plan/routes';
 import { registerProductRoutes } from './features/products/routes';
 import { scheduleVisitGeneration } from './features/recurring-assignments/generation';
@@ -20,24 +21,30 @@ import { registerSyncRoutes } from './features/sync/routes';
 import { registerTeamRoutes } from './features/team/routes';
 import { registerTemplateRoutes } from './features/templates/routes';
 import { registerVisitRoutes } from './features/visits/routes';
+import { registerConnectionDrain } from './http/drain';
 import { handleError, handleUnknownRoute } from './http/error-handler';
+import { addLogSerializers } from './http/logging';
 import { compileValidator, type Server, type YupTypeProvider } from './http/validation';
 import { registerNotificationRoutes, registerNotificationSocket } from './notifications/routes';
 
 const MAX_BODY_BYTES = 64 * 1024;
+/** Ends a connection that carries no bytes, such as the upload of a phone that lost its signal. */
+const CONNECTION_TIMEOUT_MS = 5 * 60_000;
 
 export async function buildServer(
   dependencies: Dependencies,
   logger: FastifyServerOptions['logger'],
 ): Promise<Server> {
   const server = Fastify({
-    logger,
+    logger: addLogSerializers(logger),
+    connectionTimeout: CONNECTION_TIMEOUT_MS,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: handleError,
   }).withTypeProvider<YupTypeProvider>();
   server.setValidatorCompiler(compileValidator);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
+  registerConnectionDrain(server);
 
   // Any origin may call the API: it uses bearer tokens and no cookies.
   await server.register(corsPlugin, {
@@ -72,5 +79,6 @@ export async function buildServer(
   });
 
   scheduleVisitGeneration(server, dependencies);
+  scheduleTemporaryFileSweep(server, dependencies);
   return server;
 }

@@ -4,7 +4,10 @@ import { startServer } from './start-server';
 
 try {
   const server = await startServer(readConfig(process.env), { level: 'info' });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  // The listeners stay, because a process manager and npm can each deliver the same signal.
+  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  server.log.info('Draining requests');
+  await server.close();
 } catch (error) {
   exitWithError(error);
 }

@@ -4,6 +4,7 @@ export const MAX_SYNC_ENTRY_COUNT = 500;
 export const MAX_SYNC_BODY_BYTES = 4 * MEGABYTE;
 export const MAX_MEDIA_BYTES = { photo: 10 * MEGABYTE, video: 60 * MEGABYTE } as const;
 export const MAX_PHOTO_SIDE_PX = 1920;
+export const MAX_PHOTO_PIXEL_COUNT = 50_000_000;
 export const MAX_VIDEO_DURATION_S = 60;
 export const LOW_STORAGE_BYTES = 200 * MEGABYTE;
 export const MAX_QUESTION_COUNT = 500;

@@ -1,5 +1,6 @@
 import { ApiError } from '@field-visit/domain';
 import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from 'fastify';
+import { findOutageError } from './outages';
 
 function findClientErrorStatus(error: Error): number | undefined {
   const status = 'statusCode' in error ? Number(error.statusCode) : NaN;
@@ -14,9 +15,11 @@ export function toApiError(error: unknown, logger: FastifyBaseLogger): ApiError 
   const status = findClientErrorStatus(error);
   if (status) return new ApiError('invalid_request', error.message, undefined, status);
 
-  // Only the stack is logged, because a PostgreSQL error's other fields quote the row's values.
-  logger.error({ stack: error.stack }, 'Unexpected error');
-  return new ApiError('internal_error', 'The server could not complete the request');
+  const apiError =
+    findOutageError(error) ??
+    new ApiError('internal_error', 'The server could not complete the request');
+  logger.error(error, apiError.message);
+  return apiError;
 }
 
 function isBodyTooLarge(error: unknown): boolean {
@@ -30,6 +33,10 @@ export function handleError(error: unknown, request: FastifyRequest, reply: Fast
     : toApiError(error, request.log);
   const retryAfterS = apiError.details?.retryAfterS;
   if (retryAfterS !== undefined) void reply.header('retry-after', retryAfterS);
+  // Discards the rest of a refused upload. A client that cannot finish sending reads no response.
+  request.raw.unpipe().resume();
+  // A media route sets a long cache lifetime before it opens the file.
+  void reply.header('cache-control', 'no-store');
   void reply.status(apiError.status).type('application/json').send(apiError.toBody());
 }
 

@@ -17,11 +17,8 @@ function requireNoProblems(problems: AnswerProblems): void {
   const [fieldKey, problem] = firstProblem;
   const field = `answers.${fieldKey}`;
   const limit = problem === 'too_long' ? MAX_TEXT_ANSWER_LENGTH : undefined;
-  throw new ApiError('invalid_answers', `${field} is invalid: ${problem}`, {
-    field,
-    problem,
-    limit,
-  });
+  const reason = limit ? `must have at most ${limit} characters` : `is invalid: ${problem}`;
+  throw new ApiError('invalid_answers', `${field} ${reason}`, { field, problem, limit });
 }
 
 function toSubmission({ templateVersion, revision, answers, submittedAt }: SurveyResponse) {

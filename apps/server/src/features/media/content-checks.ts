@@ -1,5 +1,10 @@
 import { open, readFile } from 'node:fs/promises';
-import { ApiError, MAX_MEDIA_BYTES, type MediaKind } from '@field-visit/domain';
+import {
+  ApiError,
+  MAX_MEDIA_BYTES,
+  MAX_PHOTO_PIXEL_COUNT,
+  type MediaKind,
+} from '@field-visit/domain';
 import sharp from 'sharp';
 import type { TemporaryFile } from './storage';
 
@@ -9,17 +14,25 @@ const JPEG_END_OF_IMAGE = Buffer.from([0xff, 0xd9]);
 const MP4_BOX_HEADER_BYTES = 16;
 const MAX_MP4_BOX_COUNT = 10_000;
 
+/** A small file can declare an image whose decoding needs gigabytes. */
+function requireDecodableSize({ width, height }: { width: number; height: number }): void {
+  const limit = MAX_PHOTO_PIXEL_COUNT;
+  if (width * height > limit) {
+    const message = `file must have at most ${limit} pixels, received ${width} x ${height}`;
+    throw new ApiError('limit_exceeded', message, { field: 'file', limit });
+  }
+}
+
 /** A truncated JPEG has a readable header, but no end marker after its last scan. */
 async function isCompleteJpeg(file: TemporaryFile): Promise<boolean> {
   const bytes = await readFile(file.path);
   if (!bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) return false;
   if (bytes.lastIndexOf(JPEG_END_OF_IMAGE) < bytes.lastIndexOf(JPEG_START_OF_SCAN)) return false;
-  try {
-    await sharp(bytes).metadata();
-    return true;
-  } catch {
-    return false;
-  }
+  const metadata = await sharp(bytes, { limitInputPixels: false })
+    .metadata()
+    .catch(() => undefined);
+  if (metadata) requireDecodableSize(metadata);
+  return metadata !== undefined;
 }
 
 /** In a box header, size 1 means that a 64-bit size follows, and 0 means "to the end". */

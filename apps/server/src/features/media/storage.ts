@@ -2,8 +2,9 @@ import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream, existsSync } from 'node:fs';
 import { mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import type { MediaKind } from '@field-visit/domain';
+import { ApiError, type MediaKind } from '@field-visit/domain';
 import sharp from 'sharp';
 
 const THUMBNAIL_SIDE_PX = 320;
@@ -35,6 +36,19 @@ async function syncDirectory(directory: string): Promise<void> {
   }
 }
 
+/** An upload's check reads only the JPEG's header, so its pixel data may still be unreadable. */
+async function renderThumbnail(photoPath: string, mediaId: string): Promise<Buffer> {
+  try {
+    return await sharp(photoPath, { failOn: 'none' })
+      .autoOrient()
+      .resize(THUMBNAIL_SIDE_PX, THUMBNAIL_SIDE_PX, { withoutEnlargement: true })
+      .jpeg()
+      .toBuffer();
+  } catch {
+    throw new ApiError('not_found', `Media item ${mediaId} cannot be decoded and has no thumbnail`);
+  }
+}
+
 /** Files are written under `temporary/` and renamed into place, so none is ever seen partial. */
 export async function openMediaStorage(rootDirectory: string) {
   const temporaryDirectory = path.join(rootDirectory, 'temporary');
@@ -60,9 +74,13 @@ export async function openMediaStorage(rootDirectory: string) {
         yield chunk;
       }
     }
+    const output = createWriteStream(filePath, WRITE_OPTIONS);
+    const closed = new Promise<void>((resolve) => output.once('close', resolve));
     try {
-      await pipeline(measureChunks, createWriteStream(filePath, WRITE_OPTIONS));
+      await pipeline(measureChunks, output);
     } catch (error) {
+      // After an early error the stream may still be creating the file.
+      await closed;
       await rm(filePath, { force: true });
       throw error;
     }
@@ -71,6 +89,7 @@ export async function openMediaStorage(rootDirectory: string) {
 
   return {
     rootDirectory,
+    temporaryDirectory,
     getFilePath,
     writeTemporaryFile,
 
@@ -96,10 +115,7 @@ export async function openMediaStorage(rootDirectory: string) {
     async prepareThumbnail(key: MediaFileKey): Promise<string> {
       const thumbnailPath = getThumbnailPath(key);
       if (!existsSync(thumbnailPath)) {
-        const thumbnail = sharp(getFilePath(key), { failOn: 'none' })
-          .autoOrient()
-          .resize(THUMBNAIL_SIDE_PX, THUMBNAIL_SIDE_PX, { withoutEnlargement: true })
-          .jpeg();
+        const thumbnail = Readable.from(await renderThumbnail(getFilePath(key), key.id));
         await rename((await writeTemporaryFile(thumbnail)).path, thumbnailPath);
       }
       return thumbnailPath;
