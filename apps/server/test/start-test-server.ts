@@ -8,7 +8,11 @@ import { startServer } from '../src/start-server';
 import { createTestDatabase } from './databases';
 
 /** Starts the real server on a free loopback port, a throwaway database and media directory. */
-export async function startTestServer({ templateName, environment = {} } = {}) {
+export async function startTestServer({
+  templateName,
+  environment = {},
+  logger = { level: 'error' },
+} = {}) {
   const testDatabase = await createTestDatabase(templateName);
   const config = readConfig({
     DATABASE_URL: testDatabase.url,
@@ -18,7 +22,7 @@ export async function startTestServer({ templateName, environment = {} } = {}) {
     CURRENCY: 'MXN',
     ...environment,
   });
-  const server = await startServer(config, { level: 'error' });
+  const server = await startServer(config, logger);
   const database = createDatabase(config.databaseUrl);
   return {
     apiUrl: server.listeningOrigin,
