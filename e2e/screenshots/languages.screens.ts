@@ -1,8 +1,12 @@
+import { createRequire } from 'node:module';
 import { DEMO_PASSWORD, DEMO_SUPERVISOR } from '../../apps/server/dev/demo/accounts';
-import { es } from '../../apps/mobile/src/i18n/es';
-import { pt } from '../../apps/mobile/src/i18n/pt';
 import { TEST_PASSWORD } from '../../apps/server/test/factories';
 import { createDemoDay, defineScreens } from '../support/screenshots';
+
+// Playwright compiles the app's files as CommonJS, which has no named imports.
+const require = createRequire(import.meta.url);
+const { es } = require('../../apps/mobile/src/i18n/es');
+const { pt } = require('../../apps/mobile/src/i18n/pt');
 
 // The other walks cover English.
 const LANGUAGES = [

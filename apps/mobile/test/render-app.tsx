@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { ExpoRoot } from 'expo-router';
+import { AppState } from 'react-native';
 import { createRuntime } from '@/data/runtime';
 import { RuntimeProvider } from '@/data/runtime-provider';
 import { createDevice } from './create-device';
@@ -53,6 +54,12 @@ export async function renderSignedInApp(user, path = '/', device = createDevice(
 
 export function setConditions(device, conditions) {
   return act(async () => device.setConditions(conditions));
+}
+
+export function setAppState(status) {
+  AppState.currentState = status;
+  const listeners = AppState.addEventListener.mock.calls.filter(([name]) => name === 'change');
+  return act(async () => listeners.forEach(([, listener]) => listener(status)));
 }
 
 export function waitUntilSynced() {

@@ -23,6 +23,14 @@ describe('readConfig', () => {
 describe('readMailConfig', () => {
   it.each([
     ['SMTP_URL', { SMTP_URL: 'mail.example.com:587', MAIL_FROM: 'no-reply@example.com' }],
+    [
+      'MAIL_LANGUAGE',
+      {
+        SMTP_URL: 'smtps://mail.example.com',
+        MAIL_FROM: 'no-reply@example.com',
+        MAIL_LANGUAGE: 'fr',
+      },
+    ],
     ['MAIL_FROM', { SMTP_URL: 'smtps://mail.example.com' }],
   ])('names %s in %o', (name, environment) => {
     expect(() => readMailConfig(environment)).toThrow(name);

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { findLanguage, LANGUAGE_CODES, type LanguageCode } from '@field-visit/domain';
 
 const MIN_JWT_SECRET_LENGTH = 32;
 const MAX_PORT = 65_535;
@@ -16,6 +17,7 @@ export interface Config {
 export interface MailConfig {
   smtpUrl: string;
   from: string;
+  language: LanguageCode;
 }
 
 export function getRequiredVariable(environment: NodeJS.ProcessEnv, name: string): string {
@@ -56,6 +58,16 @@ function readCurrency({ CURRENCY = 'USD' }: NodeJS.ProcessEnv): string {
   return CURRENCY;
 }
 
+function readMailLanguage({ MAIL_LANGUAGE = 'en' }: NodeJS.ProcessEnv): LanguageCode {
+  const language = findLanguage(MAIL_LANGUAGE);
+  if (!language) {
+    throw new Error(
+      `MAIL_LANGUAGE must be one of ${LANGUAGE_CODES.join(', ')}, received "${MAIL_LANGUAGE}"`,
+    );
+  }
+  return language;
+}
+
 /** Null when `SMTP_URL` is not set. The error omits the value, which may hold a password. */
 export function readMailConfig(environment: NodeJS.ProcessEnv): MailConfig | null {
   const smtpUrl = environment.SMTP_URL;
@@ -63,7 +75,11 @@ export function readMailConfig(environment: NodeJS.ProcessEnv): MailConfig | nul
   if (!/^smtps?:\/\/./.test(smtpUrl) || !URL.canParse(smtpUrl)) {
     throw new Error('SMTP_URL must be a URL that starts with smtp:// or smtps://');
   }
-  return { smtpUrl, from: getRequiredVariable(environment, 'MAIL_FROM') };
+  return {
+    smtpUrl,
+    from: getRequiredVariable(environment, 'MAIL_FROM'),
+    language: readMailLanguage(environment),
+  };
 }
 
 export function readConfig(environment: NodeJS.ProcessEnv): Config {

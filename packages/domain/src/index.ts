@@ -14,6 +14,7 @@ export * from './flags';
 export * from './forgotten-check-out';
 export * from './geofence';
 export * from './imports';
+export * from './languages';
 export * from './limits';
 export * from './notifications';
 export * from './missed-visits';

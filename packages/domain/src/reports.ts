@@ -1,13 +1,11 @@
 import type { InferType } from 'yup';
 import type { Coverage } from './coverage';
 import type { CalendarDate } from './entities';
+import { LANGUAGE_CODES } from './languages';
 import { MAX_NAME_LENGTH } from './limits';
 import { buildEnumSchema, buildTextSchema, uuidSchema } from './schemas/fields';
 import { dateRangeSchema } from './schemas/requests';
 import { dateQuerySchema } from './schemas/team';
-
-export const REPORT_LANGUAGES = ['en', 'es', 'pt'] as const;
-export type ReportLanguage = (typeof REPORT_LANGUAGES)[number];
 
 /** Each file is served at `/reports/<name>`. */
 export const REPORT_MIME_TYPES = {
@@ -26,7 +24,7 @@ export const reportOverviewQuerySchema = dateQuerySchema.shape(filterShape);
 
 export const reportQuerySchema = dateRangeSchema.shape({
   ...filterShape,
-  language: buildEnumSchema(REPORT_LANGUAGES),
+  language: buildEnumSchema(LANGUAGE_CODES),
 });
 
 export type ReportQuery = InferType<typeof reportQuerySchema>;

@@ -1,5 +1,5 @@
+import { LANGUAGE_CODES } from '@field-visit/domain';
 import { createStore } from 'zustand/vanilla';
-import { LANGUAGE_CODES } from '@/i18n/languages';
 import type { KeyValueStorage } from '@/services/storage';
 
 const SETTINGS_KEY = 'settings';

@@ -51,6 +51,13 @@ describe('numbers', () => {
     expect(createLocalization(tag).formatPrice(12_500.5, currency)).toBe(expectedText);
   });
 
+  it.each([
+    ['es-MX', '29.90'],
+    ['pt-BR', '29,90'],
+  ])('use the decimal separator of %s in a number field', (tag, expectedText) => {
+    expect(createLocalization(tag).formatNumberInput('29.90')).toBe(expectedText);
+  });
+
   it('use the separators of the region inside a sentence', () => {
     expect(createLocalization('es-MX').t('imports.rowCount', { count: 12_500 })).toBe(
       '12,500 filas',

@@ -1,3 +1,4 @@
+import { findLanguage, type LanguageCode } from '@field-visit/domain';
 import type { Locale } from 'date-fns/locale';
 import { enUS } from 'date-fns/locale/en-US';
 import { es as esDateLocale } from 'date-fns/locale/es';
@@ -6,10 +7,6 @@ import { en } from './en';
 import { es } from './es';
 import { copyOtherForms } from './plural-forms';
 import { pt } from './pt';
-
-export const LANGUAGE_CODES = ['en', 'es', 'pt'] as const;
-
-export type LanguageCode = (typeof LANGUAGE_CODES)[number];
 
 // date-fns omits the accent in the short name of Saturday.
 const ptDateLocale: Locale = {
@@ -42,10 +39,6 @@ export interface AppLocale {
   language: LanguageCode;
   /** The BCP 47 tag that formats numbers: `es-MX` writes 1,250.5 and `es-CO` writes 1.250,5. */
   numberTag: string;
-}
-
-function findLanguage(tag: string): LanguageCode | undefined {
-  return LANGUAGE_CODES.find((code) => code === tag.split('-')[0]);
 }
 
 /** `deviceTags` are the phone's BCP 47 language tags, most preferred first. */

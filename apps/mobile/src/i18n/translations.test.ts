@@ -1,4 +1,5 @@
-import { LANGUAGE_CODES, LANGUAGES } from './languages';
+import { LANGUAGE_CODES } from '@field-visit/domain';
+import { LANGUAGES } from './languages';
 
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
 const PLACEHOLDER_PATTERN = /{{(\w+)(?:, (?:number|lowercase))?}}/g;

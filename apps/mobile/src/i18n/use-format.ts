@@ -47,6 +47,7 @@ export function createFormatters(t: TFunction, { language, numberTag }: AppLocal
   const decimalFormat = new Intl.NumberFormat(numberTag, { maximumFractionDigits: 1 });
   const numberFormat = new Intl.NumberFormat(numberTag, { maximumFractionDigits: 6 });
   const priceFormat = new Intl.NumberFormat(numberTag, { minimumFractionDigits: 2 });
+  const decimalSeparator = decimalFormat.format(0.5).charAt(1);
 
   /** Capitalized, to stand alone. Inside a sentence, a translation writes `{{date, lowercase}}`. */
   function formatDate(date: CalendarDate, style: DateStyle): string {
@@ -110,6 +111,9 @@ export function createFormatters(t: TFunction, { language, numberTag }: AppLocal
       }),
 
     formatNumber: (value: number) => numberFormat.format(value),
+
+    /** A number field's text, with the local separator. `parseTypedNumber` reads either. */
+    formatNumberInput: (text: string) => text.replace('.', decimalSeparator),
 
     formatPrice: (price: number, currency: string) =>
       t('format.price', { symbol: getCurrencySymbol(currency), value: priceFormat.format(price) }),

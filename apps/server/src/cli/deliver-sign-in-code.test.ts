@@ -27,6 +27,14 @@ describe('admin user without --password-stdin', () => {
     expect((await signInWithCode('mailed', messages[0].source)).mustChangePassword).toBe(true);
   });
 
+  it('mails the code in MAIL_LANGUAGE', async () => {
+    const { messages, environment } = await startSmtpServer();
+
+    await runCreate('translated', { ...environment, MAIL_LANGUAGE: 'es' });
+
+    expect(messages[0].source).toContain('Usuario: translated');
+  });
+
   it('prints a valid code and exits with 1 when the mail is refused', async () => {
     const { environment } = await startSmtpServer({
       onRcptTo: (_address, _session, refuse) => refuse(new Error('No such mailbox')),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { useSession } from '@/data/contexts';
-import { getCurrencySymbol } from '@/i18n/use-format';
+import { getCurrencySymbol, useFormat } from '@/i18n/use-format';
 import { OptionGroup, type Option } from '@/ui/option-group';
 import { TextField } from '@/ui/text-field';
 import { AddMediaTile, MediaGrid, MediaTile } from '../media/media-grid';
@@ -51,6 +51,7 @@ export function AnswerInput(props: AnswerInputProps) {
   const { form, question, value, isInvalid, isReadOnly, inputRef } = props;
   const { t } = useTranslation();
   const { currency } = useSession();
+  const { formatNumberInput } = useFormat();
   const { id, label, required, min, max } = question;
 
   const textProps = {
@@ -63,6 +64,7 @@ export function AnswerInput(props: AnswerInputProps) {
     onFocus: () => form.setActiveField(id),
     onChangeText: (text: string) => form.setValue(id, text),
   };
+  const numberProps = { ...textProps, value: formatNumberInput(textProps.value) };
   const renderOptions = (options: Option<DraftValue>[]) => (
     <OptionGroup
       label={label}
@@ -77,11 +79,11 @@ export function AnswerInput(props: AnswerInputProps) {
 
   switch (question.type) {
     case 'number':
-      return <NumberStepper {...textProps} returnKeyType="done" min={min} max={max} />;
+      return <NumberStepper {...numberProps} returnKeyType="done" min={min} max={max} />;
     case 'price':
       return (
         <TextField
-          {...textProps}
+          {...numberProps}
           inputMode="decimal"
           returnKeyType="done"
           prefix={getCurrencySymbol(currency)}

@@ -4,7 +4,7 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { useSession } from '@/data/contexts';
-import { getCurrencySymbol } from '@/i18n/use-format';
+import { getCurrencySymbol, useFormat } from '@/i18n/use-format';
 import { useFieldBoxStyle } from '@/ui/field';
 import { playHaptic } from '@/ui/haptics';
 import { Icon } from '@/ui/icon';
@@ -40,6 +40,7 @@ export function ProductNumberInput(
   const { form, row, value, isInvalid, isReadOnly, isActive, inputRef } = props;
   const { key: fieldKey, question } = row;
   const { currency } = useSession();
+  const { formatNumberInput } = useFormat();
   const { fontScale } = useWindowDimensions();
   const label = useInputLabel(row);
   const boxStyle = useFieldBoxStyle({ isFocused: isActive, isInvalid });
@@ -58,7 +59,7 @@ export function ProductNumberInput(
         ref={inputRef}
         aria-label={label}
         readOnly={isReadOnly}
-        value={typeof value === 'string' && !isNotOnShelf ? value : ''}
+        value={typeof value === 'string' && !isNotOnShelf ? formatNumberInput(value) : ''}
         placeholder={isNotOnShelf ? '—' : undefined}
         // The iOS decimal keypad has no minus key.
         inputMode={allowsNegative ? 'text' : 'decimal'}

@@ -1,16 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createDevice } from '../../../test/create-device';
 import { keepVideo, recordVideo, startRecording } from '../../../test/pages/camera-page';
 import { renderOpenVisit } from '../../../test/pages/visit-page';
-import { renderSignedInApp, tap, waitUntilSynced } from '../../../test/render-app';
+import { renderSignedInApp, setAppState, tap, waitUntilSynced } from '../../../test/render-app';
 import { api, getReview } from '../../../test/server';
-
-function setAppState(status) {
-  AppState.currentState = status;
-  const listeners = AppState.addEventListener.mock.calls.filter(([name]) => name === 'change');
-  return act(async () => listeners.forEach(([, listener]) => listener(status)));
-}
 
 /** Shows a sent video on a second phone, which does not have the file. */
 async function renderRemoteVideo() {

@@ -1,11 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { createTeam } from '../../../../server/test/factories';
 import { createDevice } from '../../../test/create-device';
 import {
   renderApp,
   renderSignedInApp,
   restartApp,
+  setAppState,
   setConditions,
   tap,
   typeInto,
@@ -21,14 +21,6 @@ async function selectSpanish() {
   await tap(/^Language/);
   await tap('Español', 'radio');
   await screen.findByText('Cerrar sesión');
-}
-
-function returnToForeground() {
-  return act(async () => {
-    for (const [type, listener] of AppState.addEventListener.mock.calls) {
-      if (type === 'change') listener('active');
-    }
-  });
 }
 
 describe('the language', () => {
@@ -66,7 +58,7 @@ describe('the language', () => {
     await screen.findByText('Sign out');
     await setConditions(device, { languageTag: 'es-MX' });
 
-    await returnToForeground();
+    await setAppState('active');
 
     expect(await screen.findByText('Cerrar sesión')).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
 import {
-  REPORT_LANGUAGES,
+  findLanguage,
   REPORT_MIME_TYPES,
   type ReportFile,
   type ReportQuery,
@@ -32,7 +32,7 @@ export function useReportSharing() {
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   async function downloadReport(file: ReportFile, query: ReportQuery, signal: AbortSignal) {
-    const language = REPORT_LANGUAGES.find((code) => i18n.language.startsWith(code));
+    const language = findLanguage(i18n.language);
     const accessToken = await sessions.getUnexpiredAccessToken(userId, services.clock.getNow());
     const extension = file.slice(file.indexOf('.'));
     return services.fileSharer.downloadFile({

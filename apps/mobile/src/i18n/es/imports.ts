@@ -73,6 +73,7 @@ export const imports = {
     heading: 'Relaciona las columnas',
     message: 'Elige qué columna de tu archivo contiene cada dato.',
     sheet: 'Hoja',
+    placeholder: 'Elige una columna',
     none: 'No importar',
     option: '{{letters}} · {{header}}',
     example: 'Por ejemplo: {{example}}',
@@ -112,7 +113,7 @@ export const imports = {
     missing: '{{field}}: falta el dato',
     unreadable_text: '{{field}}: hay letras ilegibles. Guarda el archivo como Excel (.xlsx).',
     too_long: '{{field}}: más de {{limit}} caracteres',
-    out_of_range: '{{field}}: debe ser de {{min, number}} a {{max, number}}, no {{value}}',
+    out_of_range: '{{field}}: debe ser de {{min, number}} a {{max, number}}',
     scientific_notation: 'Excel lo acortó a {{value}}. Dale formato de texto a la columna.',
     ambiguous_reference: 'Más de una coincidencia para “{{value}}”',
     unknown_reference: {

@@ -73,6 +73,7 @@ export const imports = {
     heading: 'Associe as colunas',
     message: 'Escolha qual coluna do arquivo contém cada dado.',
     sheet: 'Aba',
+    placeholder: 'Escolha uma coluna',
     none: 'Não importar',
     option: '{{letters}} · {{header}}',
     example: 'Por exemplo: {{example}}',
@@ -112,7 +113,7 @@ export const imports = {
     missing: '{{field}}: não preenchido',
     unreadable_text: '{{field}}: há letras ilegíveis. Salve o arquivo como Excel (.xlsx).',
     too_long: '{{field}}: mais de {{limit}} caracteres',
-    out_of_range: '{{field}}: deve ser de {{min, number}} a {{max, number}}, não {{value}}',
+    out_of_range: '{{field}}: deve ser de {{min, number}} a {{max, number}}',
     scientific_notation: 'O Excel abreviou para {{value}}. Formate a coluna como texto.',
     ambiguous_reference: 'Mais de um resultado para “{{value}}”',
     unknown_reference: {

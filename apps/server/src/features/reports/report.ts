@@ -4,7 +4,7 @@ import {
   type CalendarDate,
   type DateRange,
   type ReportFilter,
-  type ReportLanguage,
+  type LanguageCode,
   type ReportQuery,
 } from '@field-visit/domain';
 import { sql } from 'kysely';
@@ -22,7 +22,7 @@ import { en, type ReportTexts } from './texts/en';
 import { es } from './texts/es';
 import { pt } from './texts/pt';
 
-const TEXTS: Record<ReportLanguage, ReportTexts> = { en, es, pt };
+const TEXTS: Record<LanguageCode, ReportTexts> = { en, es, pt };
 
 /** The visits that the caller may read and has asked for, on any date. */
 export interface ReportScope {
