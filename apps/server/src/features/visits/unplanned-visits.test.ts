@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buildAttendance } from '@field-visit/domain/test';
 import { describe, expect, it } from 'vitest';
 import { createPlannedVisit, getReview, sendRecord } from '../../../test/factories';
+import { getDateFromToday } from '../../../test/recurring-assignments';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 
 const api = setUpTestServer();
@@ -15,11 +16,26 @@ describe('syncing an unplanned visit', () => {
     const { supervisor, promoter, visit } = await createPlannedVisit(api, {
       visit: { planDate: '2020-01-06' },
     });
-    const unplannedVisit = buildUnplannedVisit(visit, { planDate: '2027-01-13' });
+    const unplannedVisit = buildUnplannedVisit(visit, { planDate: getDateFromToday(0) });
 
     await promoter.saveRecords('visits', [unplannedVisit]);
 
     expect((await getReview(supervisor, unplannedVisit)).visit).toMatchObject(unplannedVisit);
+  });
+
+  it.each([
+    [-90, -90],
+    [1, 1],
+    [-91, 0],
+    [2, 0],
+  ])('stores a planDate at day offset %i at offset %i', async (dayOffset, expectedOffset) => {
+    const { promoter, visit } = await createPlannedVisit(api);
+    const unplannedVisit = buildUnplannedVisit(visit, { planDate: getDateFromToday(dayOffset) });
+
+    await promoter.saveRecords('visits', [unplannedVisit]);
+
+    const review = await getReview(promoter, unplannedVisit);
+    expect(review.visit.planDate).toBe(getDateFromToday(expectedOffset));
   });
 
   it('changes nothing when it is sent again', async () => {

@@ -1,9 +1,21 @@
-import { ApiError, parseInput, visitSchema, type SyncEntry } from '@field-visit/domain';
+import {
+  ApiError,
+  countDaysBetween,
+  parseInput,
+  visitSchema,
+  type CalendarDate,
+  type SyncEntry,
+} from '@field-visit/domain';
 import type { InferType } from 'yup';
 import type { Actor } from '../../authorization/authentication';
 import type { EditContext, EditHandler } from '../edits/edit-handler';
 import { applyPlanEdit } from '../edits/plan-edits';
 import type { VisitRow } from './queries';
+import { isStoreDeleted } from './references';
+
+// The phone's time zone may be a day ahead of the server's.
+const MAX_FUTURE_DAY_COUNT = 1;
+const MAX_PAST_DAY_COUNT = 90;
 
 type VisitInput = InferType<typeof visitSchema>;
 
@@ -42,30 +54,32 @@ async function requireAssignedTemplateIds({ transaction, actor }: EditContext, s
   return new Set(assignments.flatMap(({ templateIds }) => templateIds));
 }
 
+/** The phone sends its own date, which is in the past if the visit is sent late. */
+function isPlausibleDate(planDate: CalendarDate, today: CalendarDate): boolean {
+  const dayOffset = countDaysBetween(today, planDate);
+  return dayOffset >= -MAX_PAST_DAY_COUNT && dayOffset <= MAX_FUTURE_DAY_COUNT;
+}
+
 /**
  * The plan can change while the phone is offline, and a refusal would strand the visit's captures.
- * So an unassigned template is dropped, and a visit at a deleted store is stored as cancelled.
+ * So an unassigned template is dropped, an implausible `planDate` becomes `today`, and a visit at a
+ * deleted store is stored as cancelled.
  */
 async function insertUnplannedVisit(context: EditContext, visit: VisitInput): Promise<VisitRow> {
   const assignedIds = await requireAssignedTemplateIds(context, visit.storeId);
   const isAssigned = (templateId: string) => assignedIds.has(templateId);
-  const store = await context.transaction
-    .selectFrom('stores')
-    .select('deletedAt')
-    .where('id', '=', visit.storeId)
-    .forShare()
-    .executeTakeFirstOrThrow();
-  return context.transaction
+  const { transaction, today } = context;
+  return transaction
     .insertInto('visits')
     .values({
       id: visit.id,
       promoterId: visit.promoterId,
       storeId: visit.storeId,
-      planDate: visit.planDate,
+      planDate: isPlausibleDate(visit.planDate, today) ? visit.planDate : today,
       templateIds: visit.templateIds.filter(isAssigned),
       requiredTemplateIds: (visit.requiredTemplateIds ?? visit.templateIds).filter(isAssigned),
       isUnplanned: true,
-      isCancelled: store.deletedAt !== null,
+      isCancelled: await isStoreDeleted(transaction, visit.storeId),
     })
     .returningAll()
     .executeTakeFirstOrThrow();
