@@ -1,5 +1,5 @@
 /** Every error code of the HTTP API, with its status. The app translates the codes. */
-export const ERROR_STATUSES = {
+const ERROR_STATUSES = {
   invalid_request: 400,
   invalid_answers: 400,
   invalid_media: 400,
@@ -18,6 +18,7 @@ export const ERROR_STATUSES = {
   edit_conflict: 409,
   store_deleted: 409,
   store_code_taken: 409,
+  product_code_taken: 409,
   store_has_future_visits: 409,
   visit_started: 409,
   visit_cancelled: 409,

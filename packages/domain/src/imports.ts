@@ -49,7 +49,7 @@ export type ImportFileProblem = { reason: ImportFileReason; limit?: number; rowN
 
 /** Why one row is skipped. */
 export type ImportProblem =
-  | { code: 'extra_cells' | 'ambiguous_match' }
+  | { code: 'extra_cells' | 'ambiguous_match' | 'several_routes' }
   | { code: 'duplicate'; rowNumber: number }
   | { code: 'missing' | 'unreadable_text'; field: ImportField }
   | { code: 'too_long'; field: ImportField; limit: number }

@@ -33,7 +33,9 @@ function describeProblem(problem: ImportProblem): string {
     case 'extra_cells':
       return 'the row has more cells than the header; quote any value that contains the delimiter';
     case 'ambiguous_match':
-      return 'the row matches several records; give each a code';
+      return 'the row matches several records; give each its own code and barcode';
+    case 'several_routes':
+      return 'the promoter has several weekly routes at this store; edit them in the app';
     case 'duplicate':
       return `same record as row ${problem.rowNumber}`;
     case 'missing':

@@ -21,8 +21,8 @@ export function findFileProblem(error: Error): ImportFileProblem | undefined {
 
 function describeProblem(t: TFunction, kind: AppImportKind, problem: ImportProblem): string {
   if (!('field' in problem)) {
-    return problem.code === 'extra_cells'
-      ? t('imports.problem.extra_cells')
+    return problem.code === 'extra_cells' || problem.code === 'several_routes'
+      ? t(`imports.problem.${problem.code}`)
       : t(`imports.${kind}.${problem.code}`, { replace: problem });
   }
   const { code, field } = problem;

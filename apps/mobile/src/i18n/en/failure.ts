@@ -23,6 +23,7 @@ export const failure = {
   record_conflict: 'The server already has a different version of this.',
   edit_conflict: 'Someone else changed this first. Their version was kept.',
   store_code_taken: 'Another store already has this code.',
+  product_code_taken: 'Another product already has this code or barcode.',
   store_has_future_visits: 'This store still has visits planned.',
   store_deleted: 'This store has been deleted.',
   visit_started: 'This visit has already started, so it can’t be changed.',

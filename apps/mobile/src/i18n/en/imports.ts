@@ -108,6 +108,7 @@ export const imports = {
     brand: 'Brand',
   },
   problem: {
+    several_routes: 'This promoter has several routes at this store. Edit them in Plan.',
     extra_cells: 'More cells than columns. Look for a stray comma.',
     missing: '{{field}} is missing',
     unreadable_text: '{{field}} has unreadable letters. Save the file as Excel (.xlsx).',

@@ -23,6 +23,7 @@ export const failure = {
   record_conflict: 'El servidor ya tiene otra versión de este registro.',
   edit_conflict: 'Otra persona lo cambió antes. Se conservó su versión.',
   store_code_taken: 'Otro punto de venta ya tiene este código.',
+  product_code_taken: 'Otro producto ya tiene este código o código de barras.',
   store_has_future_visits: 'Este punto de venta aún tiene visitas planeadas.',
   store_deleted: 'Este punto de venta fue eliminado.',
   visit_started: 'Esta visita ya empezó y no se puede cambiar.',

@@ -109,6 +109,7 @@ export const imports = {
     brand: 'Marca',
   },
   problem: {
+    several_routes: 'Este promotor tiene varias rutas en este PDV. Edítalas en Plan.',
     extra_cells: 'Hay más celdas que columnas. Busca una coma de más.',
     missing: '{{field}}: falta el dato',
     unreadable_text: '{{field}}: hay letras ilegibles. Guarda el archivo como Excel (.xlsx).',

@@ -23,6 +23,7 @@ export const failure = {
   record_conflict: 'O servidor já tem outra versão deste registro.',
   edit_conflict: 'Outra pessoa alterou antes. A versão dela foi mantida.',
   store_code_taken: 'Outro ponto de venda já tem este código.',
+  product_code_taken: 'Outro produto já tem este código ou código de barras.',
   store_has_future_visits: 'Este ponto de venda ainda tem visitas agendadas.',
   store_deleted: 'Este ponto de venda foi excluído.',
   visit_started: 'Esta visita já começou e não pode ser alterada.',

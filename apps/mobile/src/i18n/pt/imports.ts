@@ -109,6 +109,7 @@ export const imports = {
     brand: 'Marca',
   },
   problem: {
+    several_routes: 'Este promotor tem vários roteiros neste PDV. Edite-os na Agenda.',
     extra_cells: 'Há mais células que colunas. Procure uma vírgula a mais.',
     missing: '{{field}}: não preenchido',
     unreadable_text: '{{field}}: há letras ilegíveis. Salve o arquivo como Excel (.xlsx).',

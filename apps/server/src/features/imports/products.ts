@@ -67,15 +67,18 @@ function upsertProducts(transaction: Database, products: QuestionProduct[]) {
 
 export const planProductImport: ImportPlanner = async (transaction, sourceRows) => {
   const index = createRecordIndex<ProductMatch>();
+  // An active product may have the code of an archived one, so these are matched second.
+  const archivedIndex = createRecordIndex<ProductMatch>();
   await forEachItem(await listProducts(transaction), (stored) =>
-    index.addItem({ stored }, getIdentity(stored)),
+    (stored.archived ? archivedIndex : index).addItem({ stored }, getIdentity(stored)),
   );
 
   const rows: ImportRow[] = [];
   const changedProducts: QuestionProduct[] = [];
   const problemRows = await collectProblemRows(sourceRows, ({ rowNumber, cells }) => {
     const fields = readProduct(cells);
-    const match = index.findItem(getIdentity(fields)) ?? {};
+    const identity = getIdentity(fields);
+    const match = index.findItem(identity) ?? archivedIndex.findItem(identity) ?? {};
     if (match.rowNumber) throw new RowError({ code: 'duplicate', rowNumber: match.rowNumber });
     match.rowNumber = rowNumber;
     const values = mergeProduct(fields, match.stored);

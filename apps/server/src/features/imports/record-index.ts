@@ -1,10 +1,10 @@
-import { normalizeSearchText } from '@field-visit/domain';
+import { listDistinct, normalizeSearchText } from '@field-visit/domain';
 import { RowError } from './cells';
 
 // Keeps matching linear when thousands of records share a description.
 const MAX_BUCKET_SIZE = 20;
 
-/** What a row is matched on. `identifiers` are in order of preference. */
+/** What a row is matched on. */
 export interface Identity {
   identifiers: (string | null)[];
   description: (string | null)[];
@@ -39,11 +39,12 @@ function hasCompatibleIdentifiers(first: Identity, second: Identity): boolean {
 /** Finds the record that a row describes: by identifier, and otherwise by description. */
 export function createRecordIndex<Item>() {
   const buckets = new Map<string, { item: Item; identity: Identity }[]>();
+  const getBucket = (key: string) => buckets.get(key) ?? [];
 
   return {
     addItem(item: Item, identity: Identity): void {
       for (const key of [...listIdentifierKeys(identity), buildDescriptionKey(identity)]) {
-        const bucket = buckets.get(key) ?? [];
+        const bucket = getBucket(key);
         const isListed = bucket.some((entry) => entry.item === item);
         if (!isListed && bucket.length < MAX_BUCKET_SIZE) bucket.push({ item, identity });
         buckets.set(key, bucket);
@@ -51,15 +52,14 @@ export function createRecordIndex<Item>() {
     },
 
     findItem(identity: Identity): Item | undefined {
-      const [match, otherMatch] =
-        listIdentifierKeys(identity)
-          .map((key) => buckets.get(key))
-          .find(Boolean) ??
-        (buckets.get(buildDescriptionKey(identity)) ?? []).filter((entry) =>
-          hasCompatibleIdentifiers(identity, entry.identity),
-        );
-      if (otherMatch) throw new RowError({ code: 'ambiguous_match' });
-      return match?.item;
+      const identifierMatches = listIdentifierKeys(identity).flatMap(getBucket);
+      const descriptionMatches = getBucket(buildDescriptionKey(identity)).filter((entry) =>
+        hasCompatibleIdentifiers(identity, entry.identity),
+      );
+      const matches = identifierMatches.length > 0 ? identifierMatches : descriptionMatches;
+      const [item, otherItem] = listDistinct(matches.map((entry) => entry.item));
+      if (otherItem) throw new RowError({ code: 'ambiguous_match' });
+      return item;
     },
   };
 }

@@ -1,11 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { addCalendarDays, toCalendarDate } from '@field-visit/domain';
-import { buildStore, buildTemplate } from '@field-visit/domain/test';
+import { buildQuestionProduct, buildStore, buildTemplate } from '@field-visit/domain/test';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { createTeam, getPlan } from '../../../test/factories';
 import { createUniqueText, importLines, postImportFile, STORE_HEADER } from '../../../test/imports';
+import { createRecurringAssignment } from '../../../test/recurring-assignments';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 
 const api = setUpTestServer();
@@ -145,6 +147,19 @@ describe('a store file with routes', () => {
     ]);
   });
 
+  it('skips a row whose promoter has several routes at the store', async () => {
+    const { supervisor, promoter, store, assignment } = await createRecurringAssignment(api, {
+      weekdays: [1],
+    });
+    const secondAssignment = { ...assignment, id: randomUUID(), weekdays: [4] };
+    await supervisor.saveRecords('recurring_assignments', [secondAssignment]);
+    const line = `,${store.name},"${store.address}",19.4,-99.1,${promoter.username},Mon Thu`;
+
+    const { rows } = await importLines(supervisor, 'stores', [header, line]);
+
+    expect(rows).toMatchObject([{ problem: { code: 'several_routes' } }]);
+  });
+
   it('refuses a promoter of another team', async () => {
     const { supervisor, line } = await setUpStoreImport();
     const { promoter } = await createTeam(api);
@@ -167,6 +182,28 @@ describe('a product import', () => {
     expect((await supervisor.getJson('/products')).products).toMatchObject([
       { name: 'Brisal Lime 600 ml', barcode: '0200417001339' },
     ]);
+  });
+
+  it('skips a row with the code of one product and the barcode of another', async () => {
+    const { supervisor } = await createTeam(api);
+    const header = 'Name,Code,Barcode';
+    await importLines(supervisor, 'products', [header, 'Lime,A1,111', 'Mango,A2,222']);
+
+    const { rows } = await importLines(supervisor, 'products', [header, 'Lime,A1,222']);
+
+    expect(rows).toMatchObject([{ problem: { code: 'ambiguous_match' } }]);
+  });
+
+  it('matches the active product when an archived one has the same code', async () => {
+    const { supervisor } = await createTeam(api);
+    await supervisor.saveRecords('products', [
+      buildQuestionProduct({ name: 'Cola 500 ml', code: 'B1', archived: true }),
+      buildQuestionProduct({ name: 'Cola 600 ml', code: 'B1' }),
+    ]);
+
+    const { rows } = await importLines(supervisor, 'products', ['Name,Code', 'Cola 600 ml,B1']);
+
+    expect(rows).toMatchObject([{ status: 'unchanged' }]);
   });
 });
 

@@ -4,6 +4,8 @@ import { groupBy, type CalendarDate, type ImportRow, type Store } from '@field-v
 import type { Actor } from '../../authorization/authentication';
 import type { Database } from '../../database/connection';
 import {
+  getAmbiguousMatchKeys,
+  getMatchKey,
   importRecurringAssignments,
   previewRecurringAssignments,
   type ImportedAssignment,
@@ -55,6 +57,7 @@ async function matchStores(
   storedStores: Store[],
   sourceRows: SourceRow[],
   readRoute: Awaited<ReturnType<typeof createRouteReader>>,
+  ambiguousRouteKeys: Set<string>,
 ) {
   const index = createRecordIndex<StoreMatch>();
   await forEachItem(storedStores, (stored) => index.addItem({ stored }, getStoreIdentity(stored)));
@@ -65,6 +68,9 @@ async function matchStores(
     const route = readRoute(cells);
     const match = index.findItem(getStoreIdentity(fields)) ?? {};
     const { stored, planned } = match;
+    if (route && stored && ambiguousRouteKeys.has(getMatchKey({ ...route, storeId: stored.id }))) {
+      throw new RowError({ code: 'several_routes' });
+    }
     if (planned) {
       const hasSameValues = isDeepStrictEqual(mergeStore(fields, planned.values), planned.values);
       if (!route || !hasSameValues || !isAdditionalRoute(route, planned.routes)) {
@@ -111,6 +117,7 @@ export function createStorePlanner({ supervisor, today }: StoreImportContext): I
       await listActiveStores(transaction),
       sourceRows,
       await createRouteReader(transaction, supervisor),
+      await getAmbiguousMatchKeys(routeContext),
     );
 
     const rows: ImportRow[] = [];

@@ -19,8 +19,21 @@ interface ImportContext {
   today: CalendarDate;
 }
 
-function getMatchKey({ promoterId, storeId }: ImportedAssignment): string {
+export function getMatchKey({
+  promoterId,
+  storeId,
+}: Pick<AssignmentEdit, 'promoterId' | 'storeId'>): string {
   return `${promoterId}/${storeId}`;
+}
+
+/** The match keys that several active assignments share. A row cannot say which one it updates. */
+export async function getAmbiguousMatchKeys({ transaction, today }: ImportContext) {
+  const pairs = await selectActiveAssignments(transaction, today)
+    .select(['promoterId', 'storeId'])
+    .groupBy(['promoterId', 'storeId'])
+    .having(({ fn }) => fn.countAll(), '>', 1)
+    .execute();
+  return new Set(pairs.map(getMatchKey));
 }
 
 function selectStoredAssignments(
