@@ -1,5 +1,5 @@
-import { toCalendarDate } from '@field-visit/domain';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { addCalendarDays, parseCalendarDate, toCalendarDate } from '@field-visit/domain';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { getPlan } from '../../test/factories';
 import { setUpTestServer } from '../../test/set-up-test-server';
 import { signInUser } from '../api-client';
@@ -29,5 +29,24 @@ describe('seedDemoData', () => {
     await seedDemoData(api.database, api);
 
     expect(await countVisits()).toBe(visitCount);
+  });
+
+  it('adds no visit to a date of the weekly routes when it runs on a later day', async () => {
+    const today = toCalendarDate(new Date());
+    const promoter = await signInUser(api, DEMO_PROMOTER.username, DEMO_PASSWORD);
+    const { visits } = await getPlan(
+      promoter,
+      addCalendarDays(today, 8),
+      addCalendarDays(today, 14),
+    );
+    const [{ planDate }] = visits;
+    vi.setSystemTime(parseCalendarDate(addCalendarDays(planDate, -7)));
+    onTestFinished(() => vi.useRealTimers());
+
+    await seedDemoData(api.database, api);
+
+    vi.useRealTimers();
+    const plan = await getPlan(promoter, planDate);
+    expect(plan.visits).toEqual(visits.filter((visit) => visit.planDate === planDate));
   });
 });

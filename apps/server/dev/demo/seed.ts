@@ -52,7 +52,7 @@ async function seedCaptures(promoter: UserClient, visit: DemoVisit): Promise<voi
   if (visit.isRoutine && photos[0]) await seedVideo(promoter, visit, photos[0].capturedAt);
 }
 
-/** Adds only the visits that are missing, so that earlier trials of the app are kept. */
+/** Fills only the dates that have no visit, from an earlier run, a weekly route or a user. */
 async function seedPromoter(supervisor: UserClient, promoter: UserClient, index: number) {
   const today = toCalendarDate(new Date());
   const dates = Array.from({ length: PAST_DAY_COUNT + 1 + FUTURE_DAY_COUNT }, (_, dayIndex) =>
@@ -60,6 +60,7 @@ async function seedPromoter(supervisor: UserClient, promoter: UserClient, index:
   );
   const plan = await promoter.getJson<Plan>(`/plan?startDate=${dates[0]}&endDate=${dates.at(-1)}`);
   const newVisits = dates
+    .filter((date) => !plan.visits.some(({ planDate }) => planDate === date))
     .flatMap((date) => buildDayVisits({ id: promoter.id, index }, date, today))
     .filter((visit) => !plan.visits.some(({ id }) => id === visit.id));
   // An entry for a visit that was since moved out of the date range is a no-op.
