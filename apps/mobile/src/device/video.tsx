@@ -1,4 +1,10 @@
-import { createVideoPlayer, useVideoPlayer, VideoView, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
+import {
+  createVideoPlayer,
+  useVideoPlayer,
+  VideoView,
+  type VideoPlayer,
+  type VideoPlayerStatus,
+} from 'expo-video';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import type { VideoPlayerProps, VideoProcessor } from '@/services/video';
