@@ -4,7 +4,7 @@ import type { Alert, MissedVisitReport, Store, Timestamp, User, Visit } from './
 import type { FlagObservation, VisitFlag } from './flags';
 
 /** How long after the first planned time a promoter is listed as not checked in. */
-export const CHECK_IN_GRACE_MS = 15 * 60_000;
+const CHECK_IN_GRACE_MS = 15 * 60_000;
 
 export interface DayCounts extends Coverage {
   /** Planned visits that are open. `visitedCount` includes them. */

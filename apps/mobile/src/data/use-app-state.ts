@@ -7,7 +7,7 @@ function subscribeToAppState(listener: () => void): () => void {
 }
 
 /** The state is `unknown` until the first event, when the app has just been launched. */
-export function isAppInForeground(): boolean {
+function isAppInForeground(): boolean {
   return AppState.currentState !== 'background' && AppState.currentState !== 'inactive';
 }
 

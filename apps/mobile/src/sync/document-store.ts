@@ -6,8 +6,6 @@ const MAX_PART_LENGTH = 300_000;
 const PART_SEPARATOR = '#';
 const REMOVED = '';
 
-export type DocumentStore = Awaited<ReturnType<typeof openDocumentStore>>;
-
 /** Splits between code points, since storage would replace half of a surrogate pair. */
 function splitText(text: string): string[] {
   const parts: string[] = [];

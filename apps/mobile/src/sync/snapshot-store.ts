@@ -28,8 +28,6 @@ export interface Snapshot<Body> extends SnapshotMetadata {
   body: Body;
 }
 
-export type SnapshotStore = Awaited<ReturnType<typeof openSnapshotStore>>;
-
 export async function openSnapshotStore(
   { storage, clock }: Pick<Services, 'storage' | 'clock'>,
   { userId, localStore, api }: { userId: string; localStore: LocalStore; api: ApiClient },

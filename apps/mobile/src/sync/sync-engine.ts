@@ -36,8 +36,6 @@ interface SyncDependencies {
   onEntriesSent: (entries: OutboxEntry[]) => void;
 }
 
-export type SyncEngine = ReturnType<typeof createSyncEngine>;
-
 /** Sends the outbox through two queues, records and files, each with one request in flight. */
 export function createSyncEngine({
   services,

@@ -8,7 +8,7 @@ import { useTheme } from './theme';
 import { radii, spacing } from './tokens';
 import { useAnnouncement } from './use-announcement';
 
-export const FIELD_HEIGHT = 52;
+const FIELD_HEIGHT = 52;
 
 export function FieldError({ message }: { message: string | undefined }) {
   useAnnouncement(message);

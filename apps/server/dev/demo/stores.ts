@@ -32,5 +32,3 @@ export const DEMO_STORES = CHAINS.flatMap((_, roundIndex) =>
     };
   }),
 );
-
-export type DemoStore = (typeof DEMO_STORES)[number];

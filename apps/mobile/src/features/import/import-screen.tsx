@@ -98,8 +98,10 @@ export function ImportScreen() {
     if (!source) return <ImportIntro kind={kind} onPickFile={pickFile} />;
     if (result) return <ImportResult kind={kind} result={result} />;
     if (previewAction.error) {
-      const retry = () => previewAction.run(source);
-      return <PreviewError error={previewAction.error} onRetry={retry} onPickFile={pickFile} />;
+      const retryPreview = () => previewAction.run(source);
+      return (
+        <PreviewError error={previewAction.error} onRetry={retryPreview} onPickFile={pickFile} />
+      );
     }
     if (!preview) return <PreviewSkeleton sentFraction={sentFraction} />;
 

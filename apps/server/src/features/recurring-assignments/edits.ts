@@ -13,7 +13,7 @@ import { reconcileVisits } from './occurrences';
 
 export type AssignmentEdit = Omit<RecurringAssignment, 'updatedAt'>;
 
-export function parseAssignmentEdit(record: unknown): AssignmentEdit {
+function parseAssignmentEdit(record: unknown): AssignmentEdit {
   const assignment = parseInput(recurringAssignmentSchema, record);
   return {
     id: assignment.id,

@@ -102,7 +102,7 @@ export async function insertMissingVisits(
   return rows;
 }
 
-export function toVisitChanges(kind: VisitChangeKind, visits: ChangedVisit[]): VisitChange[] {
+function toVisitChanges(kind: VisitChangeKind, visits: ChangedVisit[]): VisitChange[] {
   return visits.map((visit) => ({ kind, visit }));
 }
 

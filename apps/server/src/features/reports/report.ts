@@ -120,7 +120,7 @@ export function selectVisitIdentities(visitQuery: VisitQuery) {
 }
 
 /** The UTC offset of the phone when the enclosing query's visit started. */
-export const VISIT_UTC_OFFSET = sql`(
+const VISIT_UTC_OFFSET = sql`(
   SELECT utc_offset_minutes FROM attendances WHERE visit_id = visits.id ORDER BY at LIMIT 1
 )`;
 
