@@ -117,6 +117,16 @@ describe('answers table', () => {
     expect(await readCsvRows(context, 'answers')).toMatchObject([{ Answer: `'${text}` }]);
   });
 
+  it.each(['a,b', 'a;b', '"a" and "b"', 'a\r\nb'])(
+    'keeps the text %j in one cell',
+    async (text) => {
+      const questions = [buildQuestion({ id: 'comment', type: 'text' })];
+      const context = await createAnsweredVisit(api, { questions }, { comment: text });
+
+      expect(await readCsvRows(context, 'answers')).toMatchObject([{ Answer: text }]);
+    },
+  );
+
   it('writes a negative number unescaped, in the convention of the language', async () => {
     const questions = [buildQuestion({ id: 'degrees', type: 'number' })];
     const context = await createAnsweredVisit(api, { questions }, { degrees: -4.5 });
