@@ -19,6 +19,7 @@ export * from './limits';
 export * from './notifications';
 export * from './missed-visits';
 export * from './numbers';
+export * from './plan-parts';
 export * from './previous-answers';
 export * from './questions';
 export * from './recurrence';

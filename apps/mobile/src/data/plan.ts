@@ -1,5 +1,6 @@
 import {
   addCalendarDays,
+  applyPlanDelta,
   deriveVisitStatus,
   findLastAttendance,
   groupBy,
@@ -8,6 +9,7 @@ import {
   sortAttendances,
   toCalendarDate,
   type Plan,
+  type PlanDelta,
   type PreviousAnswers,
   type Store,
   type SurveyTemplate,
@@ -26,9 +28,10 @@ export const PLAN_RESOURCE: SnapshotResource<Plan> = {
   getPath: (now) => {
     const startDate = addCalendarDays(toCalendarDate(now), -PLAN_PAST_DAY_COUNT);
     const endDate = addCalendarDays(toCalendarDate(now), PLAN_FUTURE_DAY_COUNT);
-    return `/plan?startDate=${startDate}&endDate=${endDate}`;
+    return `/plan?startDate=${startDate}&endDate=${endDate}&delta=true`;
   },
   expectedField: 'visits',
+  applyDelta: (previousPlan, delta) => applyPlanDelta(previousPlan, delta as PlanDelta),
   retention: 'permanent',
 };
 

@@ -63,6 +63,8 @@ export const dateRangeSchema = buildObjectSchema({
   }),
 });
 
+export const planQuerySchema = dateRangeSchema.shape({ delta: buildEnumSchema(['true']) });
+
 /** The envelope only. Each record is validated by its table, so that it fails alone. */
 export const syncRequestSchema = buildObjectSchema({
   sentAt: timestampSchema.required(),

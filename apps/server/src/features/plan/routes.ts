@@ -1,21 +1,24 @@
-import { dateRangeSchema } from '@field-visit/domain';
+import { planQuerySchema } from '@field-visit/domain';
 import { getCurrentDate } from '../../current-date';
 import { readSnapshot } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
-import { sendSnapshot } from '../../http/snapshot';
+import { sendSnapshot, sendWithEtag } from '../../http/snapshot';
 import type { Server } from '../../http/validation';
 import { createSyncRecorder } from '../users/sync-recorder';
+import { buildPlanDelta } from './delta';
 import { getPlan } from './queries';
 
 export function registerPlanRoutes(server: Server, { database, config }: Dependencies): void {
   const recordSync = createSyncRecorder(database);
 
-  server.get('/plan', { schema: { querystring: dateRangeSchema } }, async (request, reply) => {
+  server.get('/plan', { schema: { querystring: planQuerySchema } }, async (request, reply) => {
     const { user, query } = request;
     const plan = await readSnapshot(database, (transaction) =>
       getPlan(transaction, user.id, query, getCurrentDate(config.timeZone)),
     );
     await recordSync(user.id);
-    return sendSnapshot(reply, plan);
+    if (!query.delta) return sendSnapshot(reply, plan);
+    const { etag, delta } = buildPlanDelta(plan, request.headers['if-none-match']);
+    return sendWithEtag(reply, JSON.stringify(delta), etag);
   });
 }
