@@ -18,6 +18,19 @@ describe('openDocumentStore', () => {
     expect(JSON.parse(storedBytes.join('')) === document).toBe(true);
   });
 
+  it("reads more documents than one SQLite statement's 999 parameters", async () => {
+    const storage = createFakeStorage();
+    const getMany = (keys) =>
+      keys.length > 999
+        ? Promise.reject(new Error('too many SQL variables'))
+        : storage.getMany(keys);
+    const store = await openDocumentStore({ ...storage, getMany }, 'user/');
+    const documents = new Map(Array.from({ length: 1200 }, (_, index) => [`entry${index}`, index]));
+    await store.write(documents);
+
+    expect(await store.read(store.listNames())).toEqual(documents);
+  });
+
   it('drops the surplus parts when a document shrinks', async () => {
     const storage = createFakeStorage();
     const store = await openDocumentStore(storage, 'user/');

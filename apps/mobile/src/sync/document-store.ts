@@ -3,6 +3,8 @@ import { createTaskQueue } from './task-queue';
 
 // Android cannot read back a value above about 2 MB. A character takes at most 3 bytes here.
 const MAX_PART_LENGTH = 300_000;
+// Before Android 12, an SQLite statement takes at most 999 parameters.
+const MAX_KEYS_PER_CALL = 500;
 const PART_SEPARATOR = '#';
 const REMOVED = '';
 
@@ -16,6 +18,12 @@ function splitText(text: string): string[] {
     start = end;
   }
   return parts;
+}
+
+function splitKeys(keys: string[]): string[][] {
+  return Array.from({ length: Math.ceil(keys.length / MAX_KEYS_PER_CALL) }, (_, index) =>
+    keys.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
+  );
 }
 
 /**
@@ -32,15 +40,21 @@ export async function openDocumentStore(storage: KeyValueStorage, prefix: string
 
   function listPartKeys(name: string): string[] {
     const keys: string[] = [];
-    while (storedKeys.has(getPartKey(name, keys.length))) keys.push(getPartKey(name, keys.length));
+    for (let key = getPartKey(name, 0); storedKeys.has(key); key = getPartKey(name, keys.length)) {
+      keys.push(key);
+    }
     return keys;
   }
 
   async function readDocuments(names: string[]): Promise<Map<string, unknown>> {
-    const values = await storage.getMany(names.flatMap(listPartKeys));
+    const keysByName = new Map(names.map((name) => [name, listPartKeys(name)]));
+    const values: Record<string, string | null> = {};
+    for (const keys of splitKeys([...keysByName.values()].flat())) {
+      Object.assign(values, await storage.getMany(keys));
+    }
     const documents = new Map<string, unknown>();
-    for (const name of names) {
-      const json = listPartKeys(name).reduce((text, key) => text + (values[key] ?? REMOVED), '');
+    for (const [name, keys] of keysByName) {
+      const json = keys.reduce((text, key) => text + (values[key] ?? REMOVED), '');
       if (json !== REMOVED) documents.set(name, JSON.parse(json));
     }
     return documents;
@@ -66,7 +80,7 @@ export async function openDocumentStore(storage: KeyValueStorage, prefix: string
     const keys = Object.keys(entries);
     for (const key of keys) storedKeys.add(key);
     const removedKeys = keys.filter((key) => entries[key] === REMOVED);
-    if (removedKeys.length > 0) await purgeKeys(removedKeys);
+    for (const keysOfCall of splitKeys(removedKeys)) await purgeKeys(keysOfCall);
   }
 
   return {
