@@ -1,4 +1,6 @@
+import { waitFor } from '@testing-library/react-native';
 import { saveCheckOut } from '@/data/actions/attendances';
+import { removeMediaItem } from '@/data/actions/media';
 import { submitResponse } from '@/data/actions/responses';
 import {
   buildJsonResponse,
@@ -30,6 +32,17 @@ describe('the sync engine', () => {
     await session.syncEngine.flush();
 
     expect(paths).toEqual(['sync', 'media']);
+  });
+
+  it('sends a removal that replaces an unsent file at once', async () => {
+    const { session, visit } = await createCheckedInPhone();
+    await session.keepPhoto(visit);
+    const detail = session.getDetail(visit);
+    const stopEngine = session.syncEngine.start();
+
+    await removeMediaItem(session, detail, detail.mediaItems[0]);
+
+    await waitFor(() => expect(session.listEntries()).toEqual([])).finally(stopEngine);
   });
 
   it('uses no attempts while offline', async () => {

@@ -159,7 +159,10 @@ export function createSyncEngine({
     start(): () => void {
       isStarted = true;
       const unsubscribeFromStore = localStore.state.subscribe((state, previousState) => {
-        if (state.outbox.size > previousState.outbox.size) void flush();
+        // The size would miss an entry that replaces another, as a file's removal does.
+        const isNew = (entry: OutboxEntry) => entry.sequenceNumber > previousState.counter;
+        const hasChanged = state.outbox !== previousState.outbox;
+        if (hasChanged && [...state.outbox.values()].some(isNew)) void flush();
       });
       const unsubscribeFromConnection = api.connection.subscribe(({ isOnline }) => {
         scheduleFlush(isOnline ? 0 : BLOCKED_RETRY_DELAY_MS);
