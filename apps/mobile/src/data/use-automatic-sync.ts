@@ -36,8 +36,13 @@ export function useAutomaticSync(): void {
     [services, api, syncEngine],
   );
 
-  useEffect(
-    () => api.connection.subscribe(({ isOnline }) => isOnline && void refreshSnapshots()),
-    [api, refreshSnapshots],
-  );
+  useEffect(() => {
+    // A refresh in which one download fails and another succeeds looks like a reconnection too.
+    let isRefreshing = false;
+    return api.connection.subscribe(({ isOnline }) => {
+      if (!isOnline || isRefreshing) return;
+      isRefreshing = true;
+      void refreshSnapshots().finally(() => (isRefreshing = false));
+    });
+  }, [api, refreshSnapshots]);
 }
