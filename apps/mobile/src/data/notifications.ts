@@ -2,7 +2,7 @@ import type { UserNotification } from '@field-visit/domain';
 import type { SnapshotResource } from '@/sync/snapshot-store';
 import { useMergedRecords, useSnapshot } from './use-snapshot';
 
-const NOTIFICATIONS_RESOURCE: SnapshotResource<{ notifications: UserNotification[] }> = {
+export const NOTIFICATIONS_RESOURCE: SnapshotResource<{ notifications: UserNotification[] }> = {
   key: 'notifications',
   getPath: () => '/notifications',
   expectedField: 'notifications',

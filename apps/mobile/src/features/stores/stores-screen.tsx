@@ -1,4 +1,4 @@
-import { normalizeSearchText, type Store } from '@field-visit/domain';
+import type { Store } from '@field-visit/domain';
 import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
@@ -14,18 +14,11 @@ import { useStores } from '@/data/stores';
 import { ActionBar } from '@/ui/action-bar';
 import { Button, ButtonRow } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { sortStoresByName } from './sort-stores';
 import { StoreRow } from './store-row';
 
 function getSearchText({ name, chain, address, code }: Store): string {
   return [name, chain, address, code].join(' ');
-}
-
-/** Compares precomputed keys, because `localeCompare` is slow on Hermes. */
-function sortByName(stores: Store[]): Store[] {
-  return stores
-    .map((store) => ({ store, key: `${normalizeSearchText(store.name)} ${store.id}` }))
-    .sort((first, second) => (first.key < second.key ? -1 : 1))
-    .map(({ store }) => store);
 }
 
 function countChains(stores: Store[]): number {
@@ -37,7 +30,7 @@ export function StoresScreen() {
   const { query, stores } = useStores();
   const [searchText, setSearchText] = useState('');
   const chainCount = useMemo(() => countChains(stores), [stores]);
-  const sortedStores = useMemo(() => sortByName(stores), [stores]);
+  const sortedStores = useMemo(() => sortStoresByName(stores), [stores]);
   const matches = useSearch(sortedStores, getSearchText, searchText);
 
   const isEmpty = stores.length === 0;
