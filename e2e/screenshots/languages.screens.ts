@@ -15,6 +15,7 @@ const LANGUAGES = [
 ];
 
 const matchPrefix = (text) => new RegExp(`^${text}`);
+const openPath = (phone, path) => phone.page.goto(process.env.TEST_PREVIEW_URL + path);
 
 async function walkPromoterScreens(phone, capture, texts) {
   const { common, tabs, visit } = texts;
@@ -25,7 +26,7 @@ async function walkPromoterScreens(phone, capture, texts) {
   await capture('visit-before-check-in');
   await phone.tap(visit.checkIn);
   await capture('visit-outside-confirmation');
-  await phone.setConditions({ distanceM: 40, isAirplaneMode: true });
+  await phone.setConditions({ isAirplaneMode: true });
   await phone.tap(visit.confirmOutside.check_in);
   await capture('visit-in-progress');
   await phone.tap(/^Display check/);
@@ -35,6 +36,7 @@ async function walkPromoterScreens(phone, capture, texts) {
   await phone.tap(visit.checkOut);
   await capture('visit-pending-confirmation');
   await phone.tap(visit.checkOutWithPending);
+  await phone.tap(visit.confirmOutside.check_out);
   await phone.waitForText(visit.reenter);
   await phone.tap(matchPrefix(texts.syncQueue.title));
   await capture('sync-queue');
@@ -49,33 +51,37 @@ async function walkPromoterScreens(phone, capture, texts) {
 }
 
 async function walkSupervisorScreens(phone, capture, texts) {
-  const { common, library, tabs, team } = texts;
+  const { common, tabs, team } = texts;
   await phone.tap(matchPrefix(tabs.team), 'tab');
   await phone.waitForText(team.attention);
   await capture('team');
-  await phone.tap(team.reviewFirstAlert);
-  await phone.waitForText(texts.review.timeline);
-  await capture('review');
-  await phone.tap(common.back);
   await phone.tap(/^Ximena Mora, /);
   await phone.waitForText(team.day.timeOnSite);
   await capture('promoter-day');
+  await phone.tap(new RegExp(texts.status.done));
+  await phone.waitForText(texts.review.timeline);
+  await capture('review');
+  await phone.tap(common.back);
   await phone.tap(common.back);
   await phone.tap(matchPrefix(texts.reports.title));
   await phone.waitForText(texts.reports.trendTitle);
   await capture('reports');
+  await phone.tap(texts.reports.create);
+  await capture('report-new');
+  await phone.tap(common.back);
   await phone.tap(common.back);
   await phone.tap(tabs.plan, 'tab');
   await capture('plan');
   await phone.tap(texts.assignments.newAssignment);
   await phone.tap(texts.assignments.repeat.weekly, 'radio');
   await capture('assignment');
-  await phone.page.goto(`${process.env.TEST_PREVIEW_URL}/library`);
+  await openPath(phone, '/library');
+  await phone.waitForText(texts.stores.newStore);
+  await capture('stores');
   await phone.tap(texts.stores.newStore);
   await capture('store-editor');
-  await phone.tap(common.back);
-  await capture('stores');
-  await phone.getByText(matchPrefix(`${library.section.surveys}$`)).click();
+  await openPath(phone, '/library/surveys');
+  await phone.waitForText('Display check');
   await capture('templates');
   await phone.tap(/^Display check/);
   await capture('template-editor');

@@ -47,7 +47,6 @@ export const assignments = {
   doneWithCount: 'Done, {{count}} selected',
   surveys: 'Surveys',
   noTemplates: 'There are no surveys yet. Create them in the Library, or assign without one.',
-  webSurvey: 'Web survey',
   required: 'Required',
   optional: 'Optional',
   requiredLabel: '{{title}} is required',

@@ -1,5 +1,4 @@
 export const templates = {
-  overline: 'Surveys',
   activeCount_one: '{{count}} active survey',
   activeCount_other: '{{count}} active surveys',
   search: 'Search surveys',

@@ -48,7 +48,6 @@ export const assignments = {
   doneWithCount_other: 'Listo, {{count}} elegidos',
   surveys: 'Encuestas',
   noTemplates: 'Aún no hay encuestas. Créalas en el Catálogo o asigna sin encuesta.',
-  webSurvey: 'Encuesta web',
   required: 'Obligatoria',
   optional: 'Opcional',
   requiredLabel: '{{title}} es obligatoria',

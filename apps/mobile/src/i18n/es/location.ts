@@ -1,6 +1,6 @@
 export const location = {
   locating: 'Buscando tu ubicación…',
-  locateAgain: 'Volver a ubicar',
+  locateAgain: 'Reubicar',
   turnOn: 'Activar ubicación',
   distance: 'Distancia',
   accuracy: 'Precisión',

@@ -1,6 +1,6 @@
 export const reports = {
   title: 'Reportes',
-  entrySubtitle: 'Tendencia, Excel y reporte de fotos',
+  entrySubtitle: 'Tendencia, Excel y fotos',
   errorTitle: 'No se pudieron cargar los reportes',
   promoter: 'Promotor',
   allPromoters: 'Todos',

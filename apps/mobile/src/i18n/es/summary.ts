@@ -18,7 +18,7 @@ export const summary = {
   reentered: 'Reingreso',
   noEntries: 'Aquí aparecen tus entradas y salidas.',
   unfinished: 'Por terminar',
-  due: 'Para las {{time}}',
+  due: 'A las {{time}}',
   pendingSurveys_one: '{{count}} encuesta pendiente',
   pendingSurveys_other: '{{count}} encuestas pendientes',
   pendingSurvey: '1 encuesta pendiente: {{title}}',

@@ -39,7 +39,7 @@ export const team = {
   notVisited: 'No visitada: {{reason}}',
   noCheckInYet: 'Aún sin entrada',
   noCheckIn: 'Sin entrada',
-  due: 'Para las {{time}}',
+  due: 'A las {{time}}',
   promoters: 'Promotores',
   sortBy: 'Ordenar promotores',
   order: {

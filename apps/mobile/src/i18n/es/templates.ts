@@ -1,5 +1,4 @@
 export const templates = {
-  overline: 'Encuestas',
   activeCount_one: '{{count}} encuesta activa',
   activeCount_other: '{{count}} encuestas activas',
   search: 'Buscar encuestas',

@@ -48,7 +48,6 @@ export const assignments = {
   doneWithCount_other: 'Pronto, {{count}} selecionados',
   surveys: 'Pesquisas',
   noTemplates: 'Ainda não há pesquisas. Crie-as no Catálogo ou agende sem pesquisa.',
-  webSurvey: 'Pesquisa web',
   required: 'Obrigatória',
   optional: 'Opcional',
   requiredLabel: '{{title}} é obrigatória',

@@ -1,6 +1,6 @@
 export const location = {
   locating: 'Buscando sua localização…',
-  locateAgain: 'Localizar de novo',
+  locateAgain: 'Relocalizar',
   turnOn: 'Ativar localização',
   distance: 'Distância',
   accuracy: 'Precisão',

@@ -1,6 +1,6 @@
 export const reports = {
   title: 'Relatórios',
-  entrySubtitle: 'Tendência, Excel e book de fotos',
+  entrySubtitle: 'Tendência, Excel e fotos',
   errorTitle: 'Não foi possível carregar os relatórios',
   promoter: 'Promotor',
   allPromoters: 'Todos',

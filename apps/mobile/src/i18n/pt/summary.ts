@@ -18,7 +18,7 @@ export const summary = {
   reentered: 'Reabertura',
   noEntries: 'Seus check-ins e check-outs aparecem aqui.',
   unfinished: 'A concluir',
-  due: 'Para as {{time}}',
+  due: 'Às {{time}}',
   pendingSurveys_one: '{{count}} pesquisa pendente',
   pendingSurveys_other: '{{count}} pesquisas pendentes',
   pendingSurvey: '1 pesquisa pendente: {{title}}',

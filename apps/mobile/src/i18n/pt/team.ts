@@ -39,7 +39,7 @@ export const team = {
   notVisited: 'Não visitada: {{reason}}',
   noCheckInYet: 'Ainda sem check-in',
   noCheckIn: 'Sem check-in',
-  due: 'Para as {{time}}',
+  due: 'Às {{time}}',
   promoters: 'Promotores',
   sortBy: 'Ordenar promotores',
   order: {

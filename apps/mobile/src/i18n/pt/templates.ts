@@ -1,5 +1,4 @@
 export const templates = {
-  overline: 'Pesquisas',
   activeCount_one: '{{count}} pesquisa ativa',
   activeCount_other: '{{count}} pesquisas ativas',
   search: 'Buscar pesquisas',
