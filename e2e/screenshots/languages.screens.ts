@@ -68,9 +68,8 @@ async function walkSupervisorScreens(phone, capture, texts) {
   await capture('reports');
   await phone.tap(texts.reports.create);
   await capture('report-new');
-  await phone.tap(common.back);
-  await phone.tap(common.back);
-  await phone.tap(tabs.plan, 'tab');
+  await openPath(phone, '/plan');
+  await phone.waitForText(texts.assignments.newAssignment);
   await capture('plan');
   await phone.tap(texts.assignments.newAssignment);
   await phone.tap(texts.assignments.repeat.weekly, 'radio');

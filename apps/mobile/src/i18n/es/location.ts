@@ -1,6 +1,6 @@
 export const location = {
   locating: 'Buscando tu ubicación…',
-  locateAgain: 'Reubicar',
+  locateAgain: 'Ubicarme',
   turnOn: 'Activar ubicación',
   distance: 'Distancia',
   accuracy: 'Precisión',

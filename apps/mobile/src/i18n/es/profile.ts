@@ -1,10 +1,10 @@
 export const profile = {
   title: 'Perfil',
   role: {
-    promoter: 'Promotor',
-    supervisor: 'Supervisor',
+    promoter: 'Promotor(a)',
+    supervisor: 'Supervisor(a)',
   },
-  supervisor: 'Supervisor',
+  supervisor: 'Supervisor(a)',
   language: 'Idioma',
   systemLanguage: 'Del teléfono',
   appearance: 'Apariencia',

@@ -21,7 +21,7 @@ export const syncQueue = {
   emptyMessage: 'Lo que capturas espera aquí hasta llegar al servidor.',
   failedSection: 'Por reintentar',
   queuedSection: 'En camino',
-  oldestFirst: '{{items}}, por antigüedad',
+  oldestFirst: '{{items}}, en orden',
   retryAll: 'Reintentar todo',
   exhausted: '{{reason}} Se intentó {{count}} veces.',
   retrying: '{{reason}} Se reintentará pronto.',

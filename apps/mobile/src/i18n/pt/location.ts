@@ -1,6 +1,6 @@
 export const location = {
   locating: 'Buscando sua localização…',
-  locateAgain: 'Relocalizar',
+  locateAgain: 'Localizar',
   turnOn: 'Ativar localização',
   distance: 'Distância',
   accuracy: 'Precisão',

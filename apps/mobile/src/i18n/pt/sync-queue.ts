@@ -21,7 +21,7 @@ export const syncQueue = {
   emptyMessage: 'O que você registra espera aqui até chegar ao servidor.',
   failedSection: 'Com erro',
   queuedSection: 'A caminho',
-  oldestFirst: '{{items}}, por ordem de registro',
+  oldestFirst: '{{items}}, em ordem',
   retryAll: 'Reenviar tudo',
   exhausted: '{{reason}} Foram {{count}} tentativas.',
   retrying: '{{reason}} Nova tentativa em breve.',
