@@ -33,6 +33,9 @@ export function createDatabase(databaseUrl: string): Database {
     // PostgreSQL overestimates the reports' JSON functions, and then spends longer compiling
     // each query than running it.
     options: '-c jit=off',
+    // Ends a query whose connection the network has dropped silently.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
   });
   pool.on('error', ignoreConnectionError);

@@ -35,6 +35,14 @@ describe('syncing a survey response', () => {
     expect((await getReview(promoter, visit)).responses[0].answers).toEqual({ isSetUp: false });
   });
 
+  it('refuses an id that is derived from another visit', async () => {
+    const { visit: otherVisit } = await createPlannedVisit(api);
+    const { promoter, visit } = await createPlannedVisit(api);
+    const response = buildResponse({ visit, id: buildResponse({ visit: otherVisit }).id });
+
+    expect((await sendRecord(promoter, 'survey_responses', response)).status).toBe(403);
+  });
+
   it('keeps the higher revision current when the lower one arrives late', async () => {
     const { promoter, visit } = await createPlannedVisit(api);
     const [first, second] = buildRevisions(visit);

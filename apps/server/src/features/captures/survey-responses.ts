@@ -1,6 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   ApiError,
+  deriveResponseId,
+  isDerivedResponseId,
   isNewerSubmission,
   MAX_TEXT_ANSWER_LENGTH,
   surveyResponseSchema,
@@ -19,6 +21,18 @@ function requireNoProblems(problems: AnswerProblems): void {
   const limit = problem === 'too_long' ? MAX_TEXT_ANSWER_LENGTH : undefined;
   const reason = limit ? `must have at most ${limit} characters` : `is invalid: ${problem}`;
   throw new ApiError('invalid_answers', `${field} ${reason}`, { field, problem, limit });
+}
+
+/** A derived id is predictable, so taking another visit's would block that visit's response. */
+function requireOwnResponseId({
+  id,
+  visitId,
+  templateId,
+}: InferType<typeof surveyResponseSchema>): void {
+  if (isDerivedResponseId(id) && id !== deriveResponseId(visitId, templateId)) {
+    const message = `id ${id} is a version 5 UUID that was not derived from this visitId and templateId`;
+    throw new ApiError('forbidden', message, { field: 'id' });
+  }
 }
 
 function toSubmission({ templateVersion, revision, answers, submittedAt }: SurveyResponse) {
@@ -60,6 +74,7 @@ export const surveyResponseTable: CaptureTable<
 
   async buildRow(response, { receivedAt, answerValidators }) {
     const { id, visitId, templateId, templateVersion, revision, status } = response;
+    requireOwnResponseId(response);
     const validateAnswers = await answerValidators.getValidator(templateId, templateVersion);
     const { answers, problems } = validateAnswers(response.answers);
     requireNoProblems(problems);
