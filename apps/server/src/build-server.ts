@@ -23,7 +23,7 @@ import { registerTemplateRoutes } from './features/templates/routes';
 import { registerVisitRoutes } from './features/visits/routes';
 import { registerConnectionDrain } from './http/drain';
 import { handleError, handleUnknownRoute } from './http/error-handler';
-import { addLogSerializers } from './http/logging';
+import { addLogSerializers, SingleLineLogController } from './http/logging';
 import { compileValidator, type Server, type YupTypeProvider } from './http/validation';
 import { registerNotificationRoutes, registerNotificationSocket } from './notifications/routes';
 
@@ -37,6 +37,7 @@ export async function buildServer(
 ): Promise<Server> {
   const server = Fastify({
     logger: addLogSerializers(logger),
+    logController: new SingleLineLogController(),
     connectionTimeout: CONNECTION_TIMEOUT_MS,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: handleError,
@@ -60,7 +61,10 @@ export async function buildServer(
   registerSignInRoutes(server, dependencies);
 
   await server.register(async (authenticatedScope: Server) => {
-    authenticatedScope.addHook('onRequest', createAuthenticationHook(dependencies.database));
+    authenticatedScope.addHook(
+      'onRequest',
+      createAuthenticationHook(dependencies.database, server.jwt),
+    );
     await authenticatedScope.register(multipartPlugin);
     registerAccountRoutes(authenticatedScope, dependencies);
     registerSyncRoutes(authenticatedScope, dependencies);

@@ -1,6 +1,8 @@
 import { ApiError, type UserRole } from '@field-visit/domain';
 import type { FastifyContextConfig, FastifyInstance, FastifyRequest } from 'fastify';
+import { createBatcher } from '../database/batcher';
 import type { Database } from '../database/connection';
+import { anyOf } from '../database/expressions';
 import { PREPARED } from '../database/prepared-statements';
 
 export interface AccessTokenClaims {
@@ -39,37 +41,49 @@ function verifyAccessToken(jwt: FastifyInstance['jwt'], accessToken: string): Ac
   }
 }
 
-/** The token only identifies the session. Role and `active` are read from the database. */
-export async function requireActor(
-  database: Database,
-  jwt: FastifyInstance['jwt'],
-  accessToken: string,
-  { acceptsSignInCode = false }: FastifyContextConfig = {},
-): Promise<Actor> {
-  const claims = verifyAccessToken(jwt, accessToken);
-  const user = await database
+/** One row per live session among `claimsList`, and one with no session for each other user. */
+function listUserSessions(database: Database, claimsList: AccessTokenClaims[]) {
+  const sessionIds = claimsList.map(({ sid }) => sid);
+  return database
     .selectFrom('users')
-    .leftJoin('sessions', (join) => join.on('sessions.id', '=', claims.sid))
-    .select(['users.role', 'users.active', 'users.mustChangePassword', 'sessions.id as sessionId'])
-    .where('users.id', '=', claims.sub)
+    .leftJoin('sessions', (join) =>
+      join.onRef('sessions.userId', '=', 'users.id').on('sessions.id', '=', anyOf(sessionIds)),
+    )
+    .select(['users.id', 'role', 'active', 'mustChangePassword', 'sessions.id as sessionId'])
+    .where('users.id', '=', anyOf(claimsList.map(({ sub }) => sub)))
     .modifyEnd(PREPARED)
-    .executeTakeFirst();
-  if (user?.active === false) throw new ApiError('account_disabled', 'The account is disabled');
-  if (!user?.sessionId) throw new ApiError('unauthorized', 'The session has ended');
-  if (user.mustChangePassword && !acceptsSignInCode) {
-    throw new ApiError('password_change_required', 'Choose a password with POST /auth/password');
-  }
-  return { id: claims.sub, role: user.role, sessionId: user.sessionId };
+    .execute();
 }
 
-export function createAuthenticationHook(database: Database) {
+export type Authenticator = ReturnType<typeof createAuthenticator>;
+
+/** The token only identifies the session. Role and `active` are read from the database. */
+export function createAuthenticator(database: Database, jwt: FastifyInstance['jwt']) {
+  const loadUserSessions = createBatcher((claimsList: AccessTokenClaims[]) =>
+    listUserSessions(database, claimsList),
+  );
+
+  return async function requireActor(
+    accessToken: string,
+    { acceptsSignInCode = false }: FastifyContextConfig = {},
+  ): Promise<Actor> {
+    const claims = verifyAccessToken(jwt, accessToken);
+    const rows = (await loadUserSessions(claims)).filter(({ id }) => id === claims.sub);
+    if (rows[0]?.active === false)
+      throw new ApiError('account_disabled', 'The account is disabled');
+    const user = rows.find(({ sessionId }) => sessionId === claims.sid);
+    if (!user) throw new ApiError('unauthorized', 'The session has ended');
+    if (user.mustChangePassword && !acceptsSignInCode) {
+      throw new ApiError('password_change_required', 'Choose a password with POST /auth/password');
+    }
+    return { id: user.id, role: user.role, sessionId: claims.sid };
+  };
+}
+
+export function createAuthenticationHook(database: Database, jwt: FastifyInstance['jwt']) {
+  const requireActor = createAuthenticator(database, jwt);
   return async (request: FastifyRequest): Promise<void> => {
     const accessToken = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    request.user = await requireActor(
-      database,
-      request.server.jwt,
-      accessToken,
-      request.routeOptions.config,
-    );
+    request.user = await requireActor(accessToken, request.routeOptions.config);
   };
 }

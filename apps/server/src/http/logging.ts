@@ -1,4 +1,9 @@
-import type { FastifyRequest, FastifyServerOptions } from 'fastify';
+import {
+  LogController,
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from 'fastify';
 import pg from 'pg';
 
 /** SQLSTATE class 22, whose messages quote the offending value. */
@@ -28,4 +33,21 @@ function serializeRequest({ method, url, ip }: FastifyRequest) {
 export function addLogSerializers(logger: FastifyServerOptions['logger']) {
   if (typeof logger !== 'object') return logger;
   return { ...logger, serializers: { err: serializeError, req: serializeRequest } };
+}
+
+/** One line per request. Fastify's default writes two, each with a system call. */
+export class SingleLineLogController extends LogController {
+  override incomingRequest(request: FastifyRequest): void {
+    request.log.debug({ req: request }, 'incoming request');
+  }
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
+    if (error) request.log.error({ ...fields, err: error }, 'request errored');
+    else request.log.info(fields, 'request completed');
+  }
 }

@@ -1,5 +1,6 @@
 import websocketPlugin from '@fastify/websocket';
 import { MAX_SOCKET_MESSAGE_BYTES } from '@field-visit/domain';
+import { createAuthenticator } from '../authorization/authentication';
 import type { Dependencies } from '../dependencies';
 import { sendSnapshot } from '../http/snapshot';
 import type { Server } from '../http/validation';
@@ -29,8 +30,9 @@ export async function registerNotificationSocket(
     },
   });
   const hub = await startSocketHub(database, config.databaseUrl, server.log);
+  const requireActor = createAuthenticator(database, server.jwt);
   server.addHook('preClose', hub.stop);
   server.get('/notifications/socket', { websocket: true }, (socket, request) =>
-    handleConnection({ database, hub }, socket, request),
+    handleConnection({ database, hub, requireActor }, socket, request),
   );
 }

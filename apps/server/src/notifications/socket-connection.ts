@@ -6,7 +6,7 @@ import {
   socketCredentialsSchema,
 } from '@field-visit/domain';
 import type { FastifyRequest } from 'fastify';
-import { requireActor } from '../authorization/authentication';
+import type { Authenticator } from '../authorization/authentication';
 import type { Database } from '../database/connection';
 import { toApiError } from '../http/error-handler';
 import { savePushToken } from './queries';
@@ -42,7 +42,11 @@ function startHeartbeat(socket: WebSocket): void {
 
 /** The first message authenticates. Every later one is the client's heartbeat. */
 export function handleConnection(
-  { database, hub }: { database: Database; hub: SocketHub },
+  {
+    database,
+    hub,
+    requireActor,
+  }: { database: Database; hub: SocketHub; requireActor: Authenticator },
   socket: WebSocket,
   request: FastifyRequest,
 ): void {
@@ -58,7 +62,7 @@ export function handleConnection(
     socket.pause();
     try {
       const { accessToken, deviceId } = parseCredentials(firstMessage);
-      const actor = await requireActor(database, request.server.jwt, accessToken);
+      const actor = await requireActor(accessToken);
       await savePushToken(database, actor, deviceId ?? '');
       hub.addSubscriber({ socket, actor });
     } catch (error) {

@@ -7,6 +7,7 @@ import {
 } from '@field-visit/domain';
 import type { FastifyRequest } from 'fastify';
 import { requireSameVisit } from '../../authorization/access-rules';
+import { PREPARED } from '../../database/prepared-statements';
 import type { Dependencies } from '../../dependencies';
 import { buildSizeLimitError, requireValidContent } from './content-checks';
 import { findMediaRow } from './queries';
@@ -80,6 +81,7 @@ async function storeMediaItem(
     .values({ ...key, visitId, capturedAt, responseId, questionId, durationS, sizeBytes })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   const stored = insertedRow ? undefined : await findMediaRow(database, id);
   if (!stored) return;
@@ -109,7 +111,8 @@ export async function receiveUpload(
     await requireValidContent(parts.file, fields.kind);
     await storeMediaItem(dependencies, visitId, fields, parts.file);
     return fields.id;
-  } finally {
+  } catch (error) {
     if (parts.file) await dependencies.mediaStorage.removeTemporaryFile(parts.file);
+    throw error;
   }
 }
