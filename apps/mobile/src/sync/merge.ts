@@ -1,4 +1,4 @@
-import { groupBy, indexById, type SyncRecords, type SyncTable } from '@field-visit/domain';
+import { indexById, type SyncRecords, type SyncTable } from '@field-visit/domain';
 import type { LocalState, RecordChange } from './local-state';
 
 /** The counter to merge with when there is no snapshot: every local change wins. */
@@ -13,20 +13,6 @@ const CAPTURE_TABLES: readonly SyncTable[] = [
 ];
 
 export type LocalChanges = Pick<LocalState, 'outbox' | 'acknowledged'>;
-
-// A collection is replaced when it changes, so its groups stay valid for as long as it exists.
-const groupsByCollection = new WeakMap<object, Map<SyncTable, RecordChange[]>>();
-
-/** Scans `collection` once, however many tables and screens are merged with it. */
-function listChanges<Change extends RecordChange>(
-  collection: ReadonlyMap<string, Change>,
-  table: SyncTable,
-): Change[] {
-  const groups =
-    groupsByCollection.get(collection) ?? groupBy(collection.values(), (change) => change.table);
-  groupsByCollection.set(collection, groups);
-  return (groups.get(table) ?? []) as Change[];
-}
 
 export function isCaptureTable(table: SyncTable): boolean {
   return CAPTURE_TABLES.includes(table);
@@ -47,13 +33,15 @@ export function mergeRecords<Table extends SyncTable>(
   const latestChanges = new Map<string, RecordChange & { sequenceNumber: number }>();
   const idsWhereSnapshotIsCurrent = new Set<string>();
 
-  for (const change of listChanges(acknowledged, table)) {
+  for (const change of acknowledged.values()) {
+    if (change.table !== table) continue;
     latestChanges.set(change.record.id, change);
     if (change.acknowledgedAtCounter <= requestedAtCounter) {
       idsWhereSnapshotIsCurrent.add(change.record.id);
     }
   }
-  for (const entry of listChanges(outbox, table)) {
+  for (const entry of outbox.values()) {
+    if (entry.table !== table) continue;
     const { id } = entry.record;
     if (entry.delivery.state === 'rejected' && !isCaptureTable(table) && records.has(id)) continue;
     if (entry.sequenceNumber < (latestChanges.get(id)?.sequenceNumber ?? 0)) continue;
