@@ -22,6 +22,7 @@ export default defineConfig({
           include: ['apps/mobile/test/simulation/*.simulation.ts'],
           globalSetup: 'apps/server/test/global-setup.ts',
           testTimeout: 900_000,
+          hookTimeout: 120_000,
         },
       },
       { test: { name: 'release', include: ['scripts/**/*.test.ts'], testTimeout: 120_000 } },
