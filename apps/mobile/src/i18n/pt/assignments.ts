@@ -73,7 +73,7 @@ export const assignments = {
     label: 'Repetir',
     once: 'Uma vez',
     workweek: 'Seg–sex',
-    weekly: 'Semanal',
+    weekly: 'Dias…',
     days: 'Dias',
     intervalLabel: 'Frequência',
     interval_one: 'Toda semana',
@@ -83,12 +83,12 @@ export const assignments = {
     noEndDate: 'Sem data final',
     removeEndDate: 'Remover data final',
     noOccurrence: 'Nenhum destes dias cai antes da data final.',
-    firstVisitNote: 'A primeira visita será {{date, lowercase}}.',
+    firstVisitNote: 'Primeira visita: {{date, lowercase}}.',
     start_one: 'Iniciar {{count}} roteiro',
     start_other: 'Iniciar {{count}} roteiros',
   },
   routes: {
-    title: 'Roteiros semanais',
+    title: 'Roteiros',
     errorTitle: 'Não foi possível carregar os roteiros',
     emptyTitle: 'Sem roteiros semanais',
     emptyMessage:
@@ -106,9 +106,9 @@ export const assignments = {
       'As visitas a {{store}} são canceladas a partir de amanhã. As que você editou manualmente são mantidas.',
     keep: 'Manter',
     blocksDeletion_one:
-      '{{name}} está em um roteiro semanal. Encerre-o na Agenda, em Roteiros semanais, e depois exclua o ponto de venda.',
+      '{{name}} está em um roteiro semanal. Encerre-o na Agenda, em Roteiros, e depois exclua o ponto de venda.',
     blocksDeletion_other:
-      '{{name}} está em {{count}} roteiros semanais. Encerre-os na Agenda, em Roteiros semanais, e depois exclua o ponto de venda.',
+      '{{name}} está em {{count}} roteiros semanais. Encerre-os na Agenda, em Roteiros, e depois exclua o ponto de venda.',
     goneTitle: 'Este roteiro foi encerrado ou tem outro promotor',
   },
   absence: {
