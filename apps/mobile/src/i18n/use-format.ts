@@ -6,8 +6,7 @@ import {
 } from '@field-visit/domain';
 import { format } from 'date-fns/format';
 import type { TFunction } from 'i18next';
-import { createContext } from 'react';
-import { useRequiredContext } from '@/services/context';
+import { createContext, useContext } from 'react';
 import type { en } from './en';
 import { LANGUAGES, type AppLocale } from './languages';
 
@@ -129,5 +128,7 @@ export type Formatters = ReturnType<typeof createFormatters>;
 export const FormattersContext = createContext<Formatters | null>(null);
 
 export function useFormat(): Formatters {
-  return useRequiredContext(FormattersContext, 'FormattersContext');
+  const formatters = useContext(FormattersContext);
+  if (!formatters) throw new Error('useFormat must be called inside LocaleProvider');
+  return formatters;
 }

@@ -8,5 +8,6 @@ export const dataSaver = {
     media: 'Send photos and videos on Wi-Fi only',
   },
   waitingSection: 'Waiting for Wi-Fi',
-  waitingMessage: 'Everything is saved on this phone. Some files wait for Wi-Fi because Data saver is on in Profile.',
+  waitingMessage:
+    'Everything is saved on this phone. Some files wait for Wi-Fi because Data saver is on in Profile.',
 };

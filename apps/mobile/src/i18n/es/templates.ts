@@ -19,7 +19,7 @@ export const templates = {
   archiveMessage:
     'Se ocultará en las nuevas asignaciones. Las visitas que ya la tienen la conservan, igual que sus respuestas.',
   newSurvey: 'Nueva encuesta',
-  editSurvey: 'Editar encuesta',
+  editSurvey: 'Encuesta',
   save: 'Guardar',
   title: 'Título',
   kindLabel: 'Tipo',

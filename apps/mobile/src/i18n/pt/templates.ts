@@ -19,7 +19,7 @@ export const templates = {
   archiveMessage:
     'Ela ficará oculta em novos agendamentos. As visitas que já a têm a mantêm, assim como as respostas.',
   newSurvey: 'Nova pesquisa',
-  editSurvey: 'Editar pesquisa',
+  editSurvey: 'Pesquisa',
   save: 'Salvar',
   title: 'Título',
   kindLabel: 'Tipo',
