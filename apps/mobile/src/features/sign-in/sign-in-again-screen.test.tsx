@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { renderPlannedVisit } from '../../../test/pages/visit-page';
-import { setConditions, tap, typeInto, waitUntilSynced } from '../../../test/render-app';
-import { api, getReview } from '../../../test/server';
+import {
+  renderSignedInApp,
+  setConditions,
+  tap,
+  typeInto,
+  waitUntilSynced,
+} from '../../../test/render-app';
+import { api, createTeam, getReview } from '../../../test/server';
 
 const NEW_PASSWORD = 'a password after the reset';
 
@@ -59,6 +65,17 @@ describe('An expired session', () => {
     await waitUntilSynced();
 
     expect((await getReview(supervisor, visit)).visit.status).toBe('in_progress');
+  });
+
+  it("leads to sign-in from a supervisor's Library", async () => {
+    const { supervisor } = await createTeam(api);
+    await renderSignedInApp(supervisor, '/library');
+    await screen.findByText('New store');
+    await api.administer('resetPassword', supervisor.username, NEW_PASSWORD);
+
+    await tap('Surveys', 'tab');
+
+    expect(await screen.findByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
   });
 
   it('asks for a connection when offline', async () => {

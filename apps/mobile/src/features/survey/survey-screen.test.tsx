@@ -50,6 +50,17 @@ describe('Survey form', () => {
     expect(await screen.findByLabelText('Promo price')).toHaveDisplayValue('12,');
   });
 
+  it('disables the options of a closed visit', async () => {
+    await renderOpenVisit({ template: { questions: ALL_QUESTION_TYPES } });
+    await tap('Check out');
+    await tap('Check out with pending');
+    await screen.findByText('Re-enter visit');
+
+    await tap(/^Display check/);
+
+    expect(await screen.findByRole('radio', { name: 'Yes' })).toBeDisabled();
+  });
+
   it('explains an ambiguous number', async () => {
     await renderOpenVisit();
     await tap(/^Display check/);
