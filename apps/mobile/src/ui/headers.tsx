@@ -94,11 +94,11 @@ export function SummaryHeader({ children }: PropsWithChildren) {
 export function SectionHeader({ title, trailing }: { title: string; trailing?: ReactNode }) {
   return (
     <Row gap="md" justify="space-between" style={styles.sectionHeader}>
-      <Text variant="subheading" role="heading" style={styles.shrinkable}>
+      <Text variant="subheading" role="heading" style={styles.sectionTitle}>
         {title}
       </Text>
       {typeof trailing === 'string' ? (
-        <Text variant="bodySmall" color="textSecondary" style={styles.shrinkable}>
+        <Text variant="bodySmall" color="textSecondary" style={styles.sectionNote}>
           {trailing}
         </Text>
       ) : (
@@ -111,7 +111,12 @@ export function SectionHeader({ title, trailing }: { title: string; trailing?: R
 const styles = StyleSheet.create({
   pageHeader: { paddingHorizontal: GUTTER, paddingTop: spacing.sm },
   // The row is as tall as a control, so the margin keeps the title next to its overline.
-  pageTitleRow: { flexWrap: 'wrap', columnGap: spacing.sm, marginTop: -6, paddingBottom: 2 },
+  pageTitleRow: {
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginTop: -6,
+    paddingBottom: spacing.xs,
+  },
   pageTitle: {
     flexShrink: 1,
     paddingVertical: (MIN_TARGET_SIZE - typography.title.lineHeight) / 2,
@@ -129,5 +134,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.sheet,
   },
   sectionHeader: { minHeight: MIN_TARGET_SIZE },
-  shrinkable: { flexShrink: 1 },
+  sectionTitle: { flexShrink: 1, paddingVertical: spacing.md },
+  sectionNote: { maxWidth: '55%', textAlign: 'right' },
 });

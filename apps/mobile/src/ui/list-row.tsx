@@ -8,6 +8,9 @@ import { useHasLargeText, useIsNarrow, useTheme } from './theme';
 import { GUTTER, MIN_TARGET_SIZE, spacing } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
+// On a narrow screen, a longer title would take more than two lines beside a status.
+const MAX_SHARED_TITLE_LENGTH = 28;
+
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
   title: string;
   titleColor?: ColorName;
@@ -48,8 +51,10 @@ export function ListRow({
 }: PropsWithChildren<ListRowProps>) {
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
-  // Beside a status, a narrow screen would leave the subtitle one word per line.
-  const hasWideSubtitle = useIsNarrow() && !hasLargeText && status !== undefined;
+  const isCrowded = useIsNarrow() && status !== undefined;
+  // The value and the status go under the texts, beside the title only, or beside both texts.
+  const isStacked = hasLargeText || (isCrowded && title.length > MAX_SHARED_TITLE_LENGTH);
+  const hasWideSubtitle = isCrowded && !isStacked;
   const titleText = (
     <Text
       variant="bodyStrong"
@@ -62,7 +67,7 @@ export function ListRow({
   const details = (
     <>
       {value !== undefined && (
-        <Text variant="bodySmall" color="textSecondary" style={!hasLargeText && styles.value}>
+        <Text variant="bodySmall" color="textSecondary" style={!isStacked && styles.value}>
           {value}
         </Text>
       )}
@@ -87,9 +92,13 @@ export function ListRow({
               {subtitle}
             </Text>
           )}
-          {hasLargeText && details}
+          {isStacked && (
+            <Column gap="xs" align="flex-start" style={status && styles.stacked}>
+              {details}
+            </Column>
+          )}
         </Column>
-        {!hasLargeText && !hasWideSubtitle && details}
+        {!isStacked && !hasWideSubtitle && details}
         {trailing}
       </Row>
       {children}
@@ -146,6 +155,7 @@ const styles = StyleSheet.create({
   bleedRight: { marginRight: -GUTTER, paddingRight: GUTTER },
   action: { marginRight: -spacing.md },
   value: { maxWidth: '50%', textAlign: 'right' },
+  stacked: { marginTop: spacing.xs },
   titleLine: { alignSelf: 'stretch', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 2 },
   sharedTitle: { flexGrow: 1, flexShrink: 1, flexBasis: 108 },
   struck: { textDecorationLine: 'line-through' },

@@ -11,6 +11,7 @@ import { useFormat } from '@/i18n/use-format';
 import type { MapMarker } from '@/services/map';
 import { IconButton } from '@/ui/button';
 import { navigateBack } from '@/ui/headers';
+import { useIsShort } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
 
 interface ArrivalMapProps {
@@ -23,6 +24,7 @@ export function ArrivalMap({ store, fix, onLocateAgain }: ArrivalMapProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
   const { top } = useSafeAreaInsets();
+  const isShort = useIsShort();
 
   function buildLabelMarker(): MapMarker {
     const geofenceResult = fix && checkGeofence(fix, store);
@@ -32,7 +34,10 @@ export function ArrivalMap({ store, fix, onLocateAgain }: ArrivalMapProps) {
       return { key: `distance ${text}`, coordinates: calculateMidpoint(store, fix), content };
     }
     const text = formatDistance(store.radiusM);
-    const coordinates = offsetCoordinates(store, store.radiusM, 0);
+    // On a small map, a label at the top of the circle would cover the pin.
+    const coordinates = isShort
+      ? offsetCoordinates(store, 0, store.radiusM)
+      : offsetCoordinates(store, store.radiusM, 0);
     return { key: `radius ${text}`, coordinates, content: <MapLabel text={text} /> };
   }
 
