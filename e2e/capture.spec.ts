@@ -11,14 +11,14 @@ async function openVisit(page) {
   const context = await createPlannedVisit(connectToApi(), { template });
   const phone = await openPhone(page);
   await phone.signIn(context.promoter);
-  await phone.tap('Open next visit');
-  await phone.tap('Check in');
+  await phone.tapControl('Open next visit');
+  await phone.tapControl('Check in');
   return { ...context, phone };
 }
 
 async function openSampleSurvey(page) {
   const context = await openVisit(page);
-  await context.phone.tap(/^Promo feedback/);
+  await context.phone.tapControl(/^Promo feedback/);
   return { ...context, survey: page.getByTitle('Promo feedback').contentFrame() };
 }
 
@@ -55,18 +55,18 @@ test('a kept video plays from the server on a phone that does not have the file'
   browser,
 }) => {
   const { phone, promoter, visit } = await openVisit(page);
-  await phone.tap('Add evidence');
-  await phone.tap('Video', 'tab');
-  await phone.tap('Start recording');
-  await phone.tap('Stop recording');
-  await phone.tap('Keep');
+  await phone.tapControl('Add evidence');
+  await phone.tapControl('Video', 'tab');
+  await phone.tapControl('Start recording');
+  await phone.tapControl('Stop recording');
+  await phone.tapControl('Keep');
   await expect.poll(async () => (await getReview(promoter, visit)).mediaItems).toHaveLength(1);
   const secondPhone = await openPhone(await browser.newPage({ viewport: page.viewportSize() }));
   await secondPhone.signIn(promoter);
   await secondPhone.waitForText('In progress');
 
   await secondPhone.page.goto(`${process.env.TEST_PREVIEW_URL}/visits/${visit.id}`);
-  await secondPhone.tap(/^Video taken at/);
+  await secondPhone.tapControl(/^Video taken at/);
 
   const video = secondPhone.page.locator('video');
   await expect.poll(() => video.evaluate(({ currentTime }) => currentTime)).toBeGreaterThan(0);

@@ -14,35 +14,35 @@ async function openSignedInPhone(browser, user) {
 }
 
 async function createStore(phone, name) {
-  await phone.tap('Library', 'tab');
-  await phone.tap('New store');
+  await phone.tapControl('Library', 'tab');
+  await phone.tapControl('New store');
   await phone.fill('Name', name);
   await phone.fill('Address', 'Liverpool 88');
   await phone.fill('Pin position', '19.42620, -99.16110');
-  await phone.tap('Save store');
+  await phone.tapControl('Save store');
 }
 
 async function createZeroSalesSurvey(phone, title) {
-  await phone.tap('Surveys', 'tab');
-  await phone.tap('New survey');
+  await phone.tapControl('Surveys', 'tab');
+  await phone.tapControl('New survey');
   await phone.fill('Title', title);
-  await phone.tap('Question');
+  await phone.tapControl('Question');
   await phone.fill('Label', 'Units sold');
-  await phone.tap(/^Type/);
-  await phone.tap('Number', 'radio');
-  await phone.tap(/^Zero-sales alert/, 'switch');
-  await phone.tap('Save survey');
+  await phone.tapControl(/^Type/);
+  await phone.tapControl('Number', 'radio');
+  await phone.tapControl(/^Zero-sales alert/, 'switch');
+  await phone.tapControl('Save survey');
 }
 
 async function assignStore(phone, storeName, surveyTitle) {
-  await phone.tap('Plan', 'tab');
-  await phone.tap('New assignment');
-  await phone.tap('Add store');
+  await phone.tapControl('Plan', 'tab');
+  await phone.tapControl('New assignment');
+  await phone.tapControl('Add store');
   await phone.page.getByRole('searchbox').fill(storeName);
-  await phone.tap(new RegExp(`^${storeName}`), 'checkbox');
-  await phone.tap(/^Done/);
-  await phone.tap(new RegExp(`^${surveyTitle}`), 'checkbox');
-  await phone.tap('Assign 1 visit');
+  await phone.tapControl(new RegExp(`^${storeName}`), 'checkbox');
+  await phone.tapControl(/^Done/);
+  await phone.tapControl(new RegExp(`^${surveyTitle}`), 'checkbox');
+  await phone.tapControl('Assign 1 visit');
 }
 
 test("an assignment reaches the promoter's phone, and their 0 reaches the supervisor's", async ({
@@ -62,12 +62,14 @@ test("an assignment reaches the promoter's phone, and their 0 reaches the superv
 
   await promoterPhone.waitForText('New assignment');
   await promoterPhone.waitForText(new RegExp(`^${storeName}$`));
-  await promoterPhone.tap('Open next visit');
-  await promoterPhone.tap('Check in');
-  await promoterPhone.tap(new RegExp(`^${surveyTitle}`));
+  await promoterPhone.tapControl('Open next visit');
+  await promoterPhone.tapControl('Check in');
+  await promoterPhone.tapControl(new RegExp(`^${surveyTitle}`));
   await promoterPhone.fill('Units sold', '0');
-  await promoterPhone.tap('Submit');
+  await promoterPhone.tapControl('Submit');
 
-  await supervisorPhone.tap(`Zero sales, Daniela Ortega reported zero sales at ${storeName}.`);
+  await supervisorPhone.tapControl(
+    `Zero sales, Daniela Ortega reported zero sales at ${storeName}.`,
+  );
   await expect(supervisorPhone.page.getByLabel('Units sold, 0, Zero sales')).toBeVisible();
 });

@@ -13,19 +13,19 @@ test('a visit worked offline survives a restart and reaches the supervisor', asy
   });
   const phone = await openPhone(page);
   await phone.signIn(promoter);
-  await phone.tap('Open next visit');
+  await phone.tapControl('Open next visit');
 
   await phone.setConditions({ isAirplaneMode: true });
-  await phone.tap('Check in');
-  await phone.tap(/^Display check/);
+  await phone.tapControl('Check in');
+  await phone.tapControl(/^Display check/);
   await phone.fill('Promo price', '12,50');
   await phone.keepPhoto('Add a photo to Shelf');
-  await phone.tap('Submit');
+  await phone.tapControl('Submit');
   await phone.keepPhoto('Add evidence');
-  await phone.tap('Check out');
+  await phone.tapControl('Check out');
   await phone.waitForText('Re-enter visit');
   await phone.restart();
-  await phone.tap('Sync queue, Offline · 6');
+  await phone.tapControl('Sync queue, Offline · 6');
   await phone.setConditions({ isAirplaneMode: false });
   await phone.waitForText('Everything has been sent');
 

@@ -16,17 +16,17 @@ async function openEditor(page, questionCount) {
   await page.setViewportSize({ width: 390, height: 844 });
   const phone = await openPhone(page);
   await phone.signIn(supervisor);
-  await phone.tap('Library', 'tab');
-  await phone.tap('Surveys', 'tab');
+  await phone.tapControl('Library', 'tab');
+  await phone.tapControl('Surveys', 'tab');
   await phone.getByRole('searchbox', 'Search surveys').fill(template.title);
-  await phone.tap(new RegExp(`^${template.title}`));
+  await phone.tapControl(new RegExp(`^${template.title}`));
 
   async function saveQuestionIds() {
     const findTemplate = async () =>
       (await supervisor.getJson('/survey-templates')).templates.find(
         ({ id }) => id === template.id,
       );
-    await phone.tap('Save survey');
+    await phone.tapControl('Save survey');
     await expect.poll(async () => (await findTemplate()).version).toBe(2);
     return (await findTemplate()).questions.map(({ id }) => id);
   }
@@ -66,7 +66,7 @@ test('holding a question at the bottom edge scrolls it through a long survey', a
 test('a question added to a long survey scrolls into view', async ({ page }) => {
   const { phone } = await openEditor(page, 499);
 
-  await phone.tap('Question');
+  await phone.tapControl('Question');
 
   await expect(phone.getByRole('textbox', 'Label')).toBeInViewport();
 });

@@ -8,51 +8,51 @@ const template = setUpSampleSurvey();
 async function openVisit(phone) {
   const { promoter } = await createPlannedVisit(connectToApi(), { template });
   await phone.signIn(promoter);
-  await phone.tap('Open next visit');
-  await phone.tap('Check in');
+  await phone.tapControl('Open next visit');
+  await phone.tapControl('Check in');
 }
 
 defineScreens('video and data saver', async (phone, capture) => {
   await openVisit(phone);
   await phone.page.goto(`${process.env.TEST_PREVIEW_URL}/profile`);
-  await phone.tap(/^Data saver/);
+  await phone.tapControl(/^Data saver/);
   await capture('data-saver');
-  await phone.tap('Send videos on Wi-Fi only', 'radio');
-  await phone.tap('Today', 'tab');
-  await phone.tap(/^Continue/);
+  await phone.tapControl('Send videos on Wi-Fi only', 'radio');
+  await phone.tapControl('Today', 'tab');
+  await phone.tapControl(/^Continue/);
   await phone.keepPhoto('Add evidence');
 
-  await phone.tap('Add evidence');
-  await phone.tap('Video', 'tab');
+  await phone.tapControl('Add evidence');
+  await phone.tapControl('Video', 'tab');
   await capture('camera-video');
-  await phone.tap('Start recording');
+  await phone.tapControl('Start recording');
   await phone.waitForText('0:04');
   await capture('camera-recording');
   await phone.setConditions({ isStorageLow: true });
-  await phone.tap('Stop recording');
+  await phone.tapControl('Stop recording');
   await capture('video-preview-low-storage');
-  await phone.tap('Close');
+  await phone.tapControl('Close');
   await capture('camera-discard');
-  await phone.tap('Go back');
-  await phone.tap('Keep');
+  await phone.tapControl('Go back');
+  await phone.tapControl('Keep');
   await capture('visit-with-video');
-  await phone.tap(/^Video taken at/);
+  await phone.tapControl(/^Video taken at/);
   await capture('video-playback');
-  await phone.tap('Close');
+  await phone.tapControl('Close');
 
   await phone.setConditions({ isMicrophoneAllowed: false });
-  await phone.tap('Add evidence');
-  await phone.tap('Video', 'tab');
+  await phone.tapControl('Add evidence');
+  await phone.tapControl('Video', 'tab');
   await capture('camera-silent-low-storage');
-  await phone.tap('Close');
-  await phone.tap(/^Sync queue/);
+  await phone.tapControl('Close');
+  await phone.tapControl(/^Sync queue/);
   await capture('sync-queue-waiting-for-wifi');
 });
 
 defineScreens('web survey', async (phone, capture) => {
   await openVisit(phone);
   await phone.setConditions({ isAirplaneMode: true, isCameraAllowed: false });
-  await phone.tap(/^Promo feedback/);
+  await phone.tapControl(/^Promo feedback/);
   await capture('web-survey-offline');
   await phone.setConditions({ isAirplaneMode: false });
   const survey = phone.page.getByTitle('Promo feedback').contentFrame();
@@ -61,9 +61,9 @@ defineScreens('web survey', async (phone, capture) => {
   await survey.getByRole('button', { name: 'Send answers' }).click();
 
   await phone.setConditions({ isCameraAllowed: true });
-  await phone.tap(/^Promo feedback.*Submitted$/);
+  await phone.tapControl(/^Promo feedback.*Submitted$/);
   await capture('web-survey-submitted');
-  await phone.tap('Answer again');
+  await phone.tapControl('Answer again');
   await survey.getByLabel('Photo of the promotion').setInputFiles('demo-assets/shelf-1.jpg');
   await capture('web-survey');
 });

@@ -44,7 +44,7 @@ defineScreens('day summary', async (phone, capture) => {
   const team = await createTeam(connectToApi());
   await phone.page.clock.setSystemTime(getTodayAt('14:20'));
   await phone.signIn(team.promoter);
-  await phone.tap('Summary', 'tab');
+  await phone.tapControl('Summary', 'tab');
   await phone.waitForText('Nothing to summarize today');
   await capture('summary-empty');
   await saveWorkedRoute(team);
@@ -59,11 +59,11 @@ defineScreens("a supervisor's day summary", async (phone, capture) => {
   const { supervisor } = await createTeam(connectToApi());
   await assignVisit({ supervisor, promoter: supervisor });
   await phone.signIn(supervisor);
-  await phone.tap('Today', 'tab');
+  await phone.tapControl('Today', 'tab');
   await capture('today-supervisor');
-  await phone.tap('Day summary');
+  await phone.tapControl('Day summary');
   await capture('summary-supervisor');
-  await phone.tap('Inbox', 'tab');
+  await phone.tapControl('Inbox', 'tab');
   await phone.waitForText('No notifications yet');
   await phone.setConditions({ isAirplaneMode: true });
   await capture('notifications-empty-offline');
@@ -81,7 +81,7 @@ defineScreens('notifications', async (phone, capture) => {
   await supervisor.saveRecords('visits', [{ ...visits[4], status: 'cancelled' }]);
   await phone.waitForText('Plan updated');
   await capture('notification-banner');
-  await phone.tap('Dismiss notification');
-  await phone.tap('Inbox, 2', 'tab');
+  await phone.tapControl('Dismiss notification');
+  await phone.tapControl('Inbox, 2', 'tab');
   await capture('notifications');
 });

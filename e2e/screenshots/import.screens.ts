@@ -7,7 +7,7 @@ const HEADER = 'Unit;Address;Latitude;Longitude;Radius;Promoter;Weekdays';
 
 async function chooseFile(phone, buttonName, lines) {
   const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.tap(buttonName);
+  await phone.tapControl(buttonName);
   const buffer = Buffer.from(lines.join('\n'));
   await (await fileChooser).setFiles({ name: 'stores-january.csv', mimeType: 'text/csv', buffer });
 }
@@ -16,8 +16,8 @@ defineScreens('import', async (phone, capture) => {
   const { supervisor, promoter } = await createTeam(connectToApi());
   const { name, address, lat, lng } = DEMO_STORES[9];
   await phone.signIn(supervisor);
-  await phone.tap('Library', 'tab');
-  await phone.tap('Import');
+  await phone.tapControl('Library', 'tab');
+  await phone.tapControl('Import');
   await capture('import-start');
   await chooseFile(phone, 'Choose a file', [HEADER]);
   await phone.waitForText('Couldn’t read this file');
@@ -33,12 +33,12 @@ defineScreens('import', async (phone, capture) => {
   ]);
   await phone.waitForText('Match the columns');
   await capture('import-columns');
-  await phone.tap(/^Name,/);
-  await phone.tap('A · Unit', 'radio');
-  await phone.tap('Show preview');
+  await phone.tapControl(/^Name,/);
+  await phone.tapControl('A · Unit', 'radio');
+  await phone.tapControl('Show preview');
   await phone.waitForText('With problems');
   await capture('import-preview');
-  await phone.tap(/^Import \d stores?/);
+  await phone.tapControl(/^Import \d stores?/);
   await phone.waitForText(/imported/);
   await capture('import-done');
 });

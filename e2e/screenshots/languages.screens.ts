@@ -22,67 +22,67 @@ async function walkPromoterScreens(phone, capture, texts) {
   await phone.waitForText(texts.today.openNextVisit);
   await capture('today');
   await phone.setConditions({ distanceM: 420 });
-  await phone.tap(texts.today.openNextVisit);
+  await phone.tapControl(texts.today.openNextVisit);
   await capture('visit-before-check-in');
-  await phone.tap(visit.checkIn);
+  await phone.tapControl(visit.checkIn);
   await capture('visit-outside-confirmation');
   await phone.setConditions({ isAirplaneMode: true });
-  await phone.tap(visit.confirmOutside.check_in);
+  await phone.tapControl(visit.confirmOutside.check_in);
   await capture('visit-in-progress');
-  await phone.tap(/^Display check/);
-  await phone.tap(texts.survey.submit);
+  await phone.tapControl(/^Display check/);
+  await phone.tapControl(texts.survey.submit);
   await capture('survey-error');
-  await phone.tap(common.back);
-  await phone.tap(visit.checkOut);
+  await phone.tapControl(common.back);
+  await phone.tapControl(visit.checkOut);
   await capture('visit-pending-confirmation');
-  await phone.tap(visit.checkOutWithPending);
-  await phone.tap(visit.confirmOutside.check_out);
+  await phone.tapControl(visit.checkOutWithPending);
+  await phone.tapControl(visit.confirmOutside.check_out);
   await phone.waitForText(visit.reenter);
-  await phone.tap(matchPrefix(texts.syncQueue.title));
+  await phone.tapControl(matchPrefix(texts.syncQueue.title));
   await capture('sync-queue');
-  await phone.tap(common.back);
-  await phone.tap(common.back);
+  await phone.tapControl(common.back);
+  await phone.tapControl(common.back);
   for (const tab of ['summary', 'inbox', 'profile']) {
-    await phone.tap(matchPrefix(tabs[tab]), 'tab');
+    await phone.tapControl(matchPrefix(tabs[tab]), 'tab');
     await capture(tab);
   }
-  await phone.tap(matchPrefix(texts.profile.language));
+  await phone.tapControl(matchPrefix(texts.profile.language));
   await capture('profile-language');
 }
 
 async function walkSupervisorScreens(phone, capture, texts) {
   const { common, tabs, team } = texts;
-  await phone.tap(matchPrefix(tabs.team), 'tab');
+  await phone.tapControl(matchPrefix(tabs.team), 'tab');
   await phone.waitForText(team.attention);
   await capture('team');
-  await phone.tap(/^Ximena Mora, /);
+  await phone.tapControl(/^Ximena Mora, /);
   await phone.waitForText(team.day.timeOnSite);
   await capture('promoter-day');
-  await phone.tap(new RegExp(texts.status.done));
+  await phone.tapControl(new RegExp(texts.status.done));
   await phone.waitForText(texts.review.timeline);
   await capture('review');
-  await phone.tap(common.back);
-  await phone.tap(common.back);
-  await phone.tap(matchPrefix(texts.reports.title));
+  await phone.tapControl(common.back);
+  await phone.tapControl(common.back);
+  await phone.tapControl(matchPrefix(texts.reports.title));
   await phone.waitForText(texts.reports.trendTitle);
   await capture('reports');
-  await phone.tap(texts.reports.create);
+  await phone.tapControl(texts.reports.create);
   await capture('report-new');
   await openPath(phone, '/plan');
   await phone.waitForText(texts.assignments.newAssignment);
   await capture('plan');
-  await phone.tap(texts.assignments.newAssignment);
-  await phone.tap(texts.assignments.repeat.weekly, 'radio');
+  await phone.tapControl(texts.assignments.newAssignment);
+  await phone.tapControl(texts.assignments.repeat.weekly, 'radio');
   await capture('assignment');
   await openPath(phone, '/library');
   await phone.waitForText(texts.stores.newStore);
   await capture('stores');
-  await phone.tap(texts.stores.newStore);
+  await phone.tapControl(texts.stores.newStore);
   await capture('store-editor');
   await openPath(phone, '/library/surveys');
   await phone.waitForText('Display check');
   await capture('templates');
-  await phone.tap(/^Display check/);
+  await phone.tapControl(/^Display check/);
   await capture('template-editor');
 }
 
@@ -95,7 +95,7 @@ for (const { languageTag, texts } of LANGUAGES) {
     await phone.fill(texts.signIn.username, username);
     await phone.fill(texts.signIn.password, password);
     await capturePrefixed('sign-in');
-    await phone.tap(texts.signIn.submit);
+    await phone.tapControl(texts.signIn.submit);
     return capturePrefixed;
   }
 

@@ -27,7 +27,7 @@ async function captureStates(phone, capture, name, requests) {
   await capture(`${name}-error`);
   await requests.stopHolding();
   await phone.setConditions({ isAirplaneMode: true });
-  await phone.tap('Try again');
+  await phone.tapControl('Try again');
   await phone.waitForText('The server could not be reached.');
   await capture(`${name}-offline-unloaded`);
   await phone.setConditions({ isAirplaneMode: false });
@@ -42,15 +42,15 @@ for (const { name, role, tabs, path } of SCREENS) {
     const users = await createPlannedVisit(connectToApi());
     const requests = await holdRequests(phone, path);
     await phone.signIn(users[role]);
-    for (const tab of tabs) await phone.tap(new RegExp(`^${tab}`), 'tab');
+    for (const tab of tabs) await phone.tapControl(new RegExp(`^${tab}`), 'tab');
     await captureStates(phone, capture, name, requests);
   });
 }
 
 async function openPromoterDay(phone) {
   await phone.signIn((await createPlannedVisit(connectToApi())).supervisor);
-  await phone.tap('Team', 'tab');
-  await phone.tap(/^Daniela Ortega, /);
+  await phone.tapControl('Team', 'tab');
+  await phone.tapControl(/^Daniela Ortega, /);
 }
 
 defineScreens("loading states of a promoter's day", async (phone, capture) => {
@@ -62,6 +62,6 @@ defineScreens("loading states of a promoter's day", async (phone, capture) => {
 defineScreens('loading states of a review', async (phone, capture) => {
   const requests = await holdRequests(phone, /^\/visits\/[^/]+$/);
   await openPromoterDay(phone);
-  await phone.tap(/^11:00, Bodega/);
+  await phone.tapControl(/^11:00, Bodega/);
   await captureStates(phone, capture, 'review', requests);
 });

@@ -61,38 +61,38 @@ defineScreens("long content of a promoter's screens", async (phone, capture) => 
   await phone.waitForText('Open next visit');
   await capture('long-today');
   for (const tab of ['Summary', 'Inbox', 'Profile']) {
-    await phone.tap(new RegExp(`^${tab}`), 'tab');
+    await phone.tapControl(new RegExp(`^${tab}`), 'tab');
     await capture(`long-${tab.toLowerCase()}`);
   }
-  await phone.tap('Today', 'tab');
-  await phone.tap('Open next visit');
+  await phone.tapControl('Today', 'tab');
+  await phone.tapControl('Open next visit');
   await capture('long-visit-before-check-in');
   await phone.setConditions({ isAirplaneMode: true });
-  await phone.tap('Check in');
+  await phone.tapControl('Check in');
   await capture('long-visit-in-progress');
-  await phone.tap(/^Quarterly/);
+  await phone.tapControl(/^Quarterly/);
   await capture('long-survey');
-  await phone.tap('Back');
-  await phone.tap(/^Sync queue/);
+  await phone.tapControl('Back');
+  await phone.tapControl(/^Sync queue/);
   await capture('long-sync-queue');
 });
 
 defineScreens("long content of a supervisor's screens", async (phone, capture) => {
   await phone.signIn((await createFullDay()).supervisor);
-  await phone.tap('Team', 'tab');
+  await phone.tapControl('Team', 'tab');
   await phone.waitForText('Needs attention');
   await capture('long-team');
-  await phone.tap('Review first alert');
+  await phone.tapControl('Review first alert');
   await phone.getByText('Display location').scrollIntoViewIfNeeded();
   await capture('long-review');
-  await phone.tap('Back');
-  await phone.tap(/^María Guadalupe/);
+  await phone.tapControl('Back');
+  await phone.tapControl(/^María Guadalupe/);
   await phone.waitForText('First entry');
   await capture('long-promoter-day');
-  await phone.tap('Open plan');
+  await phone.tapControl('Open plan');
   await phone.waitForText(/visits this week/);
   await capture('long-plan');
-  await phone.tap('Library', 'tab');
+  await phone.tapControl('Library', 'tab');
   await phone.page.getByRole('searchbox').fill('internacional');
   await capture('long-stores');
 });

@@ -11,25 +11,25 @@ defineScreens('price check', async (phone, capture) => {
   const getPriceInput = (index) =>
     phone.getByRole('textbox', `Shelf price: ${DEMO_PRODUCTS[index].name}`);
   await phone.signIn(promoter);
-  await phone.tap('Open next visit');
-  await phone.tap('Check in');
-  await phone.tap(/^Price check/);
-  await phone.tap(/^Pomela Orange 1 L\./);
+  await phone.tapControl('Open next visit');
+  await phone.tapControl('Check in');
+  await phone.tapControl(/^Price check/);
+  await phone.tapControl(/^Pomela Orange 1 L\./);
   await phone.fill('Shelf price: Pomela Mango 1 L', '34.50');
-  await phone.tap('Next');
-  await phone.tap('Not on shelf');
-  await phone.tap('Hide keyboard');
+  await phone.tapControl('Next');
+  await phone.tapControl('Not on shelf');
+  await phone.tapControl('Hide keyboard');
   await phone.page.mouse.move(100, 300);
   await phone.page.mouse.wheel(0, -1000);
   await capture('price-list');
   await getPriceInput(3).click();
   await keyboard.type('320');
-  await phone.tap('Next');
+  await phone.tapControl('Next');
   await expect(getPriceInput(4)).toBeFocused();
   await keyboard.type('14.');
   await capture('price-list-editing');
 
-  await phone.tap('Scan');
+  await phone.tapControl('Scan');
   await phone.fill('Simulated barcode', '96385074');
   await keyboard.press('Enter');
   await capture('price-list-unknown-barcode');
@@ -37,29 +37,29 @@ defineScreens('price check', async (phone, capture) => {
   await keyboard.press('Enter');
   await capture('price-list-scanned');
   await expect(getPriceInput(35)).toBeFocused();
-  await phone.tap('Hide keyboard');
+  await phone.tapControl('Hide keyboard');
 
   await phone.getByRole('searchbox', 'Search 40 products').fill('tamora 1 l');
   await capture('price-list-search');
   await phone.getByRole('searchbox', 'Search 40 products').fill('coffee');
   await capture('price-list-no-matches');
-  await phone.tap('Submit');
+  await phone.tapControl('Submit');
   await capture('price-list-error');
   for (let index = 5; index < DEMO_PRODUCTS.length; index += 1) {
     await expect(getPriceInput(index)).toBeFocused();
-    await phone.tap('Not on shelf');
+    await phone.tapControl('Not on shelf');
   }
-  await phone.tap('Yes', 'radio');
+  await phone.tapControl('Yes', 'radio');
   await phone.fill('Which tags need fixing?', 'Both Tamora shelves');
   await capture('survey-conditional-question');
-  await phone.tap('Submit');
+  await phone.tapControl('Submit');
   await capture('price-list-second-look');
-  await phone.tap('Submit anyway');
+  await phone.tapControl('Submit anyway');
 
-  await phone.tap(/^Display check/);
+  await phone.tapControl(/^Display check/);
   await phone.keepPhoto('Add a photo to Photo of the display');
-  await phone.tap('Add a photo to Photo of the display');
-  await phone.tap(/^Overlay last photo/, 'switch');
+  await phone.tapControl('Add a photo to Photo of the display');
+  await phone.tapControl(/^Overlay last photo/, 'switch');
   await capture('camera-previous-photo');
 });
 
@@ -68,9 +68,9 @@ defineScreens('yes/no per product', async (phone, capture) => {
   const questions = [buildQuestion({ type: 'yesno', label: 'Is the price tag up?', products })];
   const { promoter } = await createPlannedVisit(connectToApi(), { template: { questions } });
   await phone.signIn(promoter);
-  await phone.tap('Open next visit');
-  await phone.tap('Check in');
-  await phone.tap(/^Display check/);
+  await phone.tapControl('Open next visit');
+  await phone.tapControl('Check in');
+  await phone.tapControl(/^Display check/);
   for (const [index, name] of ['Yes', 'No', 'Not on shelf'].entries()) {
     await phone.page.getByRole('radio', { name, exact: true }).nth(index).click();
   }

@@ -81,7 +81,7 @@ async function createEventfulDay() {
 
 async function openTeam(phone, supervisor) {
   await phone.signIn(supervisor);
-  await phone.tap(/^Team/, 'tab');
+  await phone.tapControl(/^Team/, 'tab');
 }
 
 defineScreens('team dashboard', async (phone, capture) => {
@@ -90,7 +90,7 @@ defineScreens('team dashboard', async (phone, capture) => {
   await capture('team');
   await phone.getByRole('button', /^Ximena Mora, /).scrollIntoViewIfNeeded();
   await capture('team-promoters');
-  await phone.tap(/^Ximena Mora, /);
+  await phone.tapControl(/^Ximena Mora, /);
   await phone.waitForText('First entry');
   await capture('promoter-day');
 });
@@ -104,29 +104,29 @@ defineScreens('team before it arrives', async (phone, capture) => {
   await phone.waitForText('Couldn’t load your team');
   await capture('team-error');
   await requests.stopHolding();
-  await phone.tap('Try again');
+  await phone.tapControl('Try again');
   await phone.waitForText('No promoters yet');
   await capture('team-empty');
 });
 
 defineScreens('visit review', async (phone, capture) => {
   await openTeam(phone, (await createEventfulDay()).supervisor);
-  await phone.tap('Review first alert');
+  await phone.tapControl('Review first alert');
   await phone.waitForText('Timeline');
   await capture('review');
   await phone.getByRole('button', /^Photo taken/).scrollIntoViewIfNeeded();
   await capture('review-answers');
-  await phone.tap(/^Photo taken/);
+  await phone.tapControl(/^Photo taken/);
   await capture('review-photo');
   await phone.page.mouse.dblclick(100, 300, { delay: 40 });
   await capture('review-photo-zoomed');
-  await phone.tap('Close');
-  await phone.tap('Back');
+  await phone.tapControl('Close');
+  await phone.tapControl('Back');
   await phone.setConditions({ isAirplaneMode: true });
   await phone.waitForText('You are offline');
   await capture('team-offline');
   await phone.setConditions({ isAirplaneMode: false });
-  await phone.tap(/^Not visited/);
+  await phone.tapControl(/^Not visited/);
   await phone.waitForText('Timeline');
   await capture('review-not-visited');
 });

@@ -7,47 +7,47 @@ async function openLibrarySection(phone, section) {
   const { supervisor } = await createTeam(connectToApi());
   await showOnlyDemoLibrary(phone);
   await phone.signIn(supervisor);
-  await phone.tap('Library', 'tab');
-  await phone.tap(section, 'tab');
+  await phone.tapControl('Library', 'tab');
+  await phone.tapControl(section, 'tab');
 }
 
 defineScreens('survey editor', async (phone, capture) => {
   await openLibrarySection(phone, 'Surveys');
   await phone.waitForText('Display check');
   await capture('templates');
-  await phone.tap('Actions for Display check');
+  await phone.tapControl('Actions for Display check');
   await capture('templates-menu');
-  await phone.tap('Edit');
-  await phone.tap(/^Units sold/);
+  await phone.tapControl('Edit');
+  await phone.tapControl(/^Units sold/);
   await capture('template-editor');
-  await phone.tap('Preview');
+  await phone.tapControl('Preview');
   await capture('template-preview');
-  await phone.tap('Close preview');
-  await phone.tap(/^Ask per product/, 'switch');
-  await phone.tap(/^Select all/);
+  await phone.tapControl('Close preview');
+  await phone.tapControl(/^Ask per product/, 'switch');
+  await phone.tapControl(/^Select all/);
   await capture('template-product-picker');
-  await phone.tap(/^Use \d+ products/);
-  await phone.tap(/^Show only if/, 'switch');
+  await phone.tapControl(/^Use \d+ products/);
+  await phone.tapControl(/^Show only if/, 'switch');
   await phone.getByRole('button', /^Has the answer/).scrollIntoViewIfNeeded();
   await capture('template-condition');
-  await phone.tap('Move or duplicate question 3');
-  await phone.tap('Move to top');
-  await phone.tap('Collapse question 1');
+  await phone.tapControl('Move or duplicate question 3');
+  await phone.tapControl('Move to top');
+  await phone.tapControl('Collapse question 1');
   await capture('template-broken-condition');
-  await phone.tap(/^Display location/);
+  await phone.tapControl(/^Display location/);
   await capture('template-options');
 });
 
 defineScreens('new survey', async (phone, capture) => {
   await openLibrarySection(phone, 'Surveys');
-  await phone.tap('New survey');
+  await phone.tapControl('New survey');
   await capture('template-new');
-  await phone.tap('Question');
-  await phone.tap('Save survey');
+  await phone.tapControl('Question');
+  await phone.tapControl('Save survey');
   await capture('template-errors');
   await phone.fill('Title', 'Promo feedback');
-  await phone.tap(/^Kind/);
-  await phone.tap('Web', 'radio');
+  await phone.tapControl(/^Kind/);
+  await phone.tapControl('Web', 'radio');
   await capture('template-web');
 });
 
@@ -55,15 +55,15 @@ defineScreens('products', async (phone, capture) => {
   await openLibrarySection(phone, 'Products');
   await phone.waitForText(/^Brisal/);
   await capture('products');
-  await phone.tap(/^Brisal/);
+  await phone.tapControl(/^Brisal/);
   await capture('product-editor');
-  await phone.tap('Archive');
+  await phone.tapControl('Archive');
   await capture('product-archive');
 });
 
 defineScreens('per-product preview', async (phone, capture) => {
   await openLibrarySection(phone, 'Surveys');
-  await phone.tap(/products · version/);
-  await phone.tap('Preview');
+  await phone.tapControl(/products · version/);
+  await phone.tapControl('Preview');
   await capture('template-preview-products');
 });

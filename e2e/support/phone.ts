@@ -18,14 +18,14 @@ export async function openPhone(page) {
   const getByRole = (role, name) =>
     page.getByRole(role, { name, exact: typeof name === 'string' }).last();
   const getByText = (text) => page.getByText(text).filter({ visible: true }).last();
-  const tap = (name, role = 'button') => getByRole(role, name).click();
+  const tapControl = (name, role = 'button') => getByRole(role, name).click();
   const fill = (label, text) => getByRole('textbox', label).fill(text);
 
   return {
     page,
     getByRole,
     getByText,
-    tap,
+    tapControl,
     fill,
     waitForText: (text) => expect(getByText(text)).toBeVisible(),
     restart: () => page.reload(),
@@ -44,13 +44,13 @@ export async function openPhone(page) {
     async signIn({ username, password = TEST_PASSWORD }) {
       await fill('Username', username);
       await fill('Password', password);
-      await tap('Sign in');
+      await tapControl('Sign in');
     },
 
     async keepPhoto(addButtonName) {
-      await tap(addButtonName);
-      await tap('Take photo');
-      await tap('Keep');
+      await tapControl(addButtonName);
+      await tapControl('Take photo');
+      await tapControl('Keep');
       await expect(page.getByRole('img', { name: 'Photo preview' })).toHaveCount(0);
     },
   };

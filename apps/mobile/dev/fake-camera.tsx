@@ -28,12 +28,12 @@ export function createFakeCamera(controls: DeviceControls): CameraService {
 }
 
 function startFakeRecording(scene: CameraScene, options: RecordingOptions): VideoRecording {
-  const limitTimer = setTimeout(stop, options.maxDurationS * 1000);
-  function stop(): void {
+  const limitTimer = setTimeout(stopRecording, options.maxDurationS * 1000);
+  function stopRecording(): void {
     clearTimeout(limitTimer);
     scene.captureVideo().then(options.onFinish, options.onError);
   }
-  return { stop };
+  return { stop: stopRecording };
 }
 
 export function createFakeCameraView(scene: CameraScene) {

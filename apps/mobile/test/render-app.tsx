@@ -26,7 +26,7 @@ export function restartApp(device, path = '/') {
 }
 
 /** Waits for an enabled control with this accessible name, then presses it. */
-export async function tap(name, role = 'button') {
+export async function tapControl(name, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
   await act(async () => fireEvent.press(control));
 }
@@ -43,7 +43,7 @@ export async function waitUntilGone(text) {
 export async function signIn({ username, password = TEST_PASSWORD }) {
   await typeInto('Username', username);
   await typeInto('Password', password);
-  await tap('Sign in');
+  await tapControl('Sign in');
 }
 
 /** Launches the app at `path` with `user` already signed in. */

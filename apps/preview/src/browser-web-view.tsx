@@ -11,9 +11,9 @@ export function BrowserWebView({ url, label, onMessage, onLoad }: WebViewProps) 
     if (isFromPage && typeof data === 'string') onMessage({ data, sourceUrl: origin });
   });
   useEffect(() => {
-    const listener = (event: MessageEvent<unknown>) => handleMessage(event);
-    window.addEventListener('message', listener);
-    return () => window.removeEventListener('message', listener);
+    const receiveMessage = (event: MessageEvent<unknown>) => handleMessage(event);
+    window.addEventListener('message', receiveMessage);
+    return () => window.removeEventListener('message', receiveMessage);
   }, []);
   return (
     <iframe

@@ -36,7 +36,7 @@ export function postJson({ apiUrl, fetch }: Endpoint, path: string, body: unknow
 export function createUserClient(endpoint: Endpoint, session: SessionResponse) {
   const headers = { authorization: `Bearer ${session.accessToken}` };
 
-  function request(path: string, init: RequestInit = {}): Promise<Response> {
+  function sendRequest(path: string, init: RequestInit = {}): Promise<Response> {
     return endpoint.fetch(endpoint.apiUrl + path, {
       ...init,
       headers: { ...headers, ...(init.headers as Record<string, string>) },
@@ -59,13 +59,13 @@ export function createUserClient(endpoint: Endpoint, session: SessionResponse) {
   return {
     ...session.user,
     session,
-    request,
+    request: sendRequest,
     sendEntries,
 
     postJson: (path: string, body: unknown) => postJson(endpoint, path, body, headers),
 
     /** Throws unless the response is a 2xx. */
-    getJson: async <Body>(path: string) => readJson<Body>(await request(path)),
+    getJson: async <Body>(path: string) => readJson<Body>(await sendRequest(path)),
 
     /** Throws unless every record is stored. */
     async saveRecords(table: string, records: unknown[], envelope?: Partial<SyncRequest>) {
@@ -78,7 +78,7 @@ export function createUserClient(endpoint: Endpoint, session: SessionResponse) {
       const form = new FormData();
       for (const [name, value] of Object.entries(fields)) form.append(name, String(value));
       form.append('file', new Blob([Uint8Array.from(bytes)]), 'capture');
-      return request(`/visits/${visitId}/media`, { method: 'POST', body: form });
+      return sendRequest(`/visits/${visitId}/media`, { method: 'POST', body: form });
     },
   };
 }

@@ -3,7 +3,7 @@ import { postJson } from '../dev/api-client';
 /** The server that `spawnTestServer` started, in the shape that the factories take. */
 export function connectToTestServer(fetch) {
   /** Calls a function of `features/users/administration`, without its `database` argument. */
-  async function administer(functionName, ...functionArguments) {
+  async function runAdministration(functionName, ...functionArguments) {
     const endpoint = { apiUrl: process.env.TEST_ADMINISTRATION_URL, fetch };
     const response = await postJson(endpoint, `/${functionName}`, functionArguments);
     if (!response.ok) throw new Error(`${functionName} failed: ${await response.text()}`);
@@ -13,7 +13,7 @@ export function connectToTestServer(fetch) {
   return {
     apiUrl: process.env.TEST_API_URL,
     fetch,
-    administer,
-    createUser: (account) => administer('createUser', account),
+    runAdministration,
+    createUser: (account) => runAdministration('createUser', account),
   };
 }

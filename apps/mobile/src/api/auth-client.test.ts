@@ -11,7 +11,7 @@ async function setUpFakeClient() {
 async function setUpHttpClient() {
   const promoter = await createSignedInUser(api);
   const disabled = await createSignedInUser(api);
-  await api.administer('disableUser', disabled.username);
+  await api.runAdministration('disableUser', disabled.username);
   return { client: createHttpAuthClient(api), promoter, disabled, password: TEST_PASSWORD };
 }
 

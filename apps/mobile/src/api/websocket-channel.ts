@@ -28,14 +28,14 @@ function openConnection(
   let timer = setTimeout(endConnection, RESPONSE_TIMEOUT_MS);
   let isAwaitingResponse = true;
 
-  function close(): void {
+  function closeSocket(): void {
     clearTimeout(timer);
     socket.onopen = socket.onmessage = socket.onclose = null;
     socket.close();
   }
 
   function endConnection(closeCode?: number): void {
-    close();
+    closeSocket();
     listener.onEnd(closeCode);
   }
 
@@ -62,7 +62,7 @@ function openConnection(
   socket.onerror = () => undefined;
 
   return {
-    close,
+    close: closeSocket,
     probe(): void {
       if (!isAwaitingResponse) sendPing();
     },
@@ -81,7 +81,8 @@ function startSubscription(
 
   function scheduleReconnect(): void {
     connection = null;
-    if (!isClosed) reconnectTimer = setTimeout(connect, calculateReconnectDelayMs(failureCount++));
+    if (!isClosed)
+      reconnectTimer = setTimeout(connectSocket, calculateReconnectDelayMs(failureCount++));
   }
 
   function connectWithToken(accessToken: string): void {
@@ -103,7 +104,7 @@ function startSubscription(
     });
   }
 
-  function connect(): void {
+  function connectSocket(): void {
     clearTimeout(reconnectTimer);
     reconnectTimer = undefined;
     const tokenRequest = refusedAccessToken
@@ -112,12 +113,12 @@ function startSubscription(
     tokenRequest.then(connectWithToken).catch(scheduleReconnect);
   }
 
-  connect();
+  connectSocket();
   return {
     checkConnection(): void {
       failureCount = 0;
       if (reconnectTimer === undefined) connection?.probe();
-      else connect();
+      else connectSocket();
     },
 
     close(): void {

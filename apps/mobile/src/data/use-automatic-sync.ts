@@ -10,12 +10,12 @@ export function useAutomaticSync(): void {
   const isSessionExpired = useIsSessionExpired();
   const today = useToday();
 
-  function synchronize(): void {
+  function synchronizeData(): void {
     void syncEngine.resume();
     void refreshSnapshots();
   }
 
-  const handleTrigger = useEffectEvent(synchronize);
+  const handleTrigger = useEffectEvent(synchronizeData);
 
   useEffect(() => syncEngine.start(), [syncEngine]);
 
@@ -24,7 +24,7 @@ export function useAutomaticSync(): void {
     if (!isSessionExpired) handleTrigger();
   }, [isSessionExpired, today]);
 
-  useOnForeground(synchronize);
+  useOnForeground(synchronizeData);
 
   useEffect(
     () =>

@@ -116,7 +116,7 @@ describe('the sync engine', () => {
 
   it('pauses with the outbox intact when the account is disabled', async () => {
     const { session, promoter } = await createCheckedInPhone();
-    await api.administer('disableUser', promoter.username);
+    await api.runAdministration('disableUser', promoter.username);
 
     await session.syncEngine.flush();
 

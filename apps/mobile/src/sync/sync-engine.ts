@@ -113,7 +113,7 @@ export function createSyncEngine({
 
   function scheduleFlush(delayMs: number): void {
     clearTimeout(retryTimer);
-    if (isStarted && delayMs < Infinity) retryTimer = setTimeout(() => void flush(), delayMs);
+    if (isStarted && delayMs < Infinity) retryTimer = setTimeout(() => void flushOutbox(), delayMs);
   }
 
   function calculateNextWaitMs(entries: OutboxEntry[]): number {
@@ -125,7 +125,7 @@ export function createSyncEngine({
   }
 
   /** Sends everything that is due, and schedules the next attempt. It never rejects. */
-  async function flush(): Promise<void> {
+  async function flushOutbox(): Promise<void> {
     const listAllEntries = () => [...localStore.state.getState().outbox.values()];
     try {
       await flushRecords();
@@ -138,21 +138,25 @@ export function createSyncEngine({
     }
   }
 
-  function requeue(shouldRequeue: (entry: OutboxEntry) => boolean): Promise<void> {
+  function saveRequeuedEntries(shouldRequeue: (entry: OutboxEntry) => boolean): Promise<void> {
     return localStore.transact((transaction) => requeueEntries(transaction, shouldRequeue));
   }
 
   return {
     activity,
-    flush,
+    flush: flushOutbox,
 
     /** For reconnecting, foregrounding and signing in. Rejected entries keep waiting. */
-    resume: () => requeue(({ delivery }) => delivery.state !== 'rejected').then(flush, flush),
+    resume: () =>
+      saveRequeuedEntries(({ delivery }) => delivery.state !== 'rejected').then(
+        flushOutbox,
+        flushOutbox,
+      ),
 
     /** Resolves once every entry is queued again, without waiting for the network. */
     async retryAll(): Promise<void> {
-      await requeue(() => true);
-      void flush();
+      await saveRequeuedEntries(() => true);
+      void flushOutbox();
     },
 
     /** Sends new entries at once and retries on schedule, until the returned function is called. */
@@ -162,7 +166,7 @@ export function createSyncEngine({
         // The size would miss an entry that replaces another, as a file's removal does.
         const isNew = (entry: OutboxEntry) => entry.sequenceNumber > previousState.counter;
         const hasChanged = state.outbox !== previousState.outbox;
-        if (hasChanged && [...state.outbox.values()].some(isNew)) void flush();
+        if (hasChanged && [...state.outbox.values()].some(isNew)) void flushOutbox();
       });
       const unsubscribeFromConnection = api.connection.subscribe(({ isOnline }) => {
         scheduleFlush(isOnline ? 0 : BLOCKED_RETRY_DELAY_MS);

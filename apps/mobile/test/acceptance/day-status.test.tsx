@@ -1,7 +1,7 @@
 import { buildAttendance, buildCheckOut, buildResponse } from '@field-visit/domain/test';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createDevice } from '../create-device';
-import { renderSignedInApp, tap } from '../render-app';
+import { renderSignedInApp, tapControl } from '../render-app';
 import { api, assignVisit, createTeam } from '../server';
 
 async function saveAttendancePair(promoter, visit, checkInTime, checkOutTime) {
@@ -28,7 +28,7 @@ it('acceptance check 8: 3 of 4 visits and one unsubmitted survey give 75% and 1 
   ]);
   await renderSignedInApp(promoter);
 
-  await tap('Summary', 'tab');
+  await tapControl('Summary', 'tab');
 
   expect(await screen.findByLabelText('Coverage, 75%, 3 of 4 visited')).toBeOnTheScreen();
   expect(screen.getByLabelText('Pending, 1 survey')).toBeOnTheScreen();

@@ -6,7 +6,7 @@ import {
   renderApp,
   renderSignedInApp,
   setConditions,
-  tap,
+  tapControl,
   typeInto,
   waitUntilSynced,
 } from '../render-app';
@@ -27,7 +27,7 @@ it('acceptance check 1: a fresh install shows only the sign-in form', async () =
 it('acceptance check 2: a check-in 40 m from the store is inside and starts the visit', async () => {
   const { promoter, visit } = await renderPlannedVisit({ conditions: { distanceM: 40 } });
 
-  await tap('Check in');
+  await tapControl('Check in');
 
   expect(await screen.findByText('In progress')).toBeOnTheScreen();
   await waitUntilSynced();
@@ -40,9 +40,9 @@ it('acceptance check 2: a check-in 40 m from the store is inside and starts the 
 it('acceptance check 3: a check-in 900 m away needs confirmation and is flagged', async () => {
   const { supervisor, visit } = await renderPlannedVisit({ conditions: { distanceM: 900 } });
 
-  await tap('Check in');
+  await tapControl('Check in');
   await screen.findByText('You are outside the store area');
-  await tap('Check in anyway');
+  await tapControl('Check in anyway');
   await waitUntilSynced();
 
   expect(await getReview(supervisor, visit)).toMatchObject({
@@ -61,13 +61,13 @@ it('acceptance check 4: a blank required price blocks the submit and keeps the d
     { id: 'isSetUp', type: 'yesno', label: 'Is the display set up?' },
   ];
   await renderOpenVisit({ template: { questions } });
-  await tap(/^Display check/);
-  await tap('Yes', 'radio');
+  await tapControl(/^Display check/);
+  await tapControl('Yes', 'radio');
 
-  await tap('Submit');
+  await tapControl('Submit');
 
   expect(await screen.findByText('Enter a price to submit.')).toBeOnTheScreen();
-  await tap('Back');
+  await tapControl('Back');
   expect(await screen.findByRole('button', { name: /^Display check.*Draft$/ })).toBeOnTheScreen();
 });
 
@@ -75,14 +75,14 @@ it('acceptance check 5: a visit worked in airplane mode is sent on reconnecting'
   const { device, supervisor, visit } = await renderPlannedVisit();
   await setConditions(device, { isAirplaneMode: true });
 
-  await tap('Check in');
-  await tap(/^Display check/);
+  await tapControl('Check in');
+  await tapControl(/^Display check/);
   await typeInto('Promo price', '12,50');
-  await tap('Submit');
+  await tapControl('Submit');
   await keepPhoto();
   await keepPhoto();
-  await tap('Check out');
-  await tap('Sync queue, Offline · 6');
+  await tapControl('Check out');
+  await tapControl('Sync queue, Offline · 6');
   expect(await screen.findAllByText('Queued')).toHaveLength(6);
   await setConditions(device, { isAirplaneMode: false });
 
@@ -108,10 +108,10 @@ it('acceptance check 6: re-entering records a second check-in and adds both pair
   ]);
   const { device } = await renderSignedInApp(promoter, `/visits/${visit.id}`);
 
-  await tap('Re-enter visit');
+  await tapControl('Re-enter visit');
   await screen.findByText('In progress');
   device.advanceClock(5 * MINUTE_MS);
-  await tap('Check out');
+  await tapControl('Check out');
 
   expect(await screen.findByLabelText('Time on site, 35 min')).toBeOnTheScreen();
   await waitUntilSynced();
@@ -129,7 +129,7 @@ it('acceptance check 11: denied location blocks the check-in and offers the sett
     conditions: { locationPermission: 'denied' },
   });
 
-  await tap('Check in');
+  await tapControl('Check in');
 
   expect(await screen.findByText('Allow location to check in')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeEnabled();

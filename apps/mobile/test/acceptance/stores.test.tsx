@@ -1,6 +1,6 @@
 import { addCalendarDays, toCalendarDate } from '@field-visit/domain';
 import { screen } from '@testing-library/react-native';
-import { renderSignedInApp, tap } from '../render-app';
+import { renderSignedInApp, tapControl } from '../render-app';
 import { api, createPlannedVisit } from '../server';
 
 it('acceptance check 12: deleting a store with a future visit is refused with the reason', async () => {
@@ -8,8 +8,8 @@ it('acceptance check 12: deleting a store with a future visit is refused with th
   const { supervisor, store } = await createPlannedVisit(api, { visit: { planDate } });
   await renderSignedInApp(supervisor, `/stores/${store.id}`);
 
-  await tap('Delete store');
-  await tap('Delete');
+  await tapControl('Delete store');
+  await tapControl('Delete');
 
   expect(await screen.findByText('This store can’t be deleted yet')).toBeOnTheScreen();
   expect(screen.getByText(/Bodega Faro Narvarte has 1 future visit/)).toBeOnTheScreen();

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { renderOpenVisit } from '../pages/visit-page';
-import { renderSignedInApp, tap, typeInto, waitUntilSynced } from '../render-app';
+import { renderSignedInApp, tapControl, typeInto, waitUntilSynced } from '../render-app';
 import { getReview } from '../server';
 
 it('acceptance check 7: a submitted 0 gives one alert and one notification, even when sent again', async () => {
   const questions = [{ id: 'units', type: 'number', label: 'Units sold', zeroSalesFlag: true }];
   const { promoter, supervisor, visit } = await renderOpenVisit({ template: { questions } });
 
-  await tap(/^Display check/);
+  await tapControl(/^Display check/);
   await typeInto('Units sold', '0');
-  await tap('Submit');
+  await tapControl('Submit');
   await screen.findByRole('button', { name: /^Display check.*Submitted$/ });
   await waitUntilSynced();
   const { responses } = await getReview(promoter, visit);
@@ -20,6 +20,6 @@ it('acceptance check 7: a submitted 0 gives one alert and one notification, even
   expect(notifications).toMatchObject([{ type: 'zero_sales', data: { visitId: visit.id } }]);
   screen.unmount();
   await renderSignedInApp(supervisor, '/team');
-  await tap(/^Zero sales, Daniela Ortega/);
+  await tapControl(/^Zero sales, Daniela Ortega/);
   expect(await screen.findByLabelText('Units sold, 0, Zero sales')).toBeOnTheScreen();
 });

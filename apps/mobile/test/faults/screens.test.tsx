@@ -10,7 +10,7 @@ import {
   restartApp,
   setConditions,
   signIn,
-  tap,
+  tapControl,
 } from '../render-app';
 import { api, createPlannedVisit } from '../server';
 
@@ -53,8 +53,8 @@ describe('the screens', () => {
     const { device, runtime, promoter } = await renderPlannedVisit({
       conditions: { locationPermission: 'undetermined', distanceM: null },
     });
-    await tap('Check in');
-    await tap('Back');
+    await tapControl('Check in');
+    await tapControl('Back');
     await screen.findByText('Open next visit');
 
     await setConditions(device, { distanceM: 40 });

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { renderSignedInApp, tap, typeInto } from '../render-app';
+import { renderSignedInApp, tapControl, typeInto } from '../render-app';
 
 /** Opens the Plan tab on `promoter`'s week, once that week has been downloaded. */
 export async function renderPlan({ supervisor, promoter }) {
@@ -9,10 +9,10 @@ export async function renderPlan({ supervisor, promoter }) {
 }
 
 export async function addStore(store) {
-  await tap('Add store');
+  await tapControl('Add store');
   await typeInto('Search name, chain or address', store.name);
-  await tap(new RegExp(`^${store.name}`), 'checkbox');
-  await tap(/^Done/);
+  await tapControl(new RegExp(`^${store.name}`), 'checkbox');
+  await tapControl(/^Done/);
 }
 
 /** Waits until `read` resolves to a value that matches `expected`. */

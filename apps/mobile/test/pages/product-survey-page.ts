@@ -9,7 +9,7 @@ import {
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createDevice, SHELF_PHOTO } from '../create-device';
-import { renderSignedInApp, tap } from '../render-app';
+import { renderSignedInApp, tapControl } from '../render-app';
 import { api, createPlannedVisit, createTeam } from '../server';
 
 export function buildProducts(length) {
@@ -53,7 +53,7 @@ export async function renderSurvey(questions, { previous, conditions } = {}) {
   if (previous) await answerEarlierVisit(visit, previous);
   await promoter.saveRecords('attendances', [buildAttendance({ visitId: visit.id })]);
   const app = await renderSignedInApp(promoter, `/visits/${visit.id}`, createDevice(conditions));
-  await tap(/^Display check/);
+  await tapControl(/^Display check/);
   await screen.findByText(/^0 of \d+ answered$/);
   return { ...context, ...app, path: `/visits/${visit.id}/surveys/${template.id}` };
 }

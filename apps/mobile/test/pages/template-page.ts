@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildTemplate } from '@field-visit/domain/test';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderSignedInApp, tap, typeInto } from '../render-app';
+import { renderSignedInApp, tapControl, typeInto } from '../render-app';
 import { api, createTeam } from '../server';
 
 /** Every test shares one library, so a test finds its own records by a unique word. */
@@ -22,14 +22,14 @@ export async function renderTemplateList(fields = {}, products = []) {
 
 export async function renderTemplateEditor(fields = {}, products = []) {
   const context = await renderTemplateList(fields, products);
-  await tap(new RegExp(`^${context.template.title}`));
+  await tapControl(new RegExp(`^${context.template.title}`));
   await screen.findByText('Edit survey');
   return context;
 }
 
 export async function selectOption(fieldLabel, optionLabel) {
-  await tap(new RegExp(`^${fieldLabel}, `));
-  await tap(optionLabel, 'radio');
+  await tapControl(new RegExp(`^${fieldLabel}, `));
+  await tapControl(optionLabel, 'radio');
 }
 
 export async function performMoveAction(questionNumber, actionName) {
@@ -50,6 +50,6 @@ export function waitForTemplate(supervisor, fields) {
 }
 
 export async function saveSecondVersion({ supervisor, template }) {
-  await tap('Save survey');
+  await tapControl('Save survey');
   return waitForTemplate(supervisor, { id: template.id, version: 2 });
 }

@@ -1,7 +1,7 @@
 import { buildAttendance } from '@field-visit/domain/test';
 import { screen } from '@testing-library/react-native';
 import { createDevice } from '../create-device';
-import { renderSignedInApp, tap, waitUntilGone } from '../render-app';
+import { renderSignedInApp, tapControl, waitUntilGone } from '../render-app';
 import { api, createPlannedVisit } from '../server';
 
 /** Shows a new promoter's planned visit. `overrides` are those of `createPlannedVisit`. */
@@ -32,8 +32,8 @@ export async function renderOpenVisit({ conditions, ...overrides } = {}) {
 }
 
 export async function keepPhoto(addButtonName = 'Add evidence') {
-  await tap(addButtonName);
-  await tap('Take photo');
-  await tap('Keep');
+  await tapControl(addButtonName);
+  await tapControl('Take photo');
+  await tapControl('Keep');
   await waitUntilGone('Retake');
 }

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { tap } from '../render-app';
+import { tapControl } from '../render-app';
 import { renderOpenVisit } from './visit-page';
 
 export const WEB_URL = 'https://surveys.example.com/promo';
@@ -13,7 +13,7 @@ export const WEB_TEMPLATE = {
 
 export async function openWebSurvey(overrides = {}) {
   const context = await renderOpenVisit({ template: WEB_TEMPLATE, ...overrides });
-  await tap(/^Promo feedback/);
+  await tapControl(/^Promo feedback/);
   return context;
 }
 

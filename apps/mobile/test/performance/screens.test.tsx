@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 import { createDevice } from '../create-device';
 import { openUserSession } from '../open-user-session';
 import { keepPhoto, renderOpenVisit } from '../pages/visit-page';
-import { renderApp, tap, typeInto } from '../render-app';
+import { renderApp, tapControl, typeInto } from '../render-app';
 import { api, createPlannedVisit } from '../server';
 
 /** A cold start with a stored plan, on a network that accepts requests and never answers. */
@@ -20,7 +20,7 @@ async function renderWithUnresponsiveNetwork(getPath) {
 
 async function checkInWithUnresponsiveNetwork() {
   await renderWithUnresponsiveNetwork((visit) => `/visits/${visit.id}`);
-  await tap('Check in');
+  await tapControl('Check in');
 }
 
 describe('with a network that never answers', () => {
@@ -38,10 +38,10 @@ describe('with a network that never answers', () => {
 
   it('a survey is submitted', async () => {
     await checkInWithUnresponsiveNetwork();
-    await tap(/^Display check/);
+    await tapControl(/^Display check/);
     await typeInto('Promo price', '12,50');
 
-    await tap('Submit');
+    await tapControl('Submit');
 
     expect(
       await screen.findByRole('button', { name: /^Display check.*Submitted/ }),
@@ -59,7 +59,7 @@ describe('with a network that never answers', () => {
   it('a check-out completes', async () => {
     await checkInWithUnresponsiveNetwork();
 
-    await tap('Check out');
+    await tapControl('Check out');
 
     expect(await screen.findByRole('button', { name: 'Re-enter visit' })).toBeOnTheScreen();
   });

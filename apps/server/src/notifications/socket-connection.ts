@@ -57,7 +57,7 @@ export function handleConnection(
   socket.once('close', () => clearTimeout(authenticationTimer));
   startHeartbeat(socket);
 
-  async function subscribe(firstMessage: string): Promise<void> {
+  async function subscribeSocket(firstMessage: string): Promise<void> {
     // Unread messages stay in the kernel's buffer while the database is queried.
     socket.pause();
     try {
@@ -74,7 +74,7 @@ export function handleConnection(
 
   socket.once('message', (firstMessage: Buffer) => {
     clearTimeout(authenticationTimer);
-    const subscription = subscribe(firstMessage.toString());
+    const subscription = subscribeSocket(firstMessage.toString());
     // A pong follows the subscription, so the first one tells the client when to catch up.
     socket.on('message', () => void subscription.then(() => sendMessage(socket, { type: 'pong' })));
   });

@@ -28,14 +28,14 @@ function projectCoordinates({ lat, lng }: Coordinates, region: MapRegion, size: 
 /** The map's shapes drawn to scale with no tiles, for a build that has no map provider. */
 export function MapDiagram({ region, circle, lines, markers }: MapViewProps) {
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  const project = (coordinates: Coordinates) => projectCoordinates(coordinates, region, size);
+  const projectPoint = (coordinates: Coordinates) => projectCoordinates(coordinates, region, size);
   return (
     <View style={styles.diagram} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       <Svg width={size.width} height={size.height}>
         {circle && (
           <Circle
-            cx={project(circle.center).x}
-            cy={project(circle.center).y}
+            cx={projectPoint(circle.center).x}
+            cy={projectPoint(circle.center).y}
             r={circle.radiusM * calculatePixelsPerMetre(region, size)}
             fill={circle.fillColor}
             stroke={circle.strokeColor}
@@ -46,10 +46,10 @@ export function MapDiagram({ region, circle, lines, markers }: MapViewProps) {
         {lines.map(({ start, end, color }, index) => (
           <Line
             key={index}
-            x1={project(start).x}
-            y1={project(start).y}
-            x2={project(end).x}
-            y2={project(end).y}
+            x1={projectPoint(start).x}
+            y1={projectPoint(start).y}
+            x2={projectPoint(end).x}
+            y2={projectPoint(end).y}
             stroke={color}
             strokeWidth={2}
             strokeDasharray="3 4"
@@ -57,7 +57,7 @@ export function MapDiagram({ region, circle, lines, markers }: MapViewProps) {
         ))}
       </Svg>
       {markers.map(({ key, coordinates, content }) => {
-        const { x, y } = project(coordinates);
+        const { x, y } = projectPoint(coordinates);
         return (
           <View key={key} style={[styles.marker, { left: x, top: y }]}>
             {content}

@@ -10,9 +10,9 @@ async function acquireWithReadings(readings, { permission = 'granted', isEnabled
     isEnabled: async () => isEnabled,
     async watchPosition(onReading) {
       for (const { afterMs = 0, ageMs = 0, accuracyM = 10 } of readings) {
-        const emit = () =>
+        const emitReading = () =>
           onReading({ ...buildPosition(0, accuracyM), timestampMs: Date.now() - ageMs });
-        setTimeout(emit, afterMs);
+        setTimeout(emitReading, afterMs);
       }
       return stopWatch;
     },

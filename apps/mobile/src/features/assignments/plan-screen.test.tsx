@@ -6,7 +6,7 @@ import {
   listActiveVisits,
 } from '../../../../server/test/recurring-assignments';
 import { addStore, renderPlan, waitForServer } from '../../../test/pages/plan-page';
-import { setConditions, tap, typeInto } from '../../../test/render-app';
+import { setConditions, tapControl, typeInto } from '../../../test/render-app';
 import { api } from '../../../test/server';
 
 async function createTeamWithVisit(fields = {}) {
@@ -17,8 +17,8 @@ async function createTeamWithVisit(fields = {}) {
 }
 
 async function openEditor() {
-  await tap(/^11:00, Súper Nopal/);
-  await tap('Edit or reassign');
+  await tapControl(/^11:00, Súper Nopal/);
+  await tapControl('Edit or reassign');
 }
 
 describe('Plan', () => {
@@ -26,7 +26,7 @@ describe('Plan', () => {
     const team = await createTeamWithVisit({ planDate: getDateFromToday(7) });
     await renderPlan(team);
 
-    await tap('Next week');
+    await tapControl('Next week');
 
     expect(await screen.findByText(team.store.name)).toBeOnTheScreen();
   });
@@ -34,8 +34,8 @@ describe('Plan', () => {
   it('shows the week of the promoter who is picked', async () => {
     await renderPlan(await createTeamWithVisit());
 
-    await tap(/^Promoter, Daniela Ortega/);
-    await tap('Iván Robles', 'radio');
+    await tapControl(/^Promoter, Daniela Ortega/);
+    await tapControl('Iván Robles', 'radio');
 
     expect(await screen.findByText('Nothing planned this week')).toBeOnTheScreen();
   });
@@ -45,7 +45,7 @@ describe('Plan', () => {
     await team.promoter.saveRecords('attendances', [buildAttendance({ visitId: team.visit.id })]);
     await renderPlan(team);
 
-    await tap(/In progress$/);
+    await tapControl(/In progress$/);
 
     expect(await screen.findByText('Timeline')).toBeOnTheScreen();
   });
@@ -54,10 +54,10 @@ describe('Plan', () => {
     const team = await createTeamWithVisit();
     await renderPlan(team);
 
-    await tap(/^11:00, Súper Nopal/);
-    await tap('Cancel visit');
+    await tapControl(/^11:00, Súper Nopal/);
+    await tapControl('Cancel visit');
     await screen.findByText('Cancel this visit?');
-    await tap('Cancel visit');
+    await tapControl('Cancel visit');
 
     await waitForServer(() => listActiveVisits(team.promoter), []);
   });
@@ -68,12 +68,12 @@ describe('New assignment', () => {
     const { store, template, ...team } = await createPlanningTeam(api);
     await renderPlan(team);
 
-    await tap('New assignment');
+    await tapControl('New assignment');
     await addStore(store);
     await typeInto(`Time at ${store.name}`, '930');
-    await tap(new RegExp(`^${template.title}`), 'checkbox');
-    await tap(`${template.title} is required`, 'switch');
-    await tap('Assign 1 visit');
+    await tapControl(new RegExp(`^${template.title}`), 'checkbox');
+    await tapControl(`${template.title} is required`, 'switch');
+    await tapControl('Assign 1 visit');
 
     await waitForServer(
       () => listActiveVisits(team.promoter),
@@ -85,11 +85,11 @@ describe('New assignment', () => {
     const team = await createPlanningTeam(api);
     await renderPlan(team);
 
-    await tap('New assignment');
-    await tap('Promoter, Daniela Ortega');
-    await tap('Iván Robles', 'radio');
+    await tapControl('New assignment');
+    await tapControl('Promoter, Daniela Ortega');
+    await tapControl('Iván Robles', 'radio');
     await addStore(team.store);
-    await tap('Assign 1 visit');
+    await tapControl('Assign 1 visit');
 
     const name = 'Promoter, Iván Robles, 1 visit this week';
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
@@ -98,8 +98,8 @@ describe('New assignment', () => {
   it('asks for a store', async () => {
     await renderPlan(await createPlanningTeam(api));
 
-    await tap('New assignment');
-    await tap('Assign visits');
+    await tapControl('New assignment');
+    await tapControl('Assign visits');
 
     expect(screen.getByText('Add at least one store.')).toBeOnTheScreen();
   });
@@ -107,21 +107,21 @@ describe('New assignment', () => {
   it('explains an invalid time', async () => {
     const team = await createPlanningTeam(api);
     await renderPlan(team);
-    await tap('New assignment');
+    await tapControl('New assignment');
     await addStore(team.store);
 
     await typeInto(`Time at ${team.store.name}`, '2560');
-    await tap('Assign 1 visit');
+    await tapControl('Assign 1 visit');
 
     expect(screen.getByText(/^Enter a 24-hour time/)).toBeOnTheScreen();
   });
 
   it('asks before discarding changes', async () => {
     await renderPlan(await createPlanningTeam(api));
-    await tap('New assignment');
-    await tap('Weekly', 'radio');
+    await tapControl('New assignment');
+    await tapControl('Weekly', 'radio');
 
-    await tap('Close');
+    await tapControl('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -130,11 +130,11 @@ describe('New assignment', () => {
     const team = await createPlanningTeam(api);
     const { device } = await renderPlan(team);
     await setConditions(device, { isAirplaneMode: true });
-    await tap('New assignment');
+    await tapControl('New assignment');
     await addStore(team.store);
-    await tap('Assign 1 visit');
+    await tapControl('Assign 1 visit');
 
-    await tap('Open sync queue');
+    await tapControl('Open sync queue');
 
     expect(
       await screen.findByLabelText(new RegExp(`^Assignment, ${team.store.name}`)),
@@ -149,7 +149,7 @@ describe('Edit visit', () => {
     await openEditor();
 
     await typeInto('Time (optional)', '1415');
-    await tap('Save changes');
+    await tapControl('Save changes');
 
     await waitForServer(() => listActiveVisits(team.promoter), [{ plannedTime: '14:15' }]);
   });
@@ -160,9 +160,9 @@ describe('Edit visit', () => {
     await setConditions(device, { isAirplaneMode: true });
     await openEditor();
 
-    await tap('Promoter, Daniela Ortega');
-    await tap('Iván Robles', 'radio');
-    await tap('Reassign visit');
+    await tapControl('Promoter, Daniela Ortega');
+    await tapControl('Iván Robles', 'radio');
+    await tapControl('Reassign visit');
     await screen.findByText('Cancelled');
     await setConditions(device, { isAirplaneMode: false });
 
@@ -177,7 +177,7 @@ describe('Edit visit', () => {
     await typeInto('Time (optional)', '1415');
     await team.supervisor.saveRecords('visits', [{ ...team.visit, plannedTime: '16:00' }]);
 
-    await tap('Save changes');
+    await tapControl('Save changes');
 
     const name = /^16:00, .*Someone else changed this first/;
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();

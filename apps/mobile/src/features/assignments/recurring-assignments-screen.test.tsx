@@ -7,14 +7,14 @@ import {
   listActiveVisits,
 } from '../../../../server/test/recurring-assignments';
 import { addStore, renderPlan, waitForServer } from '../../../test/pages/plan-page';
-import { tap, typeInto } from '../../../test/render-app';
+import { tapControl, typeInto } from '../../../test/render-app';
 import { api } from '../../../test/server';
 
 async function renderRouteEditor() {
   const team = await createRecurringAssignment(api, { endDate: getDateFromToday(1) });
   await renderPlan(team);
-  await tap('Weekly routes');
-  await tap(/Every week/);
+  await tapControl('Weekly routes');
+  await tapControl(/Every week/);
   return team;
 }
 
@@ -23,23 +23,23 @@ describe('Weekly routes', () => {
     const team = await createPlanningTeam(api);
     await renderPlan(team);
 
-    await tap('Weekly routes');
-    await tap('New route');
-    await tap('How often, Every week');
-    await tap('Every 2 weeks', 'radio');
+    await tapControl('Weekly routes');
+    await tapControl('New route');
+    await tapControl('How often, Every week');
+    await tapControl('Every 2 weeks', 'radio');
     await addStore(team.store);
-    await tap('Start 1 route');
+    await tapControl('Start 1 route');
 
     await waitForServer(() => listActiveDates(team.promoter), [0, 14, 28].map(getDateFromToday));
   });
 
   it('asks for a weekday', async () => {
     await renderPlan(await createPlanningTeam(api));
-    await tap('New assignment');
-    await tap('Weekly', 'radio');
+    await tapControl('New assignment');
+    await tapControl('Weekly', 'radio');
 
-    await tap(new Date().toLocaleDateString('en', { weekday: 'long' }), 'checkbox');
-    await tap('Assign visits');
+    await tapControl(new Date().toLocaleDateString('en', { weekday: 'long' }), 'checkbox');
+    await tapControl('Assign visits');
 
     expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
   });
@@ -48,7 +48,7 @@ describe('Weekly routes', () => {
     const { promoter } = await renderRouteEditor();
 
     await typeInto('Time (optional)', '10');
-    await tap('Save changes');
+    await tapControl('Save changes');
 
     const expected = [{ plannedTime: '09:00' }, { plannedTime: '10:00' }];
     await waitForServer(() => listActiveVisits(promoter), expected);
@@ -57,8 +57,8 @@ describe('Weekly routes', () => {
   it('removes an ended route from the list', async () => {
     await renderRouteEditor();
 
-    await tap('End route');
-    await tap('End it');
+    await tapControl('End route');
+    await tapControl('End it');
 
     expect(await screen.findByText('No weekly routes')).toBeOnTheScreen();
   });
@@ -69,10 +69,10 @@ describe('Cover an absence', () => {
     const team = await createRecurringAssignment(api);
     await renderPlan(team);
 
-    await tap('Cover an absence');
-    await tap(/^Covered by/);
-    await tap('Iván Robles', 'radio');
-    await tap('Move 1 visit');
+    await tapControl('Cover an absence');
+    await tapControl(/^Covered by/);
+    await tapControl('Iván Robles', 'radio');
+    await tapControl('Move 1 visit');
 
     await waitForServer(() => listActiveDates(team.substitute), [getDateFromToday(0)]);
   });
@@ -80,8 +80,8 @@ describe('Cover an absence', () => {
   it('asks for a substitute', async () => {
     await renderPlan(await createRecurringAssignment(api));
 
-    await tap('Cover an absence');
-    await tap('Move 1 visit');
+    await tapControl('Cover an absence');
+    await tapControl('Move 1 visit');
 
     expect(screen.getByText('Choose who covers these visits.')).toBeOnTheScreen();
   });

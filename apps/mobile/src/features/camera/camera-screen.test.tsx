@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { keepVideo, recordVideo, startRecording } from '../../../test/pages/camera-page';
 import { renderOpenVisit, renderPlannedVisit } from '../../../test/pages/visit-page';
-import { restartApp, tap, waitUntilGone } from '../../../test/render-app';
+import { restartApp, tapControl, waitUntilGone } from '../../../test/render-app';
 
 function FailingCameraView({ onError }) {
   useEffect(() => onError(new Error('The camera is in use')), [onError]);
@@ -10,18 +10,18 @@ function FailingCameraView({ onError }) {
 }
 
 async function takePhoto() {
-  await tap('Add evidence');
-  await tap('Take photo');
+  await tapControl('Add evidence');
+  await tapControl('Take photo');
 }
 
 describe('Camera', () => {
   it('offers the settings when the permission is denied', async () => {
     const { device } = await renderOpenVisit({ conditions: { isCameraAllowed: false } });
     const openAppSettings = jest.spyOn(device.services, 'openAppSettings');
-    await tap('Add evidence');
+    await tapControl('Add evidence');
     await screen.findByText('Allow the camera to take photos');
 
-    await tap('Open settings');
+    await tapControl('Open settings');
 
     expect(openAppSettings).toHaveBeenCalledTimes(1);
   });
@@ -30,11 +30,11 @@ describe('Camera', () => {
     const { device } = await renderOpenVisit();
     const { CameraView } = device.services;
     device.services.CameraView = FailingCameraView;
-    await tap('Add evidence');
+    await tapControl('Add evidence');
     await screen.findByText('The camera couldn’t start');
     device.services.CameraView = CameraView;
 
-    await tap('Try again');
+    await tapControl('Try again');
 
     expect(
       await screen.findByRole('button', { name: 'Take photo', disabled: false }),
@@ -63,10 +63,10 @@ describe('Camera', () => {
     const { device } = await renderOpenVisit();
     jest.spyOn(device.services.files, 'keepFile').mockRejectedValueOnce(new Error('ENOSPC'));
     await takePhoto();
-    await tap('Keep');
+    await tapControl('Keep');
     await screen.findByText('This wasn’t saved');
 
-    await tap('Keep');
+    await tapControl('Keep');
 
     await waitFor(() => expect(device.files.size).toBe(1));
   });
@@ -74,10 +74,10 @@ describe('Camera', () => {
   it('closes without storing anything when an unkept photo is discarded', async () => {
     const { device } = await renderOpenVisit();
     await takePhoto();
-    await tap('Close');
+    await tapControl('Close');
     await screen.findByText('Discard this photo?');
 
-    await tap('Discard');
+    await tapControl('Discard');
     await waitUntilGone('Retake');
 
     expect(device.files.size).toBe(0);

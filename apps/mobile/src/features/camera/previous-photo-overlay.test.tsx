@@ -1,7 +1,7 @@
 import { buildQuestion } from '@field-visit/domain/test';
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderSurvey } from '../../../test/pages/product-survey-page';
-import { restartApp, setConditions, tap } from '../../../test/render-app';
+import { restartApp, setConditions, tapControl } from '../../../test/render-app';
 
 const TOGGLE_NAME = /^Overlay last photo/;
 
@@ -13,7 +13,7 @@ async function openCameraOffline() {
   await waitFor(() => expect(device.files.size).toBe(1));
   await setConditions(device, { isAirplaneMode: true });
   restartApp(device, path);
-  await tap('Add a photo to Shelf');
+  await tapControl('Add a photo to Shelf');
 }
 
 describe('The previous photo overlay', () => {
@@ -25,10 +25,10 @@ describe('The previous photo overlay', () => {
 
   it('covers the viewfinder but not the preview of a capture', async () => {
     await openCameraOffline();
-    await tap(TOGGLE_NAME, 'switch');
+    await tapControl(TOGGLE_NAME, 'switch');
     expect(screen.getByText('Last visit')).toBeOnTheScreen();
 
-    await tap('Take photo');
+    await tapControl('Take photo');
 
     await screen.findByText('Retake');
     expect(screen.queryByText('Last visit')).toBeNull();

@@ -41,12 +41,12 @@ export function useVideoRecording({ cameraRef, isVisible, onRecorded }: VideoRec
       camera
         .startRecording({ maxDurationS: MAX_VIDEO_DURATION_S, onFinish: resolve, onError: reject })
         .then((nativeRecording) => {
-          function stop(): void {
+          function stopRecording(): void {
             // In the background, the file may be reported long after the recording stopped.
             stoppedAtMsRef.current ??= clock.getNow().getTime();
             nativeRecording.stop();
           }
-          setRecording({ startedAtMs, stop });
+          setRecording({ startedAtMs, stop: stopRecording });
         }, reject);
     });
   }

@@ -3,7 +3,12 @@ import { AppState } from 'react-native';
 import { createDevice } from '../../../test/create-device';
 import { keepVideo, recordVideo, startRecording } from '../../../test/pages/camera-page';
 import { renderOpenVisit } from '../../../test/pages/visit-page';
-import { renderSignedInApp, setAppState, tap, waitUntilSynced } from '../../../test/render-app';
+import {
+  renderSignedInApp,
+  setAppState,
+  tapControl,
+  waitUntilSynced,
+} from '../../../test/render-app';
 import { api, getReview } from '../../../test/server';
 
 /** Shows a sent video on a second phone, which does not have the file. */
@@ -13,7 +18,7 @@ async function renderRemoteVideo() {
   await waitUntilSynced();
   screen.unmount();
   await renderSignedInApp(promoter, `/visits/${visit.id}`, createDevice());
-  await tap(/^Video taken at/);
+  await tapControl(/^Video taken at/);
   return screen.findByTestId('video-player');
 }
 
@@ -74,7 +79,7 @@ describe('Recording a video', () => {
     const { device } = await renderOpenVisit();
     await recordVideo(device);
 
-    await tap('Retake');
+    await tapControl('Retake');
 
     expect(await screen.findByRole('button', { name: 'Start recording' })).toBeEnabled();
     expect(device.files.size).toBe(0);
@@ -84,7 +89,7 @@ describe('Recording a video', () => {
     await renderOpenVisit();
     await startRecording();
 
-    await tap('Close');
+    await tapControl('Close');
 
     expect(await screen.findByText('Discard this video?')).toBeOnTheScreen();
   });
@@ -93,9 +98,9 @@ describe('Recording a video', () => {
     await renderOpenVisit({
       template: { questions: [{ id: 'shelf', type: 'photo', label: 'Shelf' }] },
     });
-    await tap(/^Display check/);
+    await tapControl(/^Display check/);
 
-    await tap('Add a photo to Shelf');
+    await tapControl('Add a photo to Shelf');
 
     await screen.findByRole('button', { name: 'Take photo' });
     expect(screen.queryByRole('tab', { name: 'Video' })).toBeNull();
@@ -107,7 +112,7 @@ describe('Playing a video', () => {
     const { device } = await renderOpenVisit();
     await keepVideo(device);
 
-    await tap(/^Video taken at/);
+    await tapControl(/^Video taken at/);
 
     const player = await screen.findByTestId('video-player');
     expect(player.props.source).toEqual({ uri: expect.stringMatching(/^file:/) });
@@ -124,7 +129,7 @@ describe('Playing a video', () => {
   it('offers another try when playback fails', async () => {
     fireEvent(await renderRemoteVideo(), 'error');
 
-    await tap('Try again');
+    await tapControl('Try again');
 
     expect(await screen.findByTestId('video-player')).toBeOnTheScreen();
   });

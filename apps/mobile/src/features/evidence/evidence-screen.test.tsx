@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { keepPhoto, renderOpenVisit } from '../../../test/pages/visit-page';
-import { tap, waitUntilSynced } from '../../../test/render-app';
+import { tapControl, waitUntilSynced } from '../../../test/render-app';
 import { getReview } from '../../../test/server';
 
 describe('Evidence', () => {
@@ -9,9 +9,9 @@ describe('Evidence', () => {
     await keepPhoto();
     await waitUntilSynced();
 
-    await tap(/^Photo taken at/);
-    await tap('Remove this file');
-    await tap('Remove');
+    await tapControl(/^Photo taken at/);
+    await tapControl('Remove this file');
+    await tapControl('Remove');
     await screen.findByText('Evidence');
     await waitUntilSynced();
 

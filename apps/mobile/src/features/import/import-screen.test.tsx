@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getWeekday, toCalendarDate } from '@field-visit/domain';
 import { screen } from '@testing-library/react-native';
 import { createDevice } from '../../../test/create-device';
-import { renderSignedInApp, setConditions, tap, typeInto } from '../../../test/render-app';
+import { renderSignedInApp, setConditions, tapControl, typeInto } from '../../../test/render-app';
 import { api, createSignedInUser, createTeam } from '../../../test/server';
 
 const HEADER = 'Name,Address,Latitude,Longitude';
@@ -33,8 +33,8 @@ it('takes a file of 600 stores with routes to a promoter’s Today', async () =>
     ...storeLines,
   ]);
 
-  await tap('Choose a file');
-  await tap('Import 600 stores');
+  await tapControl('Choose a file');
+  await tapControl('Import 600 stores');
   await screen.findByText('600 stores imported');
   screen.unmount();
   await renderSignedInApp(promoter);
@@ -46,7 +46,7 @@ it('lists each problem with its row and cause', async () => {
   const { supervisor } = await createTeam(api);
   await renderImport(supervisor, [HEADER, 'Colibrí Tacubaya,Sur 1,,-99.1']);
 
-  await tap('Choose a file');
+  await tapControl('Choose a file');
 
   expect(
     await screen.findByLabelText('Row 2, Colibrí Tacubaya, Latitude is missing, Problem'),
@@ -60,14 +60,14 @@ it('imports under a corrected column mapping, and shows the store in the list', 
   const lines = [HEADER.replace('Name', 'Unit'), `${name},Sur 1,19.4,-99.1`];
   await renderImport(supervisor, lines, '/library');
   await typeInto('Search name, chain or address', name);
-  await tap('Import');
-  await tap('Choose a file');
+  await tapControl('Import');
+  await tapControl('Choose a file');
 
-  await tap(/^Name,/);
-  await tap('A · Unit', 'radio');
-  await tap('Show preview');
-  await tap('Import 1 store');
-  await tap('Done');
+  await tapControl(/^Name,/);
+  await tapControl('A · Unit', 'radio');
+  await tapControl('Show preview');
+  await tapControl('Import 1 store');
+  await tapControl('Done');
 
   expect(await screen.findByRole('button', { name: `${name}, Sur 1` })).toBeOnTheScreen();
 });
@@ -77,8 +77,8 @@ it('imports products', async () => {
   const name = `Brisal ${createSuffix()}`;
   await renderImport(supervisor, ['Produto', name], '/import?kind=products');
 
-  await tap('Choose a file');
-  await tap('Import 1 product');
+  await tapControl('Choose a file');
+  await tapControl('Import 1 product');
 
   await screen.findByText('1 product imported');
   const { products } = await supervisor.getJson('/products');
@@ -89,7 +89,7 @@ it('explains why a file is refused', async () => {
   const { supervisor } = await createTeam(api);
   await renderImport(supervisor, [HEADER, '"Alba,Sur 1,19.4,-99.1']);
 
-  await tap('Choose a file');
+  await tapControl('Choose a file');
 
   expect(await screen.findByText(/Row 2 has a quotation mark/)).toBeOnTheScreen();
 });
@@ -98,11 +98,11 @@ it('keeps the file for another attempt while offline', async () => {
   const { supervisor } = await createTeam(api);
   const { device } = await renderImport(supervisor, [HEADER, `${createSuffix()},Sur 1,19.4,-99.1`]);
   await setConditions(device, { isAirplaneMode: true });
-  await tap('Choose a file');
+  await tapControl('Choose a file');
   await screen.findByText('The server could not be reached.');
   await setConditions(device, { isAirplaneMode: false });
 
-  await tap('Try again');
+  await tapControl('Try again');
 
   expect(await screen.findByRole('button', { name: 'Import 1 store' })).toBeOnTheScreen();
 });

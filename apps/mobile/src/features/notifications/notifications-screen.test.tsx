@@ -2,7 +2,12 @@ import { addCalendarDays, toCalendarDate } from '@field-visit/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeNotificationChannel } from '../../../dev/fake-notification-channel';
 import { createDevice } from '../../../test/create-device';
-import { renderSignedInApp, setConditions, tap, waitUntilGone } from '../../../test/render-app';
+import {
+  renderSignedInApp,
+  setConditions,
+  tapControl,
+  waitUntilGone,
+} from '../../../test/render-app';
 import { api, assignVisit, createPlannedVisit, createTeam } from '../../../test/server';
 
 async function listNotifications(user) {
@@ -24,7 +29,7 @@ describe('the Notifications screen', () => {
     const { promoter } = await createPlannedVisit(api);
     await renderSignedInApp(promoter, '/inbox');
 
-    await tap(/^Unread, New assignment/);
+    await tapControl(/^Unread, New assignment/);
 
     expect(await screen.findByRole('button', { name: 'Check in' })).toBeOnTheScreen();
     await waitFor(async () => expect((await listNotifications(promoter))[0].readAt).not.toBeNull());
@@ -35,7 +40,7 @@ describe('the Notifications screen', () => {
     const { promoter } = await createPlannedVisit(api, { visit: { planDate } });
     await renderSignedInApp(promoter, '/inbox');
 
-    await tap(/^Unread, New assignment/);
+    await tapControl(/^Unread, New assignment/);
 
     expect(await screen.findByText('This visit is not in your plan')).toBeOnTheScreen();
   });
@@ -47,7 +52,7 @@ describe('the Notifications screen', () => {
     await screen.findByRole('tab', { name: 'Inbox, 2' });
     await setConditions(device, { isAirplaneMode: true });
 
-    await tap('Mark all read');
+    await tapControl('Mark all read');
 
     expect(await screen.findByRole('tab', { name: 'Inbox' })).toBeOnTheScreen();
   });
@@ -88,7 +93,7 @@ describe('a live notification', () => {
   it('opens its visit from the banner', async () => {
     await renderBanner();
 
-    await tap(/^New assignment, Bodega Faro Narvarte/);
+    await tapControl(/^New assignment, Bodega Faro Narvarte/);
 
     expect(await screen.findByRole('button', { name: 'Check in' })).toBeOnTheScreen();
   });
@@ -96,7 +101,7 @@ describe('a live notification', () => {
   it('stays unread when its banner is dismissed', async () => {
     await renderBanner();
 
-    await tap('Dismiss notification');
+    await tapControl('Dismiss notification');
 
     await waitUntilGone('New assignment');
     expect(await screen.findByRole('tab', { name: 'Inbox, 1' })).toBeOnTheScreen();
@@ -107,7 +112,7 @@ describe('a live notification', () => {
     const { device } = await renderSignedInApp(promoter, `/visits/${visit.id}`);
     await screen.findByRole('button', { name: 'Check in', disabled: false });
     await setConditions(device, { isAirplaneMode: true });
-    await tap('Check in');
+    await tapControl('Check in');
     await screen.findByText('In progress');
 
     await supervisor.saveRecords('visits', [{ ...visit, status: 'cancelled' }]);

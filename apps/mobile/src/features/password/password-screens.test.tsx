@@ -7,7 +7,7 @@ import {
   restartApp,
   setConditions,
   signIn,
-  tap,
+  tapControl,
   typeInto,
 } from '../../../test/render-app';
 import { api, createSignedInUser, TEST_PASSWORD } from '../../../test/server';
@@ -18,12 +18,12 @@ const TODAY_TEXT = 'No stores planned for today.';
 async function savePassword(password = NEW_PASSWORD, repeatedPassword = password) {
   await typeInto('New password', password);
   await typeInto('Repeat new password', repeatedPassword);
-  await tap('Save password');
+  await tapControl('Save password');
 }
 
 async function signInWithCode(device = createDevice()) {
   const { username } = await createSignedInUser(api);
-  const { code } = await api.administer('issueSignInCode', username);
+  const { code } = await api.runAdministration('issueSignInCode', username);
   renderApp(device);
   await signIn({ username, password: code });
   await screen.findByText('Choose your password');
@@ -47,7 +47,7 @@ function createDeviceThatLosesResponse() {
 async function renderChangePassword(currentPassword) {
   const user = await createSignedInUser(api);
   const { device } = await renderSignedInApp(user, '/profile');
-  await tap('Change password');
+  await tapControl('Change password');
   await typeInto('Current password', currentPassword);
   return { user, device };
 }
@@ -75,7 +75,7 @@ describe('Choose your password', () => {
     await savePassword();
     await screen.findByText('Couldn’t save your password');
 
-    await tap('Save password');
+    await tapControl('Save password');
 
     expect(await screen.findByText(TODAY_TEXT)).toBeOnTheScreen();
   });

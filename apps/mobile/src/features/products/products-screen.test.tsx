@@ -1,7 +1,7 @@
 import { buildQuestionProduct } from '@field-visit/domain/test';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createUniqueWord } from '../../../test/pages/template-page';
-import { renderSignedInApp, tap, typeInto } from '../../../test/render-app';
+import { renderSignedInApp, tapControl, typeInto } from '../../../test/render-app';
 import { api, createTeam } from '../../../test/server';
 
 const SEARCH_LABEL = 'Search name or barcode';
@@ -17,7 +17,7 @@ async function renderProductList(fields = {}) {
 
 async function openProduct({ name }) {
   await typeInto(SEARCH_LABEL, name);
-  await tap(new RegExp(`^${name}`));
+  await tapControl(new RegExp(`^${name}`));
 }
 
 function expectStoredProduct(supervisor, fields) {
@@ -40,10 +40,10 @@ describe('Library: Products', () => {
     const { supervisor } = await renderProductList();
     const name = createUniqueWord();
 
-    await tap('New product');
+    await tapControl('New product');
     await typeInto('Name', name);
     await typeInto('Brand', 'Brisal');
-    await tap('Save product');
+    await tapControl('Save product');
 
     await expectStoredProduct(supervisor, { name, brand: 'Brisal', code: null, barcode: null });
   });
@@ -53,27 +53,27 @@ describe('Library: Products', () => {
     await openProduct(product);
 
     await typeInto('Brand', 'Tamora');
-    await tap('Save product');
+    await tapControl('Save product');
 
     await expectStoredProduct(supervisor, { id: product.id, brand: 'Tamora' });
   });
 
   it('refuses a product without a name', async () => {
     await renderProductList();
-    await tap('New product');
+    await tapControl('New product');
 
-    await tap('Save product');
+    await tapControl('Save product');
 
     expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
   });
 
   it('names the product that already has a barcode', async () => {
     const { product } = await renderProductList();
-    await tap('New product');
+    await tapControl('New product');
     await typeInto('Name', 'Brisal Lime');
     await typeInto('Barcode', product.barcode);
 
-    await tap('Save product');
+    await tapControl('Save product');
 
     expect(await screen.findByText(`${product.name} already has this barcode.`)).toBeOnTheScreen();
   });
@@ -82,8 +82,8 @@ describe('Library: Products', () => {
     const { supervisor, product } = await renderProductList();
     await openProduct(product);
 
-    await tap('Archive');
-    await tap('Save and archive');
+    await tapControl('Archive');
+    await tapControl('Save and archive');
 
     await expectStoredProduct(supervisor, { id: product.id, archived: true });
   });
@@ -92,7 +92,7 @@ describe('Library: Products', () => {
     const { supervisor, product } = await renderProductList({ archived: true });
     await openProduct(product);
 
-    await tap('Restore');
+    await tapControl('Restore');
 
     await expectStoredProduct(supervisor, { id: product.id, archived: false });
   });

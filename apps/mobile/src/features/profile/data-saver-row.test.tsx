@@ -2,14 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { keepVideo } from '../../../test/pages/camera-page';
 import { renderOpenVisit } from '../../../test/pages/visit-page';
-import { setConditions, tap, waitUntilSynced } from '../../../test/render-app';
+import { setConditions, tapControl, waitUntilSynced } from '../../../test/render-app';
 
 /** Shows the Sync queue on mobile data, with one video that data saver has deferred. */
 async function renderDeferredVideo() {
   const { device, runtime } = await renderOpenVisit();
   await act(() => runtime.settings.updateSettings({ dataSaver: 'videos' }));
   await keepVideo(device);
-  await tap('Sync queue, 1 to send');
+  await tapControl('Sync queue, 1 to send');
   await screen.findByText('Waiting for Wi-Fi');
   return device;
 }
@@ -33,8 +33,8 @@ describe('Data saver', () => {
     await renderDeferredVideo();
     await act(async () => router.navigate('/profile'));
 
-    await tap(/^Data saver/);
-    await tap('Send everything on any connection', 'radio');
+    await tapControl(/^Data saver/);
+    await tapControl('Send everything on any connection', 'radio');
 
     expect(await waitUntilSynced()).toBeOnTheScreen();
   });

@@ -7,7 +7,7 @@ import {
   restartApp,
   setAppState,
   setConditions,
-  tap,
+  tapControl,
   typeInto,
 } from '../../../test/render-app';
 import { api } from '../../../test/server';
@@ -18,8 +18,8 @@ async function renderProfile(device = createDevice()) {
 }
 
 async function selectSpanish() {
-  await tap(/^Language/);
-  await tap('Español', 'radio');
+  await tapControl(/^Language/);
+  await tapControl('Español', 'radio');
   await screen.findByText('Cerrar sesión');
 }
 
@@ -29,7 +29,7 @@ describe('the language', () => {
     await typeInto('Usuário', 'unknown.user');
     await typeInto('Senha', 'incorrect password');
 
-    await tap('Entrar');
+    await tapControl('Entrar');
 
     expect(await screen.findByText('Usuário ou senha incorretos.')).toBeOnTheScreen();
   });
@@ -38,7 +38,7 @@ describe('the language', () => {
     await renderProfile();
     await selectSpanish();
 
-    await tap('Hoy', 'tab');
+    await tapControl('Hoy', 'tab');
 
     const month = new Date().toLocaleDateString('es', { month: 'long' });
     expect(await screen.findByText(new RegExp(`\\d de ${month}$`))).toBeOnTheScreen();

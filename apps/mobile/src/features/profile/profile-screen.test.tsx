@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { createFakeAuthClient, FAKE_PASSWORD, FAKE_USERS } from '../../../dev/fake-auth-client';
 import { createDevice } from '../../../test/create-device';
 import { renderPlannedVisit } from '../../../test/pages/visit-page';
-import { renderApp, restartApp, setConditions, signIn, tap } from '../../../test/render-app';
+import { renderApp, restartApp, setConditions, signIn, tapControl } from '../../../test/render-app';
 
 async function renderProfile() {
   const device = createDevice({ isAirplaneMode: true });
   device.services.authClient = createFakeAuthClient();
   renderApp(device);
   await signIn({ username: FAKE_USERS.promoter.username, password: FAKE_PASSWORD });
-  await tap('Profile', 'tab');
+  await tapControl('Profile', 'tab');
   return device;
 }
 
@@ -25,7 +25,7 @@ describe('Profile', () => {
   it('signs out at once when nothing is unsent', async () => {
     await renderProfile();
 
-    await tap('Sign out');
+    await tapControl('Sign out');
 
     expect(await screen.findByLabelText('Username')).toBeOnTheScreen();
   });
@@ -33,11 +33,11 @@ describe('Profile', () => {
   it('warns before signing out with unsent work', async () => {
     const { device } = await renderPlannedVisit();
     await setConditions(device, { isAirplaneMode: true });
-    await tap('Check in');
+    await tapControl('Check in');
     await screen.findByText('Tasks');
     restartApp(device, '/profile');
 
-    await tap('Sign out');
+    await tapControl('Sign out');
 
     expect(await screen.findByText('2 items have not been sent')).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import { addCalendarDays, toCalendarDate } from '@field-visit/domain';
 import { buildAttendance } from '@field-visit/domain/test';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createVisitWithPendingPhoto } from '../../../../server/test/reports';
-import { renderSignedInApp, setConditions, tap } from '../../../test/render-app';
+import { renderSignedInApp, setConditions, tapControl } from '../../../test/render-app';
 import { api, assignVisit, createPlannedVisit } from '../../../test/server';
 
 const LAST_WEEK_VISIT = { planDate: addCalendarDays(toCalendarDate(new Date()), -7) };
@@ -23,7 +23,7 @@ it('opens the trend and the unvisited stores from the Team tab', async () => {
   await promoter.saveRecords('attendances', [buildAttendance({ visitId: visit.id })]);
   await renderSignedInApp(supervisor, '/team');
 
-  await tap(/^Reports/);
+  await tapControl(/^Reports/);
 
   expect(await screen.findByLabelText(/100%, 1 of 1 visited/)).toBeOnTheScreen();
   expect(screen.getByText('7 days')).toBeOnTheScreen();
@@ -32,7 +32,7 @@ it('opens the trend and the unvisited stores from the Team tab', async () => {
 it("shares last week's workbook by default", async () => {
   const device = await renderNewReport();
 
-  await tap('Share report');
+  await tapControl('Share report');
 
   expect((await waitForSharedFile(device)).fileName).toMatch(/^Visit report .*\.xlsx$/);
 });
@@ -42,9 +42,9 @@ it('shares only the visits of the chain in the route', async () => {
   const context = await createPlannedVisit(api, { visit: LAST_WEEK_VISIT });
   await assignVisit(context, { store: { chain }, visit: LAST_WEEK_VISIT });
   const { device } = await renderSignedInApp(context.supervisor, `/reports/new?chain=${chain}`);
-  await tap(/^CSV table/, 'radio');
+  await tapControl(/^CSV table/, 'radio');
 
-  await tap('Share report');
+  await tapControl('Share report');
 
   const text = await (await waitForSharedFile(device)).content.text();
   expect(text.trim().split('\r\n').slice(1)).toEqual([expect.stringContaining(chain)]);
@@ -53,7 +53,7 @@ it('shares only the visits of the chain in the route', async () => {
 it('says how many files have not arrived', async () => {
   await renderNewReport(await createVisitWithPendingPhoto(api));
 
-  await tap('This week', 'tab');
+  await tapControl('This week', 'tab');
 
   expect(await screen.findByText('1 file has not arrived yet')).toBeOnTheScreen();
 });
@@ -64,10 +64,10 @@ it('shows progress, and shares nothing after a cancellation', async () => {
     onProgress({ receivedBytes: 2 * 1024 * 1024, totalBytes: null });
     return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
   };
-  await tap('Share report');
+  await tapControl('Share report');
   await screen.findByText('Downloading, 2 MB');
 
-  await tap('Cancel');
+  await tapControl('Cancel');
 
   expect(await screen.findByRole('button', { name: 'Share report' })).toBeEnabled();
   expect(screen.queryByText('Couldn’t create the report')).toBeNull();
@@ -78,7 +78,7 @@ it('shows a failed download', async () => {
   const device = await renderNewReport();
   device.services.fileSharer.downloadFile = () => Promise.reject(new Error('HTTP 500'));
 
-  await tap('Share report');
+  await tapControl('Share report');
 
   expect(await screen.findByText('Couldn’t create the report')).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ import {
 } from '@field-visit/domain/test';
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderReview } from '../../../test/pages/review-page';
-import { renderSignedInApp, setConditions, tap } from '../../../test/render-app';
+import { renderSignedInApp, setConditions, tapControl } from '../../../test/render-app';
 import { api, createPlannedVisit, createTeam, getReview } from '../../../test/server';
 
 async function createAnsweredVisit(template, answers) {
@@ -146,7 +146,7 @@ it('acknowledges an alert offline, and sends it on reconnecting', async () => {
   const { device } = await renderReview(context);
   await setConditions(device, { isAirplaneMode: true });
 
-  await tap('Acknowledge alert');
+  await tapControl('Acknowledge alert');
   await screen.findByText('Zero sales acknowledged');
   await setConditions(device, { isAirplaneMode: false });
 

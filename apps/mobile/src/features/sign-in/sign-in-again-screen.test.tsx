@@ -3,7 +3,7 @@ import { renderPlannedVisit } from '../../../test/pages/visit-page';
 import {
   renderSignedInApp,
   setConditions,
-  tap,
+  tapControl,
   typeInto,
   waitUntilSynced,
 } from '../../../test/render-app';
@@ -14,18 +14,18 @@ const NEW_PASSWORD = 'a password after the reset';
 /** Ends the session on the server, then checks in and returns to Today. */
 async function checkInAfterExpiry() {
   const context = await renderPlannedVisit();
-  await api.administer('resetPassword', context.promoter.username, NEW_PASSWORD);
-  await tap('Check in');
+  await api.runAdministration('resetPassword', context.promoter.username, NEW_PASSWORD);
+  await tapControl('Check in');
   await screen.findByText('Tasks');
-  await tap('Back');
+  await tapControl('Back');
   await screen.findByText('Sign in to send your work.');
   return context;
 }
 
 async function signInAgain(password) {
-  await tap('Sign in again');
+  await tapControl('Sign in again');
   await typeInto('Password', password);
-  await tap('Sign in');
+  await tapControl('Sign in');
 }
 
 describe('An expired session', () => {
@@ -47,7 +47,7 @@ describe('An expired session', () => {
 
   it('empties the Sync queue after signing in from there', async () => {
     await checkInAfterExpiry();
-    await tap(/^Sync queue/);
+    await tapControl(/^Sync queue/);
 
     await signInAgain(NEW_PASSWORD);
 
@@ -56,12 +56,12 @@ describe('An expired session', () => {
 
   it('sends the work after signing in with a code and choosing a password', async () => {
     const { supervisor, promoter, visit } = await checkInAfterExpiry();
-    const { code } = await api.administer('issueSignInCode', promoter.username);
+    const { code } = await api.runAdministration('issueSignInCode', promoter.username);
 
     await signInAgain(code);
     await typeInto('New password', NEW_PASSWORD);
     await typeInto('Repeat new password', NEW_PASSWORD);
-    await tap('Save password');
+    await tapControl('Save password');
     await waitUntilSynced();
 
     expect((await getReview(supervisor, visit)).visit.status).toBe('in_progress');
@@ -71,9 +71,9 @@ describe('An expired session', () => {
     const { supervisor } = await createTeam(api);
     await renderSignedInApp(supervisor, '/library');
     await screen.findByText('New store');
-    await api.administer('resetPassword', supervisor.username, NEW_PASSWORD);
+    await api.runAdministration('resetPassword', supervisor.username, NEW_PASSWORD);
 
-    await tap('Surveys', 'tab');
+    await tapControl('Surveys', 'tab');
 
     expect(await screen.findByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
   });

@@ -16,7 +16,7 @@ describe('Sign-in', () => {
 
   it('says when the account is disabled', async () => {
     const user = await createSignedInUser(api);
-    await api.administer('disableUser', user.username);
+    await api.runAdministration('disableUser', user.username);
     renderApp();
 
     await signIn(user);

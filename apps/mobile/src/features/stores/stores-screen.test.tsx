@@ -6,7 +6,7 @@ import { createDevice } from '../../../test/create-device';
 import {
   renderSignedInApp,
   setConditions,
-  tap,
+  tapControl,
   typeInto,
   waitUntilGone,
 } from '../../../test/render-app';
@@ -31,7 +31,7 @@ async function renderStoreList(device = createDevice()) {
 }
 
 async function fillNewStore(name) {
-  await tap('New store');
+  await tapControl('New store');
   await typeInto('Name', name);
   await typeInto('Address', 'Liverpool 88');
 }
@@ -61,7 +61,7 @@ it('sends a store created offline when the connection returns', async () => {
   await fillNewStore(name);
   await typeInto('Pin position', '19,42620; -99,16110');
   await act(async () => fireEvent(screen.getByLabelText('Check-in radius'), 'valueChange', 200));
-  await tap('Save store');
+  await tapControl('Save store');
   await screen.findByRole('button', { name: `${name}, Liverpool 88, Queued` });
 
   await setConditions(device, { isAirplaneMode: false });
@@ -76,7 +76,7 @@ it('sends a store created offline when the connection returns', async () => {
 
 it('explains an edit that conflicts with another supervisor’s, and overwrites nothing', async () => {
   const { store } = await renderStoreList();
-  await tap(new RegExp(store.name));
+  await tapControl(new RegExp(store.name));
   await typeInto('Address', 'My address');
   const { supervisor: otherSupervisor } = await createTeam(api);
   const { updatedAt } = await findStoredStore(otherSupervisor, store.name);
@@ -84,7 +84,7 @@ it('explains an edit that conflicts with another supervisor’s, and overwrites 
     { table: 'stores', record: { ...store, address: 'Their address' }, baseUpdatedAt: updatedAt },
   ]);
 
-  await tap('Save store');
+  await tapControl('Save store');
 
   expect(await screen.findByText(/Someone else changed this first/)).toBeOnTheScreen();
   expect((await findStoredStore(otherSupervisor, store.name)).address).toBe('Their address');
@@ -92,10 +92,10 @@ it('explains an edit that conflicts with another supervisor’s, and overwrites 
 
 it('shows each error beside its field', async () => {
   const { store } = await renderStoreList();
-  await tap('New store');
+  await tapControl('New store');
   await typeInto('Store code', store.code);
 
-  await tap('Save store');
+  await tapControl('Save store');
 
   expect(screen.getAllByText('Fill this in.')).toHaveLength(2);
   expect(screen.getByText(`${store.name} already has this code.`)).toBeOnTheScreen();
@@ -108,9 +108,9 @@ it('places the pin at the current position on a build with no map provider', asy
   const { supervisor, suffix } = await renderStoreList(device);
   await fillNewStore(`Alba ${suffix}`);
 
-  await tap('Use my position');
+  await tapControl('Use my position');
   await screen.findByDisplayValue(/^19\.39/);
-  await tap('Save store');
+  await tapControl('Save store');
 
   await waitFor(async () => {
     const stored = await findStoredStore(supervisor, `Alba ${suffix}`);
@@ -120,7 +120,7 @@ it('places the pin at the current position on a build with no map provider', asy
 
 it('does not place the pin while the map is zoomed out', async () => {
   await renderStoreList();
-  await tap('New store');
+  await tapControl('New store');
 
   await dragMap();
 
@@ -129,7 +129,7 @@ it('does not place the pin while the map is zoomed out', async () => {
 
 it('moves the pin with the map', async () => {
   const { store } = await renderStoreList();
-  await tap(new RegExp(store.name));
+  await tapControl(new RegExp(store.name));
   const initialText = (await screen.findByLabelText('Pin position')).props.value;
 
   await dragMap();
@@ -141,17 +141,17 @@ it('asks before discarding changes', async () => {
   await renderStoreList();
   await fillNewStore('Alba Juárez');
 
-  await tap('Close');
+  await tapControl('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('removes a deleted store from the list', async () => {
   const { supervisor, store } = await renderStoreList();
-  await tap(new RegExp(store.name));
+  await tapControl(new RegExp(store.name));
 
-  await tap('Delete store');
-  await tap('Delete');
+  await tapControl('Delete store');
+  await tapControl('Delete');
 
   expect(await screen.findByText('No stores match')).toBeOnTheScreen();
   expect(await findStoredStore(supervisor, store.name)).toBeUndefined();
@@ -162,11 +162,11 @@ it('opens a visit that blocks a deletion in the Plan tab', async () => {
   const { supervisor } = await createPlannedVisit(api, { store: { name } });
   await renderSignedInApp(supervisor, '/library');
   await typeInto(SEARCH_LABEL, name);
-  await tap(new RegExp(name));
-  await tap('Delete store');
-  await tap('Delete');
+  await tapControl(new RegExp(name));
+  await tapControl('Delete store');
+  await tapControl('Delete');
 
-  await tap('Open in Plan');
+  await tapControl('Open in Plan');
 
   expect(await screen.findByRole('tab', { name: 'Plan', selected: true })).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: new RegExp(name) })).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildAttendance, buildCheckOut, buildResponse } from '@field-visit/domain/test';
 import { screen } from '@testing-library/react-native';
-import { renderSignedInApp, tap } from '../../../test/render-app';
+import { renderSignedInApp, tapControl } from '../../../test/render-app';
 import { api, assignVisit, createPlannedVisit, createTeam } from '../../../test/server';
 
 it('explains a day without visits', async () => {
@@ -53,9 +53,9 @@ it("opens from a supervisor's Today", async () => {
   const { supervisor } = await createTeam(api);
   await assignVisit({ supervisor, promoter: supervisor });
   await renderSignedInApp(supervisor, '/');
-  await tap('Today', 'tab');
+  await tapControl('Today', 'tab');
 
-  await tap('Day summary');
+  await tapControl('Day summary');
 
   expect(await screen.findByLabelText('Coverage, 0%, 0 of 1 visited')).toBeOnTheScreen();
 });

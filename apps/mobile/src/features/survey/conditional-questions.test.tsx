@@ -2,7 +2,7 @@ import { buildQuestion } from '@field-visit/domain/test';
 import { screen } from '@testing-library/react-native';
 import { renderSurvey } from '../../../test/pages/product-survey-page';
 import { keepPhoto } from '../../../test/pages/visit-page';
-import { tap, typeInto, waitUntilSynced } from '../../../test/render-app';
+import { tapControl, typeInto, waitUntilSynced } from '../../../test/render-app';
 import { getReview } from '../../../test/server';
 
 const condition = { questionId: 'isSetUp', answer: true };
@@ -17,30 +17,30 @@ describe('A conditional question', () => {
     await renderSurvey(questions);
     expect(screen.queryByLabelText('Promo price')).toBeNull();
 
-    await tap('Yes', 'radio');
+    await tapControl('Yes', 'radio');
 
     expect(await screen.findByLabelText('Promo price')).toBeOnTheScreen();
   });
 
   it('keeps its text when it is hidden and shown again', async () => {
     await renderSurvey(questions);
-    await tap('Yes', 'radio');
+    await tapControl('Yes', 'radio');
     await typeInto('Promo price', '12');
 
-    await tap('No', 'radio');
-    await tap('Yes', 'radio');
+    await tapControl('No', 'radio');
+    await tapControl('Yes', 'radio');
 
     expect(await screen.findByLabelText('Promo price')).toHaveDisplayValue('12');
   });
 
   it('leaves neither its answer nor its photos when submitted hidden', async () => {
     const { promoter, visit } = await renderSurvey(questions);
-    await tap('Yes', 'radio');
+    await tapControl('Yes', 'radio');
     await typeInto('Promo price', '12');
     await keepPhoto('Add a photo to Shelf');
-    await tap('No', 'radio');
+    await tapControl('No', 'radio');
 
-    await tap('Submit');
+    await tapControl('Submit');
 
     await screen.findByRole('button', { name: /^Display check.*Submitted$/ });
     await waitUntilSynced();

@@ -6,7 +6,7 @@ import {
   buildProducts,
   renderSurvey,
 } from '../../../test/pages/product-survey-page';
-import { tap, typeInto } from '../../../test/render-app';
+import { tapControl, typeInto } from '../../../test/render-app';
 
 const ROW_HEIGHT = 64;
 
@@ -71,7 +71,7 @@ describe.each([
   it('scrolls to and focuses a distant invalid row', async () => {
     await renderSurvey(buildQuestions(179));
 
-    await tap('Submit');
+    await tapControl('Submit');
 
     await screen.findByLabelText('Price: Product 180');
     const focusedInput = TextInput.prototype.focus.mock.contexts.at(-1);

@@ -9,7 +9,7 @@ import {
 import {
   restartApp,
   setConditions,
-  tap,
+  tapControl,
   typeInto,
   waitUntilSynced,
 } from '../../../test/render-app';
@@ -42,8 +42,8 @@ describe('A per-product question', () => {
     await typeInto('Price: Product 1', '12,50');
     await typeInto('Price: Product 2', '0');
     await focusInput(3);
-    await tap('Not on shelf');
-    await tap('Submit');
+    await tapControl('Not on shelf');
+    await tapControl('Submit');
 
     expect(await getSubmittedPrices(context)).toEqual({
       [first.id]: 12.5,
@@ -56,7 +56,7 @@ describe('A per-product question', () => {
     const context = await renderSurvey([buildPriceQuestion([first], { type: 'yesno' })]);
 
     await act(async () => fireEvent.press(within(getInput(1)).getByRole('radio', { name: 'No' })));
-    await tap('Submit');
+    await tapControl('Submit');
 
     expect(await getSubmittedPrices(context)).toEqual({ [first.id]: false });
   });
@@ -66,7 +66,7 @@ describe('A per-product question', () => {
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
     await focusInput(1);
 
-    await tap('Next');
+    await tapControl('Next');
 
     expect(getLastFocusedLabel()).toBe('Price: Product 2');
     expect(dismissKeyboard).not.toHaveBeenCalled();
@@ -84,7 +84,7 @@ describe('A per-product question', () => {
     await renderSurvey(questions);
     await typeInto('Search 3 products', 'coffee');
 
-    await tap('Submit');
+    await tapControl('Submit');
 
     expect(getLastFocusedLabel()).toBe('Price: Product 1');
   });
@@ -93,7 +93,7 @@ describe('A per-product question', () => {
 describe('The barcode scanner', () => {
   it('focuses the product whose UPC-A code was read as EAN-13', async () => {
     await renderSurvey(questions);
-    await tap('Scan');
+    await tapControl('Scan');
 
     await scanBarcode(`0${third.barcode}`);
 
@@ -102,7 +102,7 @@ describe('The barcode scanner', () => {
 
   it('says that a code is unknown', async () => {
     await renderSurvey(questions);
-    await tap('Scan');
+    await tapControl('Scan');
 
     await scanBarcode('96385074');
 
@@ -112,7 +112,7 @@ describe('The barcode scanner', () => {
   it('explains a denied camera permission', async () => {
     await renderSurvey(questions, { conditions: { isCameraAllowed: false } });
 
-    await tap('Scan');
+    await tapControl('Scan');
 
     expect(await screen.findByText('Allow the camera to scan barcodes')).toBeOnTheScreen();
   });
@@ -132,7 +132,7 @@ describe("The previous visit's value", () => {
   it('is accepted for one row by one tap', async () => {
     await renderSurvey(questions, { previous });
 
-    await tap(/^Product 2\..*Use the same answer$/);
+    await tapControl(/^Product 2\..*Use the same answer$/);
 
     expect([1, 2, 3].map((number) => getInput(number).props.value)).toEqual(['', '30.00', '']);
   });
@@ -147,7 +147,7 @@ describe("The previous visit's value", () => {
     await act(async () => (await runtime.getUserRuntime(promoter.id)).refreshSnapshots());
     await setConditions(device, { isAirplaneMode: true });
     await typeInto('Price: Product 1', '21');
-    await tap('Submit');
+    await tapControl('Submit');
     await screen.findByText('Submitted');
 
     restartApp(device, `/visits/${nextVisit.id}/surveys/${template.id}`);
@@ -161,7 +161,7 @@ describe("The previous visit's value", () => {
     await typeInto('Price: Product 1', '2');
     expect(screen.queryByText(/Take a second look/)).toBeNull();
 
-    await tap('Next');
+    await tapControl('Next');
 
     expect(screen.getByText(/Take a second look/)).toBeOnTheScreen();
   });
@@ -170,10 +170,10 @@ describe("The previous visit's value", () => {
     const optionalQuestion = buildPriceQuestion(products, { required: false });
     const context = await renderSurvey([optionalQuestion], { previous });
     await typeInto('Price: Product 1', '200');
-    await tap('Submit');
+    await tapControl('Submit');
     await screen.findByText('$200.00 now, $20.00 last visit');
 
-    await tap('Submit anyway');
+    await tapControl('Submit anyway');
 
     expect(await getSubmittedPrices(context)).toEqual({ [first.id]: 200 });
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { keepPhoto, renderOpenVisit } from '../../../test/pages/visit-page';
-import { restartApp, tap, typeInto, waitUntilSynced } from '../../../test/render-app';
+import { restartApp, tapControl, typeInto, waitUntilSynced } from '../../../test/render-app';
 import { getReview } from '../../../test/server';
 
 const ALL_QUESTION_TYPES = [
@@ -17,15 +17,15 @@ describe('Survey form', () => {
     const { promoter, visit } = await renderOpenVisit({
       template: { questions: ALL_QUESTION_TYPES },
     });
-    await tap(/^Display check/);
+    await tapControl(/^Display check/);
 
-    await tap('Decrease Units');
+    await tapControl('Decrease Units');
     await typeInto('Price', '19.99');
-    await tap('No', 'radio');
-    await tap('End cap', 'radio');
+    await tapControl('No', 'radio');
+    await tapControl('End cap', 'radio');
     await typeInto('Notes', 'Moved by the manager');
     await keepPhoto('Add a photo to Shelf');
-    await tap('Submit');
+    await tapControl('Submit');
     await waitUntilSynced();
 
     const { responses, mediaItems } = await getReview(promoter, visit);
@@ -41,7 +41,7 @@ describe('Survey form', () => {
 
   it('restores the draft as typed when the app restarts on the survey', async () => {
     const { device, visit, template } = await renderOpenVisit();
-    await tap(/^Display check/);
+    await tapControl(/^Display check/);
     await typeInto('Promo price', '12,');
     await screen.findByText('Draft saved');
 
@@ -52,34 +52,34 @@ describe('Survey form', () => {
 
   it('disables the options of a closed visit', async () => {
     await renderOpenVisit({ template: { questions: ALL_QUESTION_TYPES } });
-    await tap('Check out');
-    await tap('Check out with pending');
+    await tapControl('Check out');
+    await tapControl('Check out with pending');
     await screen.findByText('Re-enter visit');
 
-    await tap(/^Display check/);
+    await tapControl(/^Display check/);
 
     expect(await screen.findByRole('radio', { name: 'Yes' })).toBeDisabled();
   });
 
   it('explains an ambiguous number', async () => {
     await renderOpenVisit();
-    await tap(/^Display check/);
+    await tapControl(/^Display check/);
     await typeInto('Promo price', '1.250');
 
-    await tap('Submit');
+    await tapControl('Submit');
 
     expect(await screen.findByText(/could mean thousands or decimals/)).toBeOnTheScreen();
   });
 
   it('raises the revision when a submitted survey is changed', async () => {
     const { promoter, visit } = await renderOpenVisit();
-    await tap(/^Display check/);
+    await tapControl(/^Display check/);
     await typeInto('Promo price', '10');
-    await tap('Submit');
+    await tapControl('Submit');
 
-    await tap(/^Display check.*Submitted$/);
+    await tapControl(/^Display check.*Submitted$/);
     await typeInto('Promo price', '11');
-    await tap('Submit changes');
+    await tapControl('Submit changes');
     await waitUntilSynced();
 
     expect((await getReview(promoter, visit)).responses).toMatchObject([

@@ -25,7 +25,7 @@ export function useSurveySubmission(form: FormStore, target: SurveyTarget) {
     navigateBack();
   });
 
-  function submit(pricesToConfirm: UnusualPrice[]): void {
+  function submitAnswers(pricesToConfirm: UnusualPrice[]): void {
     const answers = form.validateAnswers();
     if (!answers) return playHaptic('error');
     setUnusualPrices(pricesToConfirm);
@@ -35,11 +35,11 @@ export function useSurveySubmission(form: FormStore, target: SurveyTarget) {
   return {
     isSaving: save.isRunning,
     error: save.error,
-    submit: () => submit(listUnusualPrices(form.state.getState())),
+    submit: () => submitAnswers(listUnusualPrices(form.state.getState())),
     sheetProps: {
       prices: unusualPrices,
       onClose: () => setUnusualPrices([]),
-      onConfirm: () => submit([]),
+      onConfirm: () => submitAnswers([]),
       onReview: () => {
         setUnusualPrices([]);
         if (unusualPrices[0]) form.revealField(unusualPrices[0].key);

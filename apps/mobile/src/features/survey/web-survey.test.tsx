@@ -6,7 +6,7 @@ import {
   postCompletion,
   WEB_TEMPLATE,
 } from '../../../test/pages/web-survey-page';
-import { restartApp, setConditions, tap, waitUntilSynced } from '../../../test/render-app';
+import { restartApp, setConditions, tapControl, waitUntilSynced } from '../../../test/render-app';
 import { getReview } from '../../../test/server';
 
 const SUBMITTED_ROW = /^Promo feedback.*Submitted$/;
@@ -20,7 +20,7 @@ async function openLoadedSurvey(overrides) {
 async function openSurveyOffline() {
   const { device } = await renderOpenVisit({ template: WEB_TEMPLATE });
   await setConditions(device, { isAirplaneMode: true });
-  await tap(/^Promo feedback/);
+  await tapControl(/^Promo feedback/);
   return device;
 }
 
@@ -67,7 +67,7 @@ describe('Web survey', () => {
     await screen.findByText('This wasn’t saved');
     setMany.mockRestore();
 
-    await tap('Try again');
+    await tapControl('Try again');
 
     expect(await screen.findByRole('button', { name: SUBMITTED_ROW })).toBeOnTheScreen();
   });
@@ -75,9 +75,9 @@ describe('Web survey', () => {
   it('raises the revision when it is answered again', async () => {
     const { supervisor, visit } = await openLoadedSurvey();
     await postCompletion({ rating: 4 });
-    await tap(SUBMITTED_ROW);
+    await tapControl(SUBMITTED_ROW);
 
-    await tap('Answer again');
+    await tapControl('Answer again');
     await postCompletion({ rating: 5 });
     await waitUntilSynced();
 
@@ -120,7 +120,7 @@ describe('Web survey', () => {
       await emitPageEvent(handlerName);
       await screen.findByText(expectedTitle);
 
-      await tap('Try again');
+      await tapControl('Try again');
 
       expect(await screen.findByTestId('web-view')).toBeOnTheScreen();
     },
@@ -143,7 +143,7 @@ describe('Web survey', () => {
   it('asks before leaving a loaded page', async () => {
     await openLoadedSurvey();
 
-    await tap('Back');
+    await tapControl('Back');
 
     expect(await screen.findByText('Leave this survey?')).toBeOnTheScreen();
   });

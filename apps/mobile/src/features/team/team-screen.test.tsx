@@ -11,7 +11,7 @@ import {
 import { screen } from '@testing-library/react-native';
 import { createDevice } from '../../../test/create-device';
 import { renderDashboard } from '../../../test/pages/review-page';
-import { renderSignedInApp, restartApp, setConditions, tap } from '../../../test/render-app';
+import { renderSignedInApp, restartApp, setConditions, tapControl } from '../../../test/render-app';
 import { api, assignVisit, createPlannedVisit, createSignedInUser } from '../../../test/server';
 
 const DAY_MS = 24 * 3_600_000;
@@ -51,7 +51,7 @@ it('opens the review of a flagged visit', async () => {
   await context.promoter.saveRecords('attendances', [attendance]);
   await renderDashboard(context);
 
-  await tap(/^Outside area, 420 m/);
+  await tapControl(/^Outside area, 420 m/);
 
   expect(await screen.findByText('420 m away, outside')).toBeOnTheScreen();
 });
@@ -88,16 +88,16 @@ it("marks an unplanned visit in the promoter's day", async () => {
   await context.promoter.saveRecords('visits', [visit]);
   await renderDashboard(context);
 
-  await tap(/^Daniela Ortega, 0 of 1 visited/);
+  await tapControl(/^Daniela Ortega, 0 of 1 visited/);
 
   expect(await screen.findByRole('button', { name: /Unplanned$/ })).toBeOnTheScreen();
 });
 
 it("opens the plan from a promoter's day", async () => {
   await renderDashboard(await createPlannedVisit(api));
-  await tap(/^Daniela Ortega, 0 of 1 visited/);
+  await tapControl(/^Daniela Ortega, 0 of 1 visited/);
 
-  await tap('Open plan');
+  await tapControl('Open plan');
 
   expect(await screen.findByRole('button', { name: /^Promoter, Daniela/ })).toBeOnTheScreen();
 });
@@ -105,9 +105,9 @@ it("opens the plan from a promoter's day", async () => {
 it('shows the coverage of a chosen date', async () => {
   await renderDashboard(await createPlannedVisit(api));
 
-  await tap(/^Date, /);
-  await tap('Next month');
-  await tap(/^\w+day 15 /);
+  await tapControl(/^Date, /);
+  await tapControl('Next month');
+  await tapControl(/^\w+day 15 /);
 
   expect(await screen.findByText('No visits are planned for this day.')).toBeOnTheScreen();
 });

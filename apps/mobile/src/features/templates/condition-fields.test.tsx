@@ -6,7 +6,7 @@ import {
   saveSecondVersion,
   selectOption,
 } from '../../../test/pages/template-page';
-import { tap, typeInto } from '../../../test/render-app';
+import { tapControl, typeInto } from '../../../test/render-app';
 
 const LOCATION = buildQuestion({
   id: 'location',
@@ -24,9 +24,9 @@ function renderConditionalTemplate() {
 describe('a question’s condition', () => {
   it('names an earlier question and one of its answers', async () => {
     const context = await renderTemplateEditor({ questions: [LOCATION, NOTES] });
-    await tap(/^Notes/);
+    await tapControl(/^Notes/);
 
-    await tap(/^Show only if/, 'switch');
+    await tapControl(/^Show only if/, 'switch');
     await selectOption('Has the answer', 'End cap');
 
     expect((await saveSecondVersion(context)).questions[1].condition).toEqual(CONDITION);
@@ -34,7 +34,7 @@ describe('a question’s condition', () => {
 
   it('follows a renamed option', async () => {
     const context = await renderConditionalTemplate();
-    await tap(/^Location/);
+    await tapControl(/^Location/);
 
     await typeInto('Option 2', 'Gondola end');
 
@@ -43,16 +43,16 @@ describe('a question’s condition', () => {
 
   it('is flagged when its option is removed', async () => {
     await renderConditionalTemplate();
-    await tap(/^Location/);
+    await tapControl(/^Location/);
 
-    await tap('Remove option 2');
+    await tapControl('Remove option 2');
 
     expect(await screen.findByText(/an answer that no longer exists/)).toBeOnTheScreen();
   });
 
   it('is flagged when the earlier question changes type', async () => {
     await renderConditionalTemplate();
-    await tap(/^Location/);
+    await tapControl(/^Location/);
 
     await selectOption('Type', 'Text');
 
@@ -63,7 +63,7 @@ describe('a question’s condition', () => {
     await renderConditionalTemplate();
     await performMoveAction(2, 'moveUp');
 
-    await tap('Save survey');
+    await tapControl('Save survey');
 
     expect(await screen.findByRole('heading', { name: 'Question 1' })).toBeOnTheScreen();
     expect(screen.getByText(/now comes after it/)).toBeOnTheScreen();
@@ -71,11 +71,11 @@ describe('a question’s condition', () => {
 
   it('is removed with the earlier question, after a warning', async () => {
     const context = await renderConditionalTemplate();
-    await tap(/^Location/);
+    await tapControl(/^Location/);
 
-    await tap('Delete question 1');
+    await tapControl('Delete question 1');
     await screen.findByText(/^1 question depends on its answer/);
-    await tap('Delete question');
+    await tapControl('Delete question');
 
     expect((await saveSecondVersion(context)).questions).toEqual([NOTES]);
   });

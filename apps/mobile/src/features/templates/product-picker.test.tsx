@@ -5,11 +5,11 @@ import {
   renderTemplateEditor,
   saveSecondVersion,
 } from '../../../test/pages/template-page';
-import { tap, typeInto } from '../../../test/render-app';
+import { tapControl, typeInto } from '../../../test/render-app';
 
 async function openPicker() {
-  await tap(/^Promo price/);
-  await tap(/^Ask per product/, 'switch');
+  await tapControl(/^Promo price/);
+  await tapControl(/^Ask per product/, 'switch');
 }
 
 describe('a per-product question', () => {
@@ -22,8 +22,8 @@ describe('a per-product question', () => {
     await openPicker();
 
     await typeInto('Search name or barcode', word);
-    await tap('Select all 2');
-    await tap('Use 2 products');
+    await tapControl('Select all 2');
+    await tapControl('Use 2 products');
 
     expect((await saveSecondVersion(context)).questions[0].products).toEqual([lime, mango]);
   });
@@ -35,9 +35,9 @@ describe('a per-product question', () => {
     const context = await renderTemplateEditor({}, [product, otherProduct]);
     await openPicker();
 
-    await tap(product.brand, 'radio');
-    await tap('Select 1');
-    await tap('Use 1 product');
+    await tapControl(product.brand, 'radio');
+    await tapControl('Select 1');
+    await tapControl('Use 1 product');
 
     expect((await saveSecondVersion(context)).questions[0].products).toEqual([product]);
   });
@@ -46,7 +46,7 @@ describe('a per-product question', () => {
     await renderTemplateEditor();
     await openPicker();
 
-    await tap('Save survey');
+    await tapControl('Save survey');
 
     expect(await screen.findByText('Choose at least one product.')).toBeOnTheScreen();
   });
@@ -55,11 +55,11 @@ describe('a per-product question', () => {
     const product = buildQuestionProduct({ name: createUniqueWord() });
     const questions = [buildQuestion({ products: [{ ...product, name: 'Old name' }] })];
     const context = await renderTemplateEditor({ questions }, [product]);
-    await tap(/^Promo price/);
-    await tap('Products, 1 product');
+    await tapControl(/^Promo price/);
+    await tapControl('Products, 1 product');
     await typeInto('Search name or barcode', product.name);
     await screen.findByRole('checkbox', { name: product.name, checked: true });
-    await tap('Use 1 product');
+    await tapControl('Use 1 product');
 
     expect((await saveSecondVersion(context)).questions[0].products).toEqual([product]);
   });

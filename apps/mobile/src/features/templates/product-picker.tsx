@@ -61,8 +61,8 @@ export function ProductPicker({ selection, onChange, onDone }: ProductPickerProp
   const unselectedMatches = matches.filter(({ id }) => !selectedIds.has(id));
   const limit = MAX_PRODUCTS_PER_QUESTION;
 
-  const select = (products: Candidate[]) => onChange([...selection, ...products]);
-  function deselect(products: Candidate[]): void {
+  const selectProducts = (products: Candidate[]) => onChange([...selection, ...products]);
+  function deselectProducts(products: Candidate[]): void {
     const removedIds = new Set(products.map(({ id }) => id));
     onChange(selection.filter(({ id }) => !removedIds.has(id)));
   }
@@ -74,13 +74,13 @@ export function ProductPicker({ selection, onChange, onDone }: ProductPickerProp
         {unselectedMatches.length > 0 && (
           <TextButton
             label={t('templates.products.selectAll', { count: matches.length })}
-            onPress={() => select(unselectedMatches)}
+            onPress={() => selectProducts(unselectedMatches)}
           />
         )}
         {unselectedMatches.length === 0 && matches.length > 0 && (
           <TextButton
             label={t('templates.products.clearAll', { count: matches.length })}
-            onPress={() => deselect(matches)}
+            onPress={() => deselectProducts(matches)}
           />
         )}
       </Row>
@@ -99,7 +99,9 @@ export function ProductPicker({ selection, onChange, onDone }: ProductPickerProp
               value={item.archived ? t('products.archived') : undefined}
               isChecked={selectedIds.has(item.id)}
               hasDivider={index > 0}
-              onPress={() => (selectedIds.has(item.id) ? deselect([item]) : select([item]))}
+              onPress={() =>
+                selectedIds.has(item.id) ? deselectProducts([item]) : selectProducts([item])
+              }
             />
           )}
           ListEmptyComponent={

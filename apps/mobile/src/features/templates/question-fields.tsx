@@ -28,7 +28,8 @@ export function QuestionFields({ editor, question, errors }: QuestionFieldsProps
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const { type } = question;
-  const update = (changes: Partial<QuestionDraft>) => editor.updateQuestion(question.id, changes);
+  const updateQuestion = (changes: Partial<QuestionDraft>) =>
+    editor.updateQuestion(question.id, changes);
 
   return (
     <Column gap="md" style={styles.fields}>
@@ -38,7 +39,7 @@ export function QuestionFields({ editor, question, errors }: QuestionFieldsProps
         error={errors.get('label')}
         autoFocus={question.label === ''}
         returnKeyType="done"
-        onChangeText={(label) => update({ label })}
+        onChangeText={(label) => updateQuestion({ label })}
       />
       <Column gap="sm">
         <Row gap="sm" style={styles.wrapping}>
@@ -51,7 +52,7 @@ export function QuestionFields({ editor, question, errors }: QuestionFieldsProps
                 icon: QUESTION_TYPE_ICONS[value],
               }))}
               value={type}
-              onSelect={(value) => update({ type: value })}
+              onSelect={(value) => updateQuestion({ type: value })}
             />
           </View>
           {isNumericType(type) && (
@@ -65,7 +66,7 @@ export function QuestionFields({ editor, question, errors }: QuestionFieldsProps
                     // Unlike the decimal keypads, this one has a minus key on iOS.
                     keyboardType="numbers-and-punctuation"
                     returnKeyType="done"
-                    onChangeText={(text) => update({ [bound]: text })}
+                    onChangeText={(text) => updateQuestion({ [bound]: text })}
                   />
                 </Column>
               ))}
@@ -78,14 +79,14 @@ export function QuestionFields({ editor, question, errors }: QuestionFieldsProps
         <OptionFields
           options={question.options}
           errors={errors}
-          onChange={(options) => update({ options })}
+          onChange={(options) => updateQuestion({ options })}
         />
       )}
       <View>
         <SwitchRow
           title={t('templates.question.required')}
           isChecked={question.required}
-          onPress={() => update({ required: !question.required })}
+          onPress={() => updateQuestion({ required: !question.required })}
         />
         {type === 'number' && (
           <SwitchRow
@@ -93,12 +94,16 @@ export function QuestionFields({ editor, question, errors }: QuestionFieldsProps
             subtitle={t('templates.question.zeroSalesHint')}
             isChecked={question.zeroSalesFlag}
             hasDivider
-            onPress={() => update({ zeroSalesFlag: !question.zeroSalesFlag })}
+            onPress={() => updateQuestion({ zeroSalesFlag: !question.zeroSalesFlag })}
           />
         )}
         <FieldError message={errors.get('zeroSalesFlag')} />
         {canAskPerProduct(type) && (
-          <ProductFields question={question} error={errors.get('products')} onChange={update} />
+          <ProductFields
+            question={question}
+            error={errors.get('products')}
+            onChange={updateQuestion}
+          />
         )}
         <ConditionFields editor={editor} question={question} error={errors.get('condition')} />
       </View>

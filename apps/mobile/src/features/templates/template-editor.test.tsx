@@ -8,7 +8,7 @@ import {
   selectOption,
   waitForTemplate,
 } from '../../../test/pages/template-page';
-import { renderSignedInApp, tap, typeInto } from '../../../test/render-app';
+import { renderSignedInApp, tapControl, typeInto } from '../../../test/render-app';
 import { api, createTeam } from '../../../test/server';
 
 const UNITS = buildQuestion({ id: 'units', type: 'number', label: 'Units' });
@@ -26,13 +26,13 @@ describe('Survey editor', () => {
   it('creates a number question with a range and a zero-sales alert', async () => {
     const { supervisor, title } = await renderNewTemplate();
 
-    await tap('Question');
+    await tapControl('Question');
     await typeInto('Label', 'Units sold');
     await selectOption('Type', 'Number');
     await typeInto('Min', '0');
     await typeInto('Max', '99,5');
-    await tap(/^Zero-sales alert/, 'switch');
-    await tap('Save survey');
+    await tapControl(/^Zero-sales alert/, 'switch');
+    await tapControl('Save survey');
 
     expect((await waitForTemplate(supervisor, { title })).questions).toMatchObject([
       { type: 'number', label: 'Units sold', min: 0, max: 99.5, zeroSalesFlag: true },
@@ -42,15 +42,15 @@ describe('Survey editor', () => {
   it('creates an optional choice question', async () => {
     const { supervisor, title } = await renderNewTemplate();
 
-    await tap('Question');
+    await tapControl('Question');
     await typeInto('Label', 'Location');
     await selectOption('Type', 'Single choice');
     await typeInto('Option 1', 'Aisle');
-    await tap('Add option');
+    await tapControl('Add option');
     await typeInto('Option 3', ' End cap ');
-    await tap('Remove option 2');
-    await tap('Required', 'switch');
-    await tap('Save survey');
+    await tapControl('Remove option 2');
+    await tapControl('Required', 'switch');
+    await tapControl('Save survey');
 
     expect((await waitForTemplate(supervisor, { title })).questions).toMatchObject([
       { type: 'choice', required: false, options: ['Aisle', 'End cap'] },
@@ -62,7 +62,7 @@ describe('Survey editor', () => {
 
     await selectOption('Kind', 'Web');
     await typeInto('Web address', 'https://forms.example.com/promo');
-    await tap('Save survey');
+    await tapControl('Save survey');
 
     expect(await waitForTemplate(supervisor, { title })).toMatchObject({
       kind: 'web',
@@ -75,7 +75,7 @@ describe('Survey editor', () => {
     await selectOption('Kind', 'Web');
     await typeInto('Web address', 'http://forms.example.com');
 
-    await tap('Save survey');
+    await tapControl('Save survey');
 
     expect(await screen.findByText(/starts with https/)).toBeOnTheScreen();
   });
@@ -83,7 +83,7 @@ describe('Survey editor', () => {
   it('refuses a survey without questions', async () => {
     await renderNewTemplate();
 
-    await tap('Save survey');
+    await tapControl('Save survey');
 
     expect(await screen.findByText('Add at least one question.')).toBeOnTheScreen();
   });
@@ -96,18 +96,18 @@ describe('Survey editor', () => {
     ['Min', '1', 'A zero-sales alert needs a range that includes 0.'],
   ])('reopens the question whose %s is "%s" and explains why', async (label, text, message) => {
     await renderTemplateEditor({ questions: [{ ...UNITS, min: 0, zeroSalesFlag: true }] });
-    await tap(/^Units/);
+    await tapControl(/^Units/);
     await typeInto(label, text);
-    await tap('Collapse question 1');
+    await tapControl('Collapse question 1');
 
-    await tap('Save survey');
+    await tapControl('Save survey');
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
   it('drops the zero-sales alert of a question that is no longer a number', async () => {
     const context = await renderTemplateEditor({ questions: [{ ...UNITS, zeroSalesFlag: true }] });
-    await tap(/^Units/);
+    await tapControl(/^Units/);
 
     await selectOption('Type', 'Text');
 
@@ -125,10 +125,10 @@ describe('Survey editor', () => {
 
   it('deletes a question after a confirmation', async () => {
     const context = await renderTemplateEditor({ questions: [UNITS, NOTES] });
-    await tap(/^Units/);
+    await tapControl(/^Units/);
 
-    await tap('Delete question 1');
-    await tap('Delete question');
+    await tapControl('Delete question 1');
+    await tapControl('Delete question');
 
     expect((await saveSecondVersion(context)).questions).toEqual([NOTES]);
   });
@@ -137,8 +137,8 @@ describe('Survey editor', () => {
     const { supervisor, template } = await renderTemplateEditor();
     await typeInto('Title', `${template.title} 2026`);
 
-    await tap('Archive');
-    await tap('Save and archive');
+    await tapControl('Archive');
+    await tapControl('Save and archive');
 
     const stored = await waitForTemplate(supervisor, { id: template.id, archived: true });
     expect(stored.title).toBe(`${template.title} 2026`);
@@ -146,12 +146,12 @@ describe('Survey editor', () => {
 
   it('previews unsaved changes with the promoter’s validation', async () => {
     await renderTemplateEditor({ questions: [UNITS] });
-    await tap(/^Units/);
+    await tapControl(/^Units/);
     await typeInto('Max', '10');
 
-    await tap('Preview');
+    await tapControl('Preview');
     await typeInto('Units', '11');
-    await tap('Check answers');
+    await tapControl('Check answers');
 
     expect(await screen.findByText('Enter 10 or less.')).toBeOnTheScreen();
   });
@@ -160,7 +160,7 @@ describe('Survey editor', () => {
     await renderTemplateEditor();
     await typeInto('Title', 'Renamed');
 
-    await tap('Close');
+    await tapControl('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });

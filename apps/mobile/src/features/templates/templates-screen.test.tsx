@@ -4,7 +4,7 @@ import {
   renderTemplateList,
   waitForTemplate,
 } from '../../../test/pages/template-page';
-import { setConditions, tap, typeInto } from '../../../test/render-app';
+import { setConditions, tapControl, typeInto } from '../../../test/render-app';
 
 describe('Library: Surveys', () => {
   it('says so when no survey matches the search', async () => {
@@ -18,8 +18,8 @@ describe('Library: Surveys', () => {
   it('archives a survey without creating a version', async () => {
     const { supervisor, template } = await renderTemplateList();
 
-    await tap(`Actions for ${template.title}`);
-    await tap(/^Archive,/);
+    await tapControl(`Actions for ${template.title}`);
+    await tapControl(/^Archive,/);
 
     expect(await screen.findByRole('heading', { name: 'Archived' })).toBeOnTheScreen();
     const stored = await waitForTemplate(supervisor, { id: template.id, archived: true });
@@ -29,8 +29,8 @@ describe('Library: Surveys', () => {
   it('restores an archived survey', async () => {
     const { supervisor, template } = await renderTemplateList({ archived: true });
 
-    await tap(`Actions for ${template.title}`);
-    await tap(/^Restore,/);
+    await tapControl(`Actions for ${template.title}`);
+    await tapControl(/^Restore,/);
 
     await waitForTemplate(supervisor, { id: template.id, archived: false });
     expect(screen.queryByRole('heading', { name: 'Archived' })).toBeNull();
@@ -39,9 +39,9 @@ describe('Library: Surveys', () => {
   it('saves a duplicate as a new survey', async () => {
     const { supervisor, template } = await renderTemplateList();
 
-    await tap(`Actions for ${template.title}`);
-    await tap('Duplicate');
-    await tap('Save survey');
+    await tapControl(`Actions for ${template.title}`);
+    await tapControl('Duplicate');
+    await tapControl('Save survey');
 
     const copy = await waitForTemplate(supervisor, { title: `${template.title} (copy)` });
     expect(copy.id).not.toBe(template.id);
@@ -53,7 +53,7 @@ describe('Library: Surveys', () => {
     await setConditions(device, { isAirplaneMode: true });
 
     await typeInto('Title', `${template.title} 2`);
-    await tap('Save survey');
+    await tapControl('Save survey');
 
     const name = `${template.title} 2, 1 question, Queued`;
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
@@ -65,7 +65,7 @@ describe('Library: Surveys', () => {
     await supervisor.saveRecords('survey_templates', [{ ...template, title }]);
 
     await typeInto('Title', `${template.title} mine`);
-    await tap('Save survey');
+    await tapControl('Save survey');
 
     expect(await screen.findByText(/Someone else changed this first/)).toBeOnTheScreen();
     expect((await waitForTemplate(supervisor, { id: template.id })).title).toBe(title);

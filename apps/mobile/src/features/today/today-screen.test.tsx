@@ -2,7 +2,7 @@ import { addCalendarDays, toCalendarDate } from '@field-visit/domain';
 import { buildAttendance, buildMissedVisitReport } from '@field-visit/domain/test';
 import { screen } from '@testing-library/react-native';
 import { createDevice } from '../../../test/create-device';
-import { renderSignedInApp, setConditions, tap } from '../../../test/render-app';
+import { renderSignedInApp, setConditions, tapControl } from '../../../test/render-app';
 import { api, assignVisit, createPlannedVisit, createTeam } from '../../../test/server';
 
 const DAY_MS = 24 * 3_600_000;
@@ -31,7 +31,7 @@ describe('Today', () => {
     await screen.findByText('Couldn’t load your plan');
 
     isPlanFailing = false;
-    await tap('Try again');
+    await tapControl('Try again');
 
     expect(await screen.findByText(store.name)).toBeOnTheScreen();
   });
@@ -87,7 +87,7 @@ describe('Today', () => {
     await assignVisit(context, { store: { name: 'Alba Portales' } });
     await renderSignedInApp(context.promoter);
 
-    await tap('Open next visit');
+    await tapControl('Open next visit');
 
     expect(await screen.findByRole('heading', { name: 'Alba Portales' })).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import {
   renderSignedInApp,
   restartApp,
   setConditions,
-  tap,
+  tapControl,
   waitUntilSynced,
 } from '../../../test/render-app';
 import { api, assignVisit, createPlannedVisit, getPlan } from '../../../test/server';
@@ -20,14 +20,14 @@ async function renderStorePicker(conditions) {
   const farStore = { name: 'Alba', ...offsetCoordinates(STORE_COORDINATES, 3000, 0) };
   await assignVisit(context, { store: farStore, visit });
   const app = await renderSignedInApp(context.promoter, '/', createDevice(conditions));
-  await tap('Add unplanned visit');
+  await tapControl('Add unplanned visit');
   return { ...context, ...app };
 }
 
 async function addVisitAndCheckIn() {
-  await tap(/^Súper Nopal/, 'radio');
-  await tap('Add visit for today');
-  await tap('Check in');
+  await tapControl(/^Súper Nopal/, 'radio');
+  await tapControl('Add visit for today');
+  await tapControl('Check in');
   await screen.findByText('Tasks');
 }
 
@@ -67,7 +67,7 @@ describe('Unplanned visit', () => {
     await renderStorePicker();
     await addVisitAndCheckIn();
 
-    await tap('Back');
+    await tapControl('Back');
 
     expect(await screen.findByText('Plus 1 unplanned visit')).toBeOnTheScreen();
     expect(screen.getByText('0 of 0 visited')).toBeOnTheScreen();

@@ -2,14 +2,14 @@ import { STORE_COORDINATES } from '@field-visit/domain/test';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createDevice } from '../../../test/create-device';
 import { renderPlannedVisit } from '../../../test/pages/visit-page';
-import { renderSignedInApp, setConditions, tap, typeInto } from '../../../test/render-app';
+import { renderSignedInApp, setConditions, tapControl, typeInto } from '../../../test/render-app';
 import { api, createPlannedVisit, getReview } from '../../../test/server';
 
 async function reportStoreClosed(note = '') {
-  await tap('Can’t visit');
-  await tap('Store is closed', 'radio');
+  await tapControl('Can’t visit');
+  await tapControl('Store is closed', 'radio');
   await typeInto('Note (optional)', note);
-  await tap('Send reason');
+  await tapControl('Send reason');
   await screen.findByText('Not visited');
 }
 
@@ -37,20 +37,20 @@ describe('Can’t visit', () => {
 
   it('asks for a reason', async () => {
     await renderPlannedVisit();
-    await tap('Can’t visit');
+    await tapControl('Can’t visit');
 
-    await tap('Send reason');
+    await tapControl('Send reason');
 
     expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
   });
 
   it('keeps the typed note when the sheet is dismissed', async () => {
     await renderPlannedVisit();
-    await tap('Can’t visit');
+    await tapControl('Can’t visit');
     await typeInto('Note (optional)', 'Back at 14:00');
-    await tap('Dismiss');
+    await tapControl('Dismiss');
 
-    await tap('Can’t visit');
+    await tapControl('Can’t visit');
 
     expect(await screen.findByDisplayValue('Back at 14:00')).toBeOnTheScreen();
   });
@@ -59,7 +59,7 @@ describe('Can’t visit', () => {
     await renderPlannedVisit();
     await reportStoreClosed();
 
-    await tap('Check in');
+    await tapControl('Check in');
 
     expect(await screen.findByText('In progress')).toBeOnTheScreen();
     expect(screen.queryByText('Not visited')).toBeNull();
@@ -71,7 +71,7 @@ describe('Directions', () => {
     const openDirections = jest.fn().mockResolvedValue();
     await renderVisitWithServices({ openDirections });
 
-    await tap('Directions');
+    await tapControl('Directions');
 
     expect(openDirections).toHaveBeenCalledWith(STORE_COORDINATES);
   });
@@ -79,7 +79,7 @@ describe('Directions', () => {
   it('gives the coordinates when there is no maps app', async () => {
     await renderVisitWithServices({ openDirections: () => Promise.reject(new Error('No app')) });
 
-    await tap('Directions');
+    await tapControl('Directions');
 
     expect(await screen.findByText(/coordinates are 19.39412, -99.15571/)).toBeOnTheScreen();
   });

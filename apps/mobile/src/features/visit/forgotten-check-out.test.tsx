@@ -1,7 +1,7 @@
 import { addCalendarDays, toCalendarDate } from '@field-visit/domain';
 import { buildAttendance, buildSample } from '@field-visit/domain/test';
 import { screen } from '@testing-library/react-native';
-import { renderSignedInApp, tap, waitUntilSynced } from '../../../test/render-app';
+import { renderSignedInApp, tapControl, waitUntilSynced } from '../../../test/render-app';
 import { api, createPlannedVisit, getReview } from '../../../test/server';
 
 const planDate = addCalendarDays(toCalendarDate(new Date()), -1);
@@ -17,7 +17,7 @@ async function renderForgottenVisit(visitFields = { requiredTemplateIds: [] }) {
     { table: 'permanence_samples', record: buildSample({ visitId: visit.id, at: lastSampleAt }) },
   ]);
   await renderSignedInApp(promoter, `/visits/${visit.id}`);
-  await tap('Check out');
+  await tapControl('Check out');
   return context;
 }
 
@@ -25,7 +25,7 @@ describe('Forgotten check-out', () => {
   it('stores a flagged check-out at the last activity', async () => {
     const { supervisor, visit } = await renderForgottenVisit();
 
-    await tap('Check out at 11:20');
+    await tapControl('Check out at 11:20');
     await screen.findByLabelText('Time on site, 20 min');
     await waitUntilSynced();
 
@@ -38,7 +38,7 @@ describe('Forgotten check-out', () => {
   it('checks out now for a visit that ran past midnight', async () => {
     const { supervisor, visit } = await renderForgottenVisit();
 
-    await tap('Check out now');
+    await tapControl('Check out now');
     await screen.findByText('Done');
     await waitUntilSynced();
 
@@ -48,8 +48,8 @@ describe('Forgotten check-out', () => {
   it('asks about pending surveys first', async () => {
     await renderForgottenVisit({});
 
-    await tap('Check out with pending');
-    await tap('Check out at 11:20');
+    await tapControl('Check out with pending');
+    await tapControl('Check out at 11:20');
 
     expect(await screen.findByText('Incomplete')).toBeOnTheScreen();
   });

@@ -2,7 +2,12 @@ import { addCalendarDays, toCalendarDate } from '@field-visit/domain';
 import { buildAttendance } from '@field-visit/domain/test';
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderOpenVisit, renderPlannedVisit } from '../../../test/pages/visit-page';
-import { renderSignedInApp, restartApp, tap, waitUntilSynced } from '../../../test/render-app';
+import {
+  renderSignedInApp,
+  restartApp,
+  tapControl,
+  waitUntilSynced,
+} from '../../../test/render-app';
 import { api, assignVisit, createPlannedVisit, getReview } from '../../../test/server';
 
 describe('Visit detail', () => {
@@ -23,7 +28,7 @@ describe('Visit detail', () => {
     const { visit: secondVisit } = await assignVisit(context);
     await renderSignedInApp(context.promoter, `/visits/${secondVisit.id}`);
 
-    await tap('Check in');
+    await tapControl('Check in');
 
     expect(
       await screen.findByText('Check out of Alba Roma Norte before you check in here.'),
@@ -33,8 +38,8 @@ describe('Visit detail', () => {
   it('asks before checking out with a required survey pending', async () => {
     await renderOpenVisit();
 
-    await tap('Check out');
-    await tap('Check out with pending');
+    await tapControl('Check out');
+    await tapControl('Check out with pending');
 
     expect(await screen.findByText('Incomplete')).toBeOnTheScreen();
   });
@@ -45,8 +50,8 @@ describe('Visit detail', () => {
       visit: { requiredTemplateIds: [] },
     });
 
-    await tap('Check out');
-    await tap('Check out without location');
+    await tapControl('Check out');
+    await tapControl('Check out without location');
     await screen.findByText('Re-enter visit');
     await waitUntilSynced();
 
@@ -57,7 +62,7 @@ describe('Visit detail', () => {
     const { device } = await renderPlannedVisit();
     device.services.storage.setMany = () => Promise.reject(new Error('The disk is full'));
 
-    await tap('Check in');
+    await tapControl('Check in');
 
     expect(await screen.findByText('This wasn’t saved')).toBeOnTheScreen();
     expect(screen.getByText('Planned')).toBeOnTheScreen();
@@ -65,7 +70,7 @@ describe('Visit detail', () => {
 
   it('takes another permanence sample once ten minutes have passed', async () => {
     const { device, promoter, visit } = await renderPlannedVisit();
-    await tap('Check in');
+    await tapControl('Check in');
     await waitUntilSynced();
 
     device.advanceClock(10 * 60_000);
