@@ -5,8 +5,8 @@ import { NativeMapView } from './map';
 const mockAnimateToRegion = jest.fn();
 
 jest.mock('react-native-maps', () => {
-  const { useImperativeHandle } = require('react');
-  const { View } = require('react-native');
+  const { useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
   function MapView({ ref, ...props }) {
     useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
     return <View testID="native-map" {...props} />;
