@@ -1,5 +1,5 @@
-import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
+import Papa from 'papaparse';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { buildEntry, ENTRY_CASES } from '../../test/access/entry-cases';
 import { applyMutations, buildMutationsArbitrary } from '../../test/access/mutations';
@@ -104,7 +104,7 @@ describe('an import file with mutated cells causes no 5xx', () => {
     const response = await postImportFile(
       scenario.supervisor,
       kind,
-      `${header}\n${stringify(rows)}`,
+      `${header}\n${Papa.unparse(rows)}`,
     );
 
     expect(SERVER_ERROR_CODES).not.toContain(await readOutcome(response));
