@@ -33,8 +33,9 @@ function renderCamera({ device = { hasFlash: true }, ...overrides } = {}) {
     onError: jest.fn(),
     ...overrides,
   };
-  render(<NativeCameraView {...props} />);
-  return { ...props, photoOutput, videoOutput };
+  const controller = { setTorchMode: jest.fn(async () => undefined) };
+  render(<NativeCameraView {...props} />, { createNodeMock: () => ({ controller }) });
+  return { ...props, photoOutput, videoOutput, controller };
 }
 
 afterEach(() => {
@@ -62,11 +63,16 @@ describe.each([
 });
 
 describe('NativeCameraView', () => {
-  it('captures a JPEG and returns its path as a URI', async () => {
+  it('captures photos as JPEG', () => {
+    renderCamera();
+
+    expect(usePhotoOutput.mock.lastCall[0].containerFormat).toBe('jpeg');
+  });
+
+  it("returns a photo's path as a URI", async () => {
     const { ref } = renderCamera();
 
     expect(await ref.current.capturePhoto({ isFlashOn: false })).toBe('file:///cache/1.jpg');
-    expect(usePhotoOutput.mock.lastCall[0].containerFormat).toBe('jpeg');
   });
 
   it.each([
@@ -100,9 +106,45 @@ describe('NativeCameraView', () => {
   it('is ready once the session is configured', () => {
     const { onReady } = renderCamera();
 
-    screen.root.props.onConfigured();
+    act(() => screen.root.props.onConfigured());
 
     expect(onReady).toHaveBeenCalledWith({ hasFlash: true });
+  });
+
+  it('reports no flash for video on a camera whose flash cannot stay on', () => {
+    const device = { hasFlash: true, hasTorch: false };
+    const { onReady } = renderCamera({ device, mode: 'video' });
+
+    act(() => screen.root.props.onConfigured());
+
+    expect(onReady).toHaveBeenCalledWith({ hasFlash: false });
+  });
+
+  it.each([
+    [true, 'on'],
+    [false, 'off'],
+  ])('with isTorchOn %s, sets the torch %s', (isTorchOn, torchMode) => {
+    const { controller } = renderCamera({ mode: 'video', isTorchOn });
+
+    expect(controller.setTorchMode).toHaveBeenLastCalledWith(torchMode);
+  });
+
+  it.each(['onStarted', 'onConfigured'])('turns the torch on again after %s', (eventName) => {
+    const { controller } = renderCamera({ mode: 'video', isTorchOn: true });
+    controller.setTorchMode.mockClear();
+
+    act(() => screen.root.props[eventName]());
+
+    expect(controller.setTorchMode).toHaveBeenCalledWith('on');
+  });
+
+  it('reports no error when the torch cannot be set', async () => {
+    const { controller, onError } = renderCamera({ mode: 'video', isTorchOn: true });
+    controller.setTorchMode.mockRejectedValue(new Error('Camera is not active.'));
+
+    await act(async () => screen.root.props.onStarted());
+
+    expect(onError).not.toHaveBeenCalled();
   });
 
   it('reports an error when no camera is listed within 5 seconds', () => {

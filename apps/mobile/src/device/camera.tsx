@@ -1,4 +1,4 @@
-import { useImperativeHandle } from 'react';
+import { useEffect, useImperativeHandle, useReducer, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera,
@@ -6,6 +6,7 @@ import {
   usePhotoOutput,
   useVideoOutput,
   VisionCamera,
+  type CameraRef,
 } from 'react-native-vision-camera';
 import type { CameraService, CameraViewProps } from '@/services/camera';
 import { useRequiredCameraDevice } from './use-required-camera-device';
@@ -22,12 +23,27 @@ export const deviceCamera: CameraService = {
     VisionCamera.requestMicrophonePermission(),
 };
 
+/**
+ * The library's `torchMode` prop is applied before the camera has opened, which Android rejects
+ * through `onError`, and is not applied again after a restart, which turns the torch off.
+ */
+function useTorch(isTorchOn: boolean) {
+  const cameraRef = useRef<CameraRef>(null);
+  const [sessionRevision, reapplyTorch] = useReducer((revision: number) => revision + 1, 0);
+  useEffect(() => {
+    // This rejects while the camera is closed, or if it has no torch. Capture works regardless.
+    cameraRef.current?.controller?.setTorchMode(isTorchOn ? 'on' : 'off').catch(() => undefined);
+  }, [isTorchOn, sessionRevision]);
+  return { cameraRef, reapplyTorch };
+}
+
 export function NativeCameraView({
   ref,
   isActive,
   facing,
   mode,
   isAudioEnabled,
+  isTorchOn = false,
   onReady,
   onError,
 }: CameraViewProps) {
@@ -43,7 +59,8 @@ export function NativeCameraView({
     targetBitRate: VIDEO_BITS_PER_SECOND,
     enableAudio: isAudioEnabled,
   });
-  const hasFlash = device?.hasFlash ?? false;
+  const hasFlash = (mode === 'photo' ? device?.hasFlash : device?.hasTorch) ?? false;
+  const { cameraRef, reapplyTorch } = useTorch(isTorchOn);
 
   useImperativeHandle(ref, () => ({
     async capturePhoto({ isFlashOn }) {
@@ -57,13 +74,18 @@ export function NativeCameraView({
   if (!device) return null;
   return (
     <Camera
+      ref={cameraRef}
       style={StyleSheet.absoluteFill}
       device={device}
       outputs={[mode === 'photo' ? photoOutput : videoOutput]}
       isActive={isActive}
       enableNativeZoomGesture
       enableNativeTapToFocusGesture
-      onConfigured={() => onReady({ hasFlash })}
+      onConfigured={() => {
+        reapplyTorch();
+        onReady({ hasFlash });
+      }}
+      onStarted={reapplyTorch}
       onError={onError}
     />
   );

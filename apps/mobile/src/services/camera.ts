@@ -38,7 +38,9 @@ export interface CameraViewProps {
   mode: MediaKind;
   /** Requires the microphone permission. */
   isAudioEnabled: boolean;
-  /** Called again after each change of `mode`. */
+  /** Keeps the light on continuously, as a video needs. */
+  isTorchOn?: boolean;
+  /** Called again after each change of `mode`. For video, `hasFlash` refers to the torch. */
   onReady: (capabilities: { hasFlash: boolean }) => void;
   onError: (error: Error) => void;
 }
