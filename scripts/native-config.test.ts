@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { beforeAll, describe, expect, it } from 'vitest';
 
@@ -53,21 +54,36 @@ describe('the Android manifest', () => {
   it('disables backups', () => {
     expect(androidManifest.application[0].$['android:allowBackup']).toBe('false');
   });
+
+  it('has the rules that keep the local store out of a transfer to a new phone', () => {
+    expect(androidManifest.application[0].$['android:dataExtractionRules']).toBe(
+      '@xml/secure_store_data_extraction_rules',
+    );
+  });
 });
 
 describe('the iOS Info.plist', () => {
-  it('explains exactly the permissions that the app uses', () => {
-    // The development client adds the local network description, for its own builds.
-    const keys = Object.keys(infoPlist).filter((key) =>
-      /(?<!LocalNetwork)UsageDescription$/.test(key),
-    );
+  // The development client adds the local network description, for its own builds.
+  const listUsageKeys = (entries) =>
+    Object.keys(entries)
+      .filter((key) => /(?<!LocalNetwork)UsageDescription$/.test(key))
+      .sort();
 
-    expect(keys.sort()).toEqual([
+  it('explains exactly the permissions that the app and its libraries refer to', () => {
+    expect(listUsageKeys(infoPlist)).toEqual([
       'NSCameraUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       'NSMicrophoneUsageDescription',
+      'NSMotionUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
+  });
+
+  it.each(['es', 'pt'])('has every permission prompt in %s', async (language) => {
+    const { ios } = JSON.parse(await readFile(`apps/mobile/locales/${language}.json`, 'utf8'));
+
+    expect(listUsageKeys(ios)).toEqual(listUsageKeys(infoPlist));
   });
 
   it('permits the background task that sends the outbox', () => {

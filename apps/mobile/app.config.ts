@@ -23,6 +23,9 @@ const config: ExpoConfig = {
       NSCameraUsageDescription: 'Field Visit uses the camera to capture evidence of your visits.',
       NSMicrophoneUsageDescription:
         'Field Visit uses the microphone to record sound in your videos.',
+      // Without it, "Save to Photos" on a web survey's image crashes the app.
+      NSPhotoLibraryAddUsageDescription:
+        'Field Visit lets you save an image from a web survey to your library.',
       NSPhotoLibraryUsageDescription:
         'Field Visit lets you attach a photo from your library to a web survey.',
     },
@@ -53,10 +56,13 @@ const config: ExpoConfig = {
           'Field Visit uses your location to confirm that you are at the store during a visit.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion, and App Store Connect rejects a build without this text.
+        motionUsagePermission: 'Field Visit does not read your motion or fitness activity.',
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    // From Android 12, `allowBackup` may not stop a transfer to a new phone. This plugin's backup
+    // rules include shared preferences only, which leaves out the local store and the media.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
     // On Android, the list would strip the libraries' regional resources, such as `pt-rBR`.
     ['expo-localization', { supportedLocales: { ios: ['en', 'es', 'pt'] } }],
     'expo-background-task',
