@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { ThemeProvider } from '@/ui/theme';
 import { NativeMapView } from './map';
 
 const mockAnimateToRegion = jest.fn();
@@ -66,4 +67,18 @@ it('does not report its own animation', () => {
   fireEvent(map, 'regionChangeComplete', PANNED_REGION);
 
   expect(onRegionChange).not.toHaveBeenCalled();
+});
+
+it('creates the native map again when the color scheme changes', () => {
+  const buildMap = (scheme) => (
+    <ThemeProvider scheme={scheme}>
+      <ControlledMap />
+    </ThemeProvider>
+  );
+  render(buildMap('light'));
+  const lightMap = screen.getByTestId('native-map');
+
+  screen.rerender(buildMap('dark'));
+
+  expect(screen.getByTestId('native-map') === lightMap).toBe(false);
 });

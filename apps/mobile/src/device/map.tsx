@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, Polyline, type LatLng, type Region } from 'react-native-maps';
 import type { MapMarker, MapRegion, MapViewProps } from '@/services/map';
-import { useTheme } from '@/ui/theme';
+import { useTheme, type ColorScheme } from '@/ui/theme';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const DASH_PATTERN = [5, 4];
@@ -24,10 +24,10 @@ function toNativeRegion({ center, spanM }: MapRegion): Region {
 
 function toMapRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): MapRegion {
   const center = { lat: latitude, lng: longitude };
-  const oneMetre = toNativeRegion({ center, spanM: 1 });
-  const heightM = latitudeDelta / oneMetre.latitudeDelta;
+  const oneMeter = toNativeRegion({ center, spanM: 1 });
+  const heightM = latitudeDelta / oneMeter.latitudeDelta;
   // The longitude delta is negative when the map spans the antimeridian.
-  const widthM = Math.abs(longitudeDelta) / oneMetre.longitudeDelta;
+  const widthM = Math.abs(longitudeDelta) / oneMeter.longitudeDelta;
   return { center, spanM: Math.min(heightM, widthM) };
 }
 
@@ -45,8 +45,15 @@ function DrawnMarker({ coordinates, content }: Omit<MapMarker, 'key'>) {
   );
 }
 
-export function NativeMapView({ region, circle, lines, markers, onRegionChange }: MapViewProps) {
+export function NativeMapView(props: MapViewProps) {
   const { scheme } = useTheme();
+  // Android reads `userInterfaceStyle` only when it creates the map, and draws each marker once.
+  return <ThemedMap key={scheme} scheme={scheme} {...props} />;
+}
+
+type ThemedMapProps = MapViewProps & { scheme: ColorScheme };
+
+function ThemedMap({ scheme, region, circle, lines, markers, onRegionChange }: ThemedMapProps) {
   const mapRef = useRef<MapView>(null);
   // `isGesture` is reported by Google Maps only, and `onPanDrag` misses a zoom.
   const isTouchedRef = useRef(false);
@@ -110,7 +117,7 @@ export function NativeMapView({ region, circle, lines, markers, onRegionChange }
         />
       ))}
       {markers.map(({ key, ...marker }) => (
-        <DrawnMarker key={`${scheme} ${key}`} {...marker} />
+        <DrawnMarker key={key} {...marker} />
       ))}
     </MapView>
   );

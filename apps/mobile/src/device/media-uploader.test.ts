@@ -1,4 +1,5 @@
 import { File } from 'expo-file-system';
+import { AppState } from 'react-native';
 import { deviceMediaUploader } from './media-uploader';
 
 jest.mock('expo-file-system', () => ({ File: jest.fn(), UploadType: { MULTIPART: 'multipart' } }));
@@ -32,11 +33,24 @@ describe('deviceMediaUploader', () => {
       mimeType: 'video/mp4',
       headers: UPLOAD.headers,
       signal: UPLOAD.signal,
+      sessionType: expect.any(String),
       onProgress: expect.any(Function),
     });
   });
 
-  it('resolves with the status and body of a refusal', async () => {
+  it.each([
+    ['active', 'background'],
+    ['background', 'foreground'],
+  ])('in the app state %s, uses a %s session', async (appState, expectedSessionType) => {
+    AppState.currentState = appState;
+    const upload = mockUpload();
+
+    await deviceMediaUploader.uploadFile(UPLOAD);
+
+    expect(upload.mock.lastCall[1].sessionType).toBe(expectedSessionType);
+  });
+
+  it('resolves with the status and body of a 4xx response', async () => {
     mockUpload(async () => ({ status: 409, body: '{}' }));
 
     expect(await deviceMediaUploader.uploadFile(UPLOAD)).toEqual({ status: 409, body: '{}' });

@@ -1,9 +1,15 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createNetworkMonitor } from './network';
 
 jest.mock('@react-native-community/netinfo', () => ({
   __esModule: true,
-  default: { configure: jest.fn(), fetch: jest.fn(), addEventListener: jest.fn() },
+  default: {
+    configure: jest.fn(),
+    fetch: jest.fn(),
+    refresh: jest.fn(async () => ({})),
+    addEventListener: jest.fn(),
+  },
   NetInfoStateType: { wifi: 'wifi' },
 }));
 
@@ -25,6 +31,18 @@ describe('createNetworkMonitor', () => {
     NetInfo.fetch.mockResolvedValue({ type, isConnected });
 
     expect(await createNetworkMonitor(API_URL).getStatus()).toEqual(expectedStatus);
+  });
+
+  it.each([
+    ['active', 1],
+    ['background', 0],
+  ])('when the app state becomes %s, refreshes the status %i times', (appState, refreshCount) => {
+    createNetworkMonitor(API_URL);
+    NetInfo.refresh.mockClear();
+
+    AppState.addEventListener.mock.lastCall[1](appState);
+
+    expect(NetInfo.refresh).toHaveBeenCalledTimes(refreshCount);
   });
 
   it('reports changes to a listener', () => {

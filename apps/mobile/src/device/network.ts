@@ -1,4 +1,5 @@
 import NetInfo, { NetInfoStateType, type NetInfoState } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import type { NetworkMonitor, NetworkStatus } from '@/services/network';
 
 /** An unknown state counts as connected, so that requests are tried, and never as Wi-Fi. */
@@ -11,6 +12,10 @@ export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: (response) => Promise.resolve(response.status === 200),
+  });
+  // iOS reports no change while the app is in the background, so the cached state can be stale.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') NetInfo.refresh().catch(console.warn);
   });
   return {
     getStatus: async () => toNetworkStatus(await NetInfo.fetch()),

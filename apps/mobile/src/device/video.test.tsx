@@ -23,23 +23,40 @@ function createPlayer() {
 }
 
 describe('deviceVideos.loadPoster', () => {
-  it('decodes the first frame once the source has loaded', async () => {
+  it('decodes no frame while the source is loading', async () => {
+    const player = createPlayer();
+    void deviceVideos.loadPoster(SOURCE);
+
+    await act(async () => player.emitStatus('loading'));
+
+    expect(player.generateThumbnailsAsync).not.toHaveBeenCalled();
+  });
+
+  it('resolves to the first frame once the source has loaded', async () => {
     const player = createPlayer();
     const poster = deviceVideos.loadPoster(SOURCE);
-    expect(player.generateThumbnailsAsync).not.toHaveBeenCalled();
 
     player.emitStatus('readyToPlay');
 
     expect(await poster).toBe('first frame');
   });
 
-  it('rejects and releases the player when the source does not load', async () => {
+  it('rejects when the source does not load', async () => {
     const player = createPlayer();
     const poster = deviceVideos.loadPoster(SOURCE);
 
     player.emitStatus('error');
 
     await expect(poster).rejects.toThrow('The video did not load');
+  });
+
+  it.each(['readyToPlay', 'error'])('releases the player after the status %s', async (status) => {
+    const player = createPlayer();
+    const poster = deviceVideos.loadPoster(SOURCE);
+
+    player.emitStatus(status);
+    await Promise.allSettled([poster]);
+
     expect(player.release).toHaveBeenCalledTimes(1);
   });
 });

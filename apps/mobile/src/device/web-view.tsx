@@ -17,7 +17,7 @@ export function NativeWebView({
   onNavigationBlocked,
 }: WebViewProps) {
   function shouldStartLoad(request: ShouldStartLoadRequest): boolean {
-    // Android may omit `isTopFrame`, whatever its type says.
+    // Android omits `isTopFrame`, whatever its type says, and does not ask about HTTP(S) frames.
     if (request.isTopFrame === false) return /^(https?|about|blob|data):/.test(request.url);
     const isAllowed = isSameOrigin(request.url, url);
     if (!isAllowed) onNavigationBlocked();
