@@ -3,7 +3,7 @@ import { NOT_ON_SHELF, type Answers, type Question } from './entities';
 import { MAX_NUMERIC_ANSWER, MAX_TEXT_ANSWER_LENGTH } from './limits';
 import type { NumberProblem } from './numbers';
 import { findAnswer, getFieldKey, listVisibleQuestions } from './questions';
-import { isStorableText, UUID_PATTERN } from './schemas/fields';
+import { isPlainObject, isStorableText, UUID_PATTERN } from './schemas/formats';
 
 export type AnswerProblem =
   | NumberProblem
@@ -85,10 +85,6 @@ function findAnswerProblem(
     if (!ValidationError.isError(error)) throw error;
     return error.message as AnswerProblem;
   }
-}
-
-function isPlainObject(value: unknown): value is Answers {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
 type FieldProblemEntry = [fieldKey: string, problem: AnswerProblem];

@@ -27,6 +27,7 @@ export * from './reports';
 export * from './responses';
 export * from './schemas/captures';
 export * from './schemas/fields';
+export * from './schemas/formats';
 export * from './schemas/import';
 export * from './schemas/missed-visit';
 export * from './schemas/product';

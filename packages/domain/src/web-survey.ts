@@ -1,6 +1,6 @@
 import type { Answers } from './entities';
 import { MAX_WEB_SURVEY_MESSAGE_LENGTH } from './limits';
-import { answersSchema } from './schemas/captures';
+import { ANSWERS_FORMAT } from './schemas/formats';
 
 const COMPLETION_TYPE = 'survey_completed';
 
@@ -28,7 +28,7 @@ export function isSameOrigin(firstUrl: string, secondUrl: string): boolean {
 }
 
 function isAnswers(value: unknown): value is Answers {
-  return answersSchema.isValidSync(value, { strict: true });
+  return ANSWERS_FORMAT.isValid(value);
 }
 
 function parseMessage(data: string): { type?: unknown; answers?: unknown } | null {

@@ -2,8 +2,7 @@ import { ApiError, type UserRole } from '@field-visit/domain';
 import type { FastifyContextConfig, FastifyInstance, FastifyRequest } from 'fastify';
 import { createBatcher } from '../database/batcher';
 import type { Database } from '../database/connection';
-import { anyOf } from '../database/expressions';
-import { PREPARED } from '../database/prepared-statements';
+import { anyOfParameter, prepareQuery } from '../database/prepared-statements';
 
 export interface AccessTokenClaims {
   sub: string;
@@ -41,27 +40,31 @@ function verifyAccessToken(jwt: FastifyInstance['jwt'], accessToken: string): Ac
   }
 }
 
-/** One row per live session among `claimsList`, and one with no session for each other user. */
-function listUserSessions(database: Database, claimsList: AccessTokenClaims[]) {
-  const sessionIds = claimsList.map(({ sid }) => sid);
-  return database
-    .selectFrom('users')
-    .leftJoin('sessions', (join) =>
-      join.onRef('sessions.userId', '=', 'users.id').on('sessions.id', '=', anyOf(sessionIds)),
-    )
-    .select(['users.id', 'role', 'active', 'mustChangePassword', 'sessions.id as sessionId'])
-    .where('users.id', '=', anyOf(claimsList.map(({ sub }) => sub)))
-    .modifyEnd(PREPARED)
-    .execute();
+/** Loads one row per live session among the claims, and one with no session for each other user. */
+function createSessionLoader(database: Database) {
+  const listUserSessions = prepareQuery(
+    database,
+    database
+      .selectFrom('users')
+      .leftJoin('sessions', (join) =>
+        join.onRef('sessions.userId', '=', 'users.id').on('sessions.id', '=', anyOfParameter(1)),
+      )
+      .select(['users.id', 'role', 'active', 'mustChangePassword', 'sessions.id as sessionId'])
+      .where('users.id', '=', anyOfParameter(2)),
+  );
+  return createBatcher((claimsList: AccessTokenClaims[]) =>
+    listUserSessions(
+      claimsList.map(({ sid }) => sid),
+      claimsList.map(({ sub }) => sub),
+    ),
+  );
 }
 
 export type Authenticator = ReturnType<typeof createAuthenticator>;
 
 /** The token only identifies the session. Role and `active` are read from the database. */
 export function createAuthenticator(database: Database, jwt: FastifyInstance['jwt']) {
-  const loadUserSessions = createBatcher((claimsList: AccessTokenClaims[]) =>
-    listUserSessions(database, claimsList),
-  );
+  const loadUserSessions = createSessionLoader(database);
 
   return async function requireActor(
     accessToken: string,

@@ -1,14 +1,35 @@
 import { createHash } from 'node:crypto';
-import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import {
+  sql,
+  type Compilable,
+  type Expression,
+  type Kysely,
+  type PostgresPool,
+  type PostgresPoolClient,
+} from 'kysely';
 import type pg from 'pg';
-
-export const PREPARED_MARKER = '/* prepared */';
+import type { Tables } from './tables';
 
 /**
- * Add it to a frequent query, with `modifyEnd`, and each connection plans that query once.
- * The query's text must not vary with its input, since every distinct text stays in memory.
+ * Each connection plans a statement that ends with this marker once. The statement's text must not
+ * vary with its input, since every distinct text stays in memory.
  */
-export const PREPARED = sql.raw(PREPARED_MARKER);
+export const PREPARED_MARKER = '/* prepared */';
+
+/** `anyOf` for the array that a prepared query receives as its parameter number `position`. */
+export function anyOfParameter(position: number): Expression<string> {
+  return sql.raw<string>(`ANY($${position}::uuid[])`);
+}
+
+/** Builds and plans a frequent query once. `query` takes its values through `anyOfParameter`. */
+export function prepareQuery<Row>(database: Kysely<Tables>, query: Compilable<Row>) {
+  const compiledQuery = query.compile();
+  const text = `${compiledQuery.sql} ${PREPARED_MARKER}`;
+  return async (...parameters: string[][]): Promise<Row[]> => {
+    const { rows } = await database.executeQuery<Row>({ ...compiledQuery, sql: text, parameters });
+    return rows;
+  };
+}
 
 /** Kysely sends only unnamed statements, which PostgreSQL parses and plans on every call. */
 export function enablePreparedStatements(pool: pg.Pool): PostgresPool {

@@ -1,9 +1,10 @@
-import { addCalendarDays, parseInput, syncRequestSchema } from '@field-visit/domain';
+import { addCalendarDays } from '@field-visit/domain';
 import { buildQuestion, buildResponse, buildTemplate } from '@field-visit/domain/test';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { createPlannedVisit, sendRecord } from '../../test/factories';
 import { buildMediaFields, createJpeg } from '../../test/media';
 import { setUpTestServer } from '../../test/set-up-test-server';
+import { parseSyncRequest } from '../features/sync/request';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -96,7 +97,7 @@ describe('an oversized array', () => {
     const entries = Array(501).fill(new Proxy({}, { get: readProperty }));
     const body = { sentAt: new Date().toISOString(), entries };
 
-    expect(() => parseInput(syncRequestSchema, body)).toThrow('at most 500 items');
+    expect(() => parseSyncRequest(body)).toThrow('at most 500 items');
     expect(readProperty).not.toHaveBeenCalled();
   });
 });

@@ -1,22 +1,16 @@
-import { mixed } from 'yup';
-import { SYNC_OPERATIONS } from '../api';
 import { countDaysBetween } from '../calendar';
 import {
   MAX_DATE_RANGE_DAYS,
   MAX_NAME_LENGTH,
   MAX_PASSWORD_LENGTH,
-  MAX_SYNC_ENTRY_COUNT,
   MIN_PASSWORD_LENGTH,
 } from '../limits';
 import {
-  buildArraySchema,
   buildEnumSchema,
-  buildIntegerSchema,
   buildObjectSchema,
   buildRequiredTextSchema,
   buildTextSchema,
   calendarDateSchema,
-  timestampSchema,
   uuidSchema,
 } from './fields';
 
@@ -64,20 +58,3 @@ export const dateRangeSchema = buildObjectSchema({
 });
 
 export const planQuerySchema = dateRangeSchema.shape({ delta: buildEnumSchema(['true']) });
-
-/** The envelope only. Each record is validated by its table, so that it fails alone. */
-export const syncRequestSchema = buildObjectSchema({
-  sentAt: timestampSchema.required(),
-  deviceId: buildTextSchema(MAX_NAME_LENGTH).nullable(),
-  entries: buildArraySchema(
-    buildObjectSchema({
-      id: buildTextSchema(MAX_NAME_LENGTH).required(),
-      table: buildTextSchema(MAX_NAME_LENGTH).required(),
-      op: buildEnumSchema(SYNC_OPERATIONS).required(),
-      record: mixed().required(),
-      sequenceNumber: buildIntegerSchema(0, Number.MAX_SAFE_INTEGER).nullable(),
-      baseUpdatedAt: timestampSchema.nullable(),
-    }),
-    MAX_SYNC_ENTRY_COUNT,
-  ).required(),
-});

@@ -11,15 +11,27 @@ function describeValue(value: unknown): string {
   return String(value);
 }
 
-function toApiError(error: ValidationError): ApiError {
-  const field = error.path || 'body';
-  if (REQUIRED_RULES.has(error.type ?? '')) {
-    return new ApiError('invalid_request', `${field} is required`, { field });
-  }
+export function buildMissingFieldError(field: string): ApiError {
+  return new ApiError('invalid_request', `${field} is required`, { field });
+}
+
+interface InvalidField {
+  field: string;
+  message: string;
+  value: unknown;
+  limit: unknown;
+}
+
+export function buildInvalidFieldError({ field, message, value, limit }: InvalidField): ApiError {
   const isSecret = /password|token/i.test(field);
-  const suffix = isSecret ? '' : `, received ${describeValue(error.params?.value)}`;
-  const details = { field, limit: error.params?.limit };
-  return new ApiError('invalid_request', `${field} ${error.message}${suffix}`, details);
+  const suffix = isSecret ? '' : `, received ${describeValue(value)}`;
+  return new ApiError('invalid_request', `${field} ${message}${suffix}`, { field, limit });
+}
+
+function toApiError({ path, type = '', message, params }: ValidationError): ApiError {
+  const field = path || 'body';
+  if (REQUIRED_RULES.has(type)) return buildMissingFieldError(field);
+  return buildInvalidFieldError({ field, message, value: params?.value, limit: params?.limit });
 }
 
 /** Returns `value` unchanged if it matches `schema`; otherwise throws an error naming the field. */

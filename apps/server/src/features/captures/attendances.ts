@@ -1,12 +1,29 @@
 import {
-  attendanceSchema,
+  ATTENDANCE_TYPES,
+  buildMissingFieldError,
   checkGeofence,
   isClockOffsetExcessive,
+  MAX_INT32,
   type Attendance,
 } from '@field-visit/domain';
-import type { InferType } from 'yup';
+import type * as z from 'zod';
+import {
+  booleanField,
+  buildEnumField,
+  buildIntegerField,
+  buildNumberField,
+  buildObjectField,
+  latitudeField,
+  longitudeField,
+  parseSyncInput,
+  timestampField,
+  uuidField,
+} from '../../http/sync-fields';
 import { normalizeTimestamp, requireReplay, type CaptureTable } from './capture-table';
 
+const MAX_ACCURACY_M = 100_000;
+const MAX_UTC_OFFSET_MINUTES = 18 * 60;
+const FIX_FIELDS = ['lat', 'lng', 'accuracyM'] as const;
 const CLIENT_FIELDS = [
   'type',
   'sequenceNumber',
@@ -19,9 +36,39 @@ const CLIENT_FIELDS = [
   'isBackdated',
 ] as const;
 
-export const attendanceTable: CaptureTable<Attendance, InferType<typeof attendanceSchema>> = {
+const attendanceSchema = buildObjectField({
+  id: uuidField,
+  visitId: uuidField,
+  type: buildEnumField(ATTENDANCE_TYPES),
+  sequenceNumber: buildIntegerField(0, MAX_INT32).nullish(),
+  at: timestampField,
+  utcOffsetMinutes: buildIntegerField(-MAX_UTC_OFFSET_MINUTES, MAX_UTC_OFFSET_MINUTES).nullish(),
+  lat: latitudeField.nullish(),
+  lng: longitudeField.nullish(),
+  accuracyM: buildNumberField(0, MAX_ACCURACY_M).nullish(),
+  isMockLocation: booleanField.nullish(),
+  isBackdated: booleanField.nullish(),
+  isClockAdjusted: booleanField.nullish(),
+  clockOffsetMs: buildIntegerField(Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER).nullish(),
+});
+
+type AttendanceRecord = z.infer<typeof attendanceSchema>;
+
+/** A check-in has a whole fix. A check-out has a whole fix or none. */
+function requireWholeFix(attendance: AttendanceRecord): void {
+  const missingFields = FIX_FIELDS.filter((field) => (attendance[field] ?? null) === null);
+  if (attendance.type === 'check_out' && missingFields.length === FIX_FIELDS.length) return;
+  if (missingFields[0]) throw buildMissingFieldError(missingFields[0]);
+}
+
+export const attendanceTable: CaptureTable<Attendance, AttendanceRecord> = {
   name: 'attendances',
-  schema: attendanceSchema,
+
+  parseRecord(record) {
+    const attendance = parseSyncInput(attendanceSchema, record);
+    requireWholeFix(attendance);
+    return attendance;
+  },
 
   buildRow(attendance, { geofence, receivedAt, clockOffsetMs }) {
     const { lat = null, lng = null, accuracyM = null } = attendance;

@@ -1,5 +1,4 @@
 import { ApiError, type Geofence, type Timestamp } from '@field-visit/domain';
-import type { Schema } from 'yup';
 import { requireSameVisit } from '../../authorization/access-rules';
 import type { Database } from '../../database/connection';
 import type { AnswerValidatorCache } from './answer-validators';
@@ -24,7 +23,8 @@ export interface CaptureTable<
 > {
   /** The table's name in SQL and in a `/sync` entry. */
   name: string;
-  schema: Schema<Input>;
+  /** Throws an error that names the invalid field. */
+  parseRecord(record: unknown): Input;
   /** Takes a valid record of an authorized visit, and returns a value for every column. */
   buildRow(record: Input, context: CaptureContext): Row | Promise<Row>;
   /** Handles a row whose id is already stored. */

@@ -1,4 +1,4 @@
-import { missedVisitReportSchema, type MissedVisitReport } from '@field-visit/domain';
+import { missedVisitReportSchema, parseInput, type MissedVisitReport } from '@field-visit/domain';
 import type { InferType } from 'yup';
 import type { Database } from '../../database/connection';
 import { anyOf } from '../../database/expressions';
@@ -9,7 +9,7 @@ export const missedVisitReportTable: CaptureTable<
   InferType<typeof missedVisitReportSchema>
 > = {
   name: 'missed_visit_reports',
-  schema: missedVisitReportSchema,
+  parseRecord: (record) => parseInput(missedVisitReportSchema, record),
 
   buildRow({ id, visitId, planDate, reason, note, at }) {
     return { id, visitId, planDate, reason, note: note ?? null, at: normalizeTimestamp(at) };

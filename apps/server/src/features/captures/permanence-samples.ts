@@ -1,13 +1,27 @@
-import { permanenceSampleSchema, type PermanenceSample } from '@field-visit/domain';
-import type { InferType } from 'yup';
+import type { PermanenceSample } from '@field-visit/domain';
+import {
+  booleanField,
+  buildObjectField,
+  latitudeField,
+  longitudeField,
+  parseSyncInput,
+  timestampField,
+  uuidField,
+} from '../../http/sync-fields';
 import { normalizeTimestamp, requireReplay, type CaptureTable } from './capture-table';
 
-export const permanenceSampleTable: CaptureTable<
-  PermanenceSample,
-  InferType<typeof permanenceSampleSchema>
-> = {
+const sampleSchema = buildObjectField({
+  id: uuidField,
+  visitId: uuidField,
+  at: timestampField,
+  lat: latitudeField,
+  lng: longitudeField,
+  inside: booleanField,
+});
+
+export const permanenceSampleTable: CaptureTable<PermanenceSample, PermanenceSample> = {
   name: 'permanence_samples',
-  schema: permanenceSampleSchema,
+  parseRecord: (record) => parseSyncInput(sampleSchema, record),
 
   buildRow({ id, visitId, at, lat, lng, inside }) {
     return { id, visitId, at: normalizeTimestamp(at), lat, lng, inside };

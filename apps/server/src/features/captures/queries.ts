@@ -1,7 +1,6 @@
 import type { VisitCaptures } from '@field-visit/domain';
 import type { Database } from '../../database/connection';
 import { anyOf } from '../../database/expressions';
-import { PREPARED } from '../../database/prepared-statements';
 import { listMediaItems } from '../media/queries';
 import { listMissedVisitReports } from './missed-visit-reports';
 
@@ -33,14 +32,4 @@ export async function listCaptures(database: Database, visitIds: string[]): Prom
     mediaItems: await listMediaItems(database, visitIds),
     missedVisitReports: await listMissedVisitReports(database, visitIds),
   };
-}
-
-export function listVisitGeofences(database: Database, visitIds: string[]) {
-  return database
-    .selectFrom('visits')
-    .innerJoin('stores', 'stores.id', 'visits.storeId')
-    .select(['visits.id', 'promoterId', 'lat', 'lng', 'radiusM'])
-    .where('visits.id', '=', anyOf(visitIds))
-    .modifyEnd(PREPARED)
-    .execute();
 }

@@ -1,17 +1,40 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
+  ANSWERS_FORMAT,
   ApiError,
   deriveResponseId,
   isDerivedResponseId,
   isNewerSubmission,
+  MAX_INT32,
   MAX_TEXT_ANSWER_LENGTH,
-  surveyResponseSchema,
   type AnswerProblems,
+  type Answers,
   type SurveyResponse,
 } from '@field-visit/domain';
-import type { InferType } from 'yup';
+import * as z from 'zod';
 import type { Database } from '../../database/connection';
+import {
+  buildEnumField,
+  buildIntegerField,
+  buildObjectField,
+  parseSyncInput,
+  timestampField,
+  uuidField,
+} from '../../http/sync-fields';
 import { normalizeTimestamp, requireReplay, type CaptureTable } from './capture-table';
+
+const responseSchema = buildObjectField({
+  id: uuidField,
+  visitId: uuidField,
+  templateId: uuidField,
+  templateVersion: buildIntegerField(1, MAX_INT32),
+  revision: buildIntegerField(1, MAX_INT32),
+  answers: z.custom<Answers>(ANSWERS_FORMAT.isValid, ANSWERS_FORMAT.message),
+  status: buildEnumField(['submitted']),
+  submittedAt: timestampField,
+});
+
+type ResponseRecord = z.infer<typeof responseSchema>;
 
 function requireNoProblems(problems: AnswerProblems): void {
   const [firstProblem] = problems;
@@ -24,11 +47,7 @@ function requireNoProblems(problems: AnswerProblems): void {
 }
 
 /** A derived id is predictable, so taking another visit's would block that visit's response. */
-function requireOwnResponseId({
-  id,
-  visitId,
-  templateId,
-}: InferType<typeof surveyResponseSchema>): void {
+function requireOwnResponseId({ id, visitId, templateId }: ResponseRecord): void {
   if (isDerivedResponseId(id) && id !== deriveResponseId(visitId, templateId)) {
     const message = `id ${id} is a version 5 UUID that was not derived from this visitId and templateId`;
     throw new ApiError('forbidden', message, { field: 'id' });
@@ -65,12 +84,9 @@ async function storeResubmission(transaction: Database, received: SurveyResponse
   }
 }
 
-export const surveyResponseTable: CaptureTable<
-  SurveyResponse,
-  InferType<typeof surveyResponseSchema>
-> = {
+export const surveyResponseTable: CaptureTable<SurveyResponse, ResponseRecord> = {
   name: 'survey_responses',
-  schema: surveyResponseSchema,
+  parseRecord: (record) => parseSyncInput(responseSchema, record),
 
   async buildRow(response, { receivedAt, answerValidators }) {
     const { id, visitId, templateId, templateVersion, revision, status } = response;

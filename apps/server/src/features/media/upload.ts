@@ -7,7 +7,6 @@ import {
 } from '@field-visit/domain';
 import type { FastifyRequest } from 'fastify';
 import { requireSameVisit } from '../../authorization/access-rules';
-import { PREPARED } from '../../database/prepared-statements';
 import type { Dependencies } from '../../dependencies';
 import { buildSizeLimitError, requireValidContent } from './content-checks';
 import { findMediaRow } from './queries';
@@ -81,7 +80,6 @@ async function storeMediaItem(
     .values({ ...key, visitId, capturedAt, responseId, questionId, durationS, sizeBytes })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
-    .modifyEnd(PREPARED)
     .executeTakeFirst();
   const stored = insertedRow ? undefined : await findMediaRow(database, id);
   if (!stored) return;

@@ -1,15 +1,11 @@
-import {
-  MAX_SYNC_BODY_BYTES,
-  syncRequestSchema,
-  type SyncResponse,
-  type SyncResult,
-} from '@field-visit/domain';
+import { MAX_SYNC_BODY_BYTES, type SyncResponse, type SyncResult } from '@field-visit/domain';
 import { getCurrentDate } from '../../current-date';
 import type { Dependencies } from '../../dependencies';
 import { toApiError } from '../../http/error-handler';
 import type { Server } from '../../http/validation';
 import { createSyncRecorder } from '../users/sync-recorder';
 import { applyEdits } from './apply-edits';
+import { parseSyncRequest } from './request';
 import { createCaptureWriter } from './store-captures';
 import { isCaptureEntry } from './tables';
 
@@ -22,16 +18,16 @@ export function registerSyncRoutes(
 
   server.post(
     '/sync',
-    { bodyLimit: MAX_SYNC_BODY_BYTES, schema: { body: syncRequestSchema } },
+    { bodyLimit: MAX_SYNC_BODY_BYTES },
     async ({ user: actor, body, log }): Promise<SyncResponse> => {
-      const { entries, sentAt } = body;
+      const { entries, sentAt, deviceId } = parseSyncRequest(body);
       // Edits go first, so that a visit exists before the captures that arrive with it.
       const editFailures = await applyEdits(
         database,
         {
           mediaStorage,
           actor,
-          deviceId: body.deviceId ?? '',
+          deviceId: deviceId ?? '',
           today: getCurrentDate(config.timeZone),
         },
         entries.filter((entry) => !isCaptureEntry(entry)),

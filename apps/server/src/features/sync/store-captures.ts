@@ -1,4 +1,4 @@
-import { indexById, parseInput, type SyncEntry, type Timestamp } from '@field-visit/domain';
+import { type SyncEntry, type Timestamp } from '@field-visit/domain';
 import { requireOwnVisit } from '../../authorization/access-rules';
 import type { Actor } from '../../authorization/authentication';
 import { createBatcher } from '../../database/batcher';
@@ -6,7 +6,7 @@ import type { Database } from '../../database/connection';
 import { createAnswerValidatorCache } from '../captures/answer-validators';
 import type { CaptureRow, CaptureTable } from '../captures/capture-table';
 import { insertNewCaptures, type Capture } from '../captures/insert-captures';
-import { listVisitGeofences } from '../captures/queries';
+import { createVisitLoader } from '../captures/visit-loader';
 import type { EntryFailures } from './entry-failures';
 import { getCaptureTable } from './tables';
 
@@ -30,7 +30,7 @@ function parseEntries(entries: SyncEntry[], failures: EntryFailures): ParsedEntr
   for (const entry of entries) {
     try {
       const table = getCaptureTable(entry);
-      parsedEntries.push({ entry, table, record: parseInput(table.schema, entry.record) });
+      parsedEntries.push({ entry, table, record: table.parseRecord(entry.record) });
     } catch (error) {
       failures.set(entry, error);
     }
@@ -41,9 +41,7 @@ function parseEntries(entries: SyncEntry[], failures: EntryFailures): ParsedEntr
 /** Returns the function that validates, authorizes and stores the captures of one request. */
 export function createCaptureWriter(database: Database) {
   const answerValidators = createAnswerValidatorCache(database);
-  const loadVisits = createBatcher(async (visitIdLists: string[][]) =>
-    indexById(await listVisitGeofences(database, [...new Set(visitIdLists.flat())])),
-  );
+  const loadVisits = createVisitLoader(database);
   const insertTogether = createBatcher((captureLists: Capture[][]) =>
     insertNewCaptures(database, captureLists.flat()),
   );

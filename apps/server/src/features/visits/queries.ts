@@ -1,7 +1,6 @@
 import { deriveVisitStatus, type Visit } from '@field-visit/domain';
 import type { Selectable } from 'kysely';
 import type { Database } from '../../database/connection';
-import { PREPARED } from '../../database/prepared-statements';
 import type { Tables } from '../../database/tables';
 
 export type VisitRow = Selectable<Tables['visits']>;
@@ -25,6 +24,5 @@ export function findVisitOwner(database: Database, visitId: string) {
     .selectFrom('visits')
     .select('promoterId')
     .where('id', '=', visitId)
-    .modifyEnd(PREPARED)
     .executeTakeFirst();
 }
