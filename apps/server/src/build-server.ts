@@ -39,6 +39,7 @@ export async function buildServer(
     logger: addLogSerializers(logger),
     logController: new SingleLineLogController(),
     connectionTimeout: CONNECTION_TIMEOUT_MS,
+    trustProxy: dependencies.config.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: handleError,
   }).withTypeProvider<YupTypeProvider>();

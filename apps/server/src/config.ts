@@ -10,6 +10,8 @@ export interface Config {
   mediaDirectory: string;
   host: string;
   port: number;
+  /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` header is used. */
+  trustedProxies: string;
   timeZone: string;
   currency: string;
 }
@@ -89,6 +91,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     mediaDirectory: path.resolve(getRequiredVariable(environment, 'MEDIA_DIRECTORY')),
     host: environment.HOST ?? '127.0.0.1',
     port: readPort(environment),
+    trustedProxies: environment.TRUSTED_PROXIES || 'loopback',
     timeZone: readTimeZone(environment),
     currency: readCurrency(environment),
   };

@@ -2,7 +2,7 @@ import { postJson } from '../dev/api-client';
 
 /** The server that `spawnTestServer` started, in the shape that the factories take. */
 export function connectToTestServer(fetch) {
-  /** Calls a function of `features/users/administration`, without its `database` argument. */
+  /** Calls a function of `features/users/{administration,secrets}`, without its `database` argument. */
   async function runAdministration(functionName, ...functionArguments) {
     const endpoint = { apiUrl: process.env.TEST_ADMINISTRATION_URL, fetch };
     const response = await postJson(endpoint, `/${functionName}`, functionArguments);

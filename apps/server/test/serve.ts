@@ -4,8 +4,11 @@ import { once } from 'node:events';
 import Fastify from 'fastify';
 import { seedDemoData } from '../dev/demo/seed';
 import { exitWithError } from '../src/exit-with-error';
-import * as administration from '../src/features/users/administration';
+import * as accountFunctions from '../src/features/users/administration';
+import * as secretFunctions from '../src/features/users/secrets';
 import { startTestServer } from './start-test-server';
+
+const administration = { ...accountFunctions, ...secretFunctions };
 
 function startAdministrationServer(database) {
   const server = Fastify();

@@ -2,12 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { readOutcome } from '../../test/access/send-request';
 import { createSignedInUser } from '../../test/factories';
 import { setUpTestServer } from '../../test/set-up-test-server';
-import {
-  disableUser,
-  enableUser,
-  resetPassword,
-  updateProfile,
-} from '../features/users/administration';
+import { disableUser, enableUser, updateProfile } from '../features/users/administration';
+import { resetPassword } from '../features/users/secrets';
 
 const api = setUpTestServer();
 

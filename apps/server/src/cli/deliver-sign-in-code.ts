@@ -1,5 +1,5 @@
 import type { MailConfig } from '../config';
-import type { IssuedSignInCode } from '../features/users/administration';
+import type { IssuedSignInCode } from '../features/users/secrets';
 import { mailSignInCode } from '../mail/sign-in-code-mail';
 
 /**

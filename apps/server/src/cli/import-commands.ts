@@ -18,7 +18,7 @@ import { planProductImport } from '../features/imports/products';
 import { applyImport, previewImport } from '../features/imports/run-import';
 import { createStorePlanner } from '../features/imports/stores';
 import { createUserPlanner } from '../features/imports/users';
-import type { IssuedSignInCode } from '../features/users/administration';
+import type { IssuedSignInCode } from '../features/users/secrets';
 import { findCredentials, getUser } from '../features/users/queries';
 import { deliverSignInCode } from './deliver-sign-in-code';
 import { formatImportPreview, formatUnresolvedFields } from './format-import-preview';

@@ -7,12 +7,11 @@ import {
   createUserWithSignInCode,
   disableUser,
   enableUser,
-  issueSignInCode,
   listAccounts,
-  resetPassword,
   updateProfile,
   type Profile,
 } from '../features/users/administration';
+import { issueSignInCode, resetPassword } from '../features/users/secrets';
 import { deliverSignInCode } from './deliver-sign-in-code';
 import { formatTable } from './format-table';
 import { runWithDatabase } from './run-with-database';

@@ -33,6 +33,7 @@ interface UserTable extends WithDefaults<User, 'id' | 'active'> {
 
 interface PasswordFailureTable {
   usernameHash: string;
+  source: string;
   failureCount: number;
   windowEndsAt: Timestamp;
 }

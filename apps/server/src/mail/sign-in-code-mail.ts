@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
 import type { MailConfig } from '../config';
-import type { IssuedSignInCode } from '../features/users/administration';
+import type { IssuedSignInCode } from '../features/users/secrets';
 import { SIGN_IN_CODE_TEXTS } from './sign-in-code-texts';
 
 /** Resolves once the SMTP server has accepted the message. */

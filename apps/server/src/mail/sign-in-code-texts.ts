@@ -1,6 +1,6 @@
 import type { LanguageCode } from '@field-visit/domain';
 import { SIGN_IN_CODE_LIFETIME_HOURS } from '../features/auth/sign-in-codes';
-import type { IssuedSignInCode } from '../features/users/administration';
+import type { IssuedSignInCode } from '../features/users/secrets';
 
 interface SignInCodeTexts {
   subject: string;

@@ -3,7 +3,7 @@ import type { Actor } from '../../authorization/authentication';
 import type { Database } from '../../database/connection';
 import { findCredentials, getCredentials, updateUser, type Credentials } from '../users/queries';
 import { hashPassword, verifyPassword } from './passwords';
-import { verifyWithRateLimit } from './rate-limit';
+import { applyRateLimits, listSignInLimits, SESSION_LIMIT } from './rate-limit';
 import { createSession, deleteUserSessions, type Session } from './sessions';
 import { normalizeSignInCode } from './sign-in-codes';
 
@@ -40,13 +40,16 @@ async function lockUnchangedAccount(transaction: Database, { id, passwordHash }:
  */
 export async function signIn(
   database: Database,
-  username: string,
-  password: string,
+  { username, password }: { username: string; password: string },
+  clientAddress: string,
 ): Promise<Session> {
   const credentials = await findCredentials(database, username);
-  const isCorrect = await verifyWithRateLimit(database, username, () =>
-    verifySecret(credentials, password),
-  );
+  const isCorrect = await verifySecret(credentials, password);
+  // A code is too long to guess. Exempting it gives a user access that no stranger can block.
+  const isCorrectCode = isCorrect && credentials?.mustChangePassword;
+  if (!isCorrectCode) {
+    await applyRateLimits(database, listSignInLimits(clientAddress), { username, isCorrect });
+  }
   if (!credentials || !isCorrect) throw buildInvalidCredentialsError();
 
   return database.transaction().execute(async (transaction) => {
@@ -73,9 +76,8 @@ async function requireCurrentPassword(
   { currentPassword, newPassword }: PasswordChange,
 ): Promise<void> {
   if (credentials.mustChangePassword && currentPassword === undefined) return;
-  const isCorrect = await verifyWithRateLimit(database, credentials.username, () =>
-    verifySecret(credentials, currentPassword ?? newPassword),
-  );
+  const isCorrect = await verifySecret(credentials, currentPassword ?? newPassword);
+  await applyRateLimits(database, [SESSION_LIMIT], { username: credentials.username, isCorrect });
   if (!isCorrect) {
     throw new ApiError('incorrect_password', 'currentPassword is incorrect', {
       field: 'currentPassword',

@@ -3,8 +3,8 @@ import { postJson } from '../../../dev/api-client';
 import { createSignedInUser, createTeam, TEST_PASSWORD } from '../../../test/factories';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import { startServer } from '../../start-server';
-import { resetPassword } from '../users/administration';
-import { MAX_FAILURE_COUNT } from './rate-limit';
+import { issueSignInCode, resetPassword } from '../users/secrets';
+import { MAX_FAILURE_COUNT, MAX_TOTAL_FAILURE_COUNT } from './rate-limit';
 
 const api = setUpTestServer();
 
@@ -21,14 +21,33 @@ function exhaustAttempts(username) {
   return sendConcurrently(MAX_FAILURE_COUNT, () => postLogin(username, 'wrong'));
 }
 
+/** The test's own connection is on loopback, so the server treats it as the proxy. */
+function postLoginFrom(address, username, password = TEST_PASSWORD, endpoint = api) {
+  return postJson(endpoint, '/auth/login', { username, password }, { 'x-forwarded-for': address });
+}
+
+function exhaustAttemptsOnAllNetworks(username) {
+  return sendConcurrently(MAX_TOTAL_FAILURE_COUNT, (_, index) =>
+    postLoginFrom(`203.0.113.${index}`, username, 'wrong'),
+  );
+}
+
 describe('the password rate limit', () => {
-  it('refuses the right password after ten wrong ones, and says for how long', async () => {
+  it('refuses the right password after ten wrong ones', async () => {
     const { username } = await createSignedInUser(api);
     await exhaustAttempts(username);
 
     const response = await postLogin(` ${username.toUpperCase()}`);
 
     expect(response.status).toBe(429);
+  });
+
+  it('reports the rest of its window in Retry-After', async () => {
+    const { username } = await createSignedInUser(api);
+    await exhaustAttempts(username);
+
+    const response = await postLogin(username);
+
     expect(Number(response.headers.get('retry-after'))).toBeGreaterThan(14 * 60);
   });
 
@@ -59,6 +78,64 @@ describe('the password rate limit', () => {
     await exhaustAttempts(promoter.username);
 
     expect((await postLogin(supervisor.username)).status).toBe(200);
+  });
+
+  it('lets the user sign in however many wrong passwords another address sends', async () => {
+    const { username } = await createSignedInUser(api);
+    await sendConcurrently(MAX_TOTAL_FAILURE_COUNT + 1, () =>
+      postLoginFrom('203.0.113.1', username, 'wrong'),
+    );
+
+    expect((await postLoginFrom('198.51.100.1', username)).status).toBe(200);
+  });
+
+  it.each([
+    ['2001:db8:1:2::1', '2001:db8:1:2:a:b:c:d', 429],
+    ['2001:db8::1', '2001:db8:0:0:a::1', 429],
+    ['2001:db8:1:2::1', '2001:db8:1:3::1', 200],
+    ['::ffff:203.0.113.1', '::ffff:203.0.113.2', 200],
+    ['unknown', '203.0.113.2', 200],
+  ])('after ten wrong passwords from %s, answers %s with %i', async (first, second, status) => {
+    const { username } = await createSignedInUser(api);
+    await sendConcurrently(MAX_FAILURE_COUNT, () => postLoginFrom(first, username, 'wrong'));
+
+    expect((await postLoginFrom(second, username)).status).toBe(status);
+  });
+
+  it('ignores X-Forwarded-For from a peer that is not a trusted proxy', async () => {
+    const { username } = await createSignedInUser(api);
+    const server = await startServer({ ...api.config, trustedProxies: '192.0.2.1' }, false);
+    onTestFinished(() => server.close());
+    await exhaustAttempts(username);
+
+    const endpoint = { apiUrl: server.listeningOrigin, fetch };
+    const response = await postLoginFrom('198.51.100.1', username, TEST_PASSWORD, endpoint);
+
+    expect(response.status).toBe(429);
+  });
+
+  it('limits guesses that are spread over many addresses', async () => {
+    const { username } = await createSignedInUser(api);
+    await exhaustAttemptsOnAllNetworks(username);
+
+    expect((await postLoginFrom('198.51.100.1', username)).status).toBe(429);
+  });
+
+  it('accepts a sign-in code while the username is blocked', async () => {
+    const { username } = await createSignedInUser(api);
+    const { code } = await issueSignInCode(api.database, username);
+    await exhaustAttemptsOnAllNetworks(username);
+
+    expect((await postLogin(username, code)).status).toBe(200);
+  });
+
+  it('lets a signed-in user change the password while the username is blocked', async () => {
+    const user = await createSignedInUser(api);
+    await exhaustAttemptsOnAllNetworks(user.username);
+
+    const change = { currentPassword: TEST_PASSWORD, newPassword: 'a new password' };
+
+    expect((await user.postJson('/auth/password', change)).status).toBe(204);
   });
 
   it('leaves the existing sessions working', async () => {

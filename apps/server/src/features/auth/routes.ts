@@ -26,8 +26,8 @@ export function registerSignInRoutes(server: Server, { config, database }: Depen
     };
   }
 
-  server.post('/auth/login', { schema: { body: loginRequestSchema } }, async ({ body }) => {
-    return buildSessionResponse(await signIn(database, body.username, body.password));
+  server.post('/auth/login', { schema: { body: loginRequestSchema } }, async ({ body, ip }) => {
+    return buildSessionResponse(await signIn(database, body, ip));
   });
 
   server.post('/auth/refresh', { schema: { body: refreshRequestSchema } }, async ({ body }) => {

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { postJson, signInUser } from '../../../dev/api-client';
 import { createSignedInUser, createTeam, TEST_PASSWORD } from '../../../test/factories';
 import { setUpTestServer } from '../../../test/set-up-test-server';
-import { issueSignInCode } from '../users/administration';
+import { issueSignInCode } from '../users/secrets';
 
 const api = setUpTestServer();
 const NEW_PASSWORD = 'a password of my own';

@@ -6,12 +6,8 @@ import {
 } from '@field-visit/domain';
 import { string } from 'yup';
 import type { Database } from '../../database/connection';
-import {
-  createUserWithSignInCode,
-  listAccounts,
-  updateProfile,
-  type IssuedSignInCode,
-} from '../users/administration';
+import { createUserWithSignInCode, listAccounts, updateProfile } from '../users/administration';
+import { type IssuedSignInCode } from '../users/secrets';
 import { normalizeUsername } from '../users/queries';
 import {
   buildValueError,

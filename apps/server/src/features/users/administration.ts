@@ -4,24 +4,20 @@ import {
   buildRequiredTextSchema,
   buildTextSchema,
   MAX_NAME_LENGTH,
-  newPasswordSchema,
   parseInput,
   USER_ROLES,
   type User,
 } from '@field-visit/domain';
 import type { Database } from '../../database/connection';
-import { hashPassword } from '../auth/passwords';
-import { clearPasswordFailures } from '../auth/rate-limit';
 import { deleteUserSessions } from '../auth/sessions';
-import { generateSignInCode, normalizeSignInCode, type SignInCode } from '../auth/sign-in-codes';
+import { generateSignInCode } from '../auth/sign-in-codes';
+import { getAccount, normalizeUsername, updateUser, USER_COLUMNS } from './queries';
 import {
-  findCredentials,
-  getUser,
-  normalizeUsername,
-  updateUser,
-  USER_COLUMNS,
-  type Credentials,
-} from './queries';
+  buildPasswordColumns,
+  buildSignInCodeColumns,
+  type IssuedSignInCode,
+  type SecretColumns,
+} from './secrets';
 
 /** `supervisor` is a username. An empty `supervisor` or `email` clears the field. */
 export interface Profile {
@@ -33,17 +29,6 @@ export interface Profile {
 
 export type NewAccount = Profile & { username: string };
 
-/** Only its hash is stored, so this is the one chance to hand the code over. */
-export interface IssuedSignInCode extends SignInCode {
-  user: User;
-  email: string | null;
-}
-
-type SecretColumns = Pick<
-  Credentials,
-  'passwordHash' | 'mustChangePassword' | 'signInCodeExpiresAt'
->;
-
 const profileSchema = buildObjectSchema({
   fullName: buildRequiredTextSchema(MAX_NAME_LENGTH),
   role: buildEnumSchema(USER_ROLES).required(),
@@ -52,13 +37,6 @@ const profileSchema = buildObjectSchema({
 const usernameSchema = buildObjectSchema({
   username: buildRequiredTextSchema(MAX_NAME_LENGTH).matches(/^\S+$/, 'must not contain spaces'),
 });
-const passwordSchema = buildObjectSchema({ password: newPasswordSchema });
-
-async function getAccount(database: Database, username: string) {
-  const account = await findCredentials(database, username);
-  if (!account) throw new Error(`No user has the username "${username}"`);
-  return account;
-}
 
 async function findSupervisorId(database: Database, username: string | undefined) {
   if (!username) return null;
@@ -67,17 +45,6 @@ async function findSupervisorId(database: Database, username: string | undefined
     throw new Error(`supervisor must have role supervisor, but "${username}" has role ${role}`);
   }
   return id;
-}
-
-async function buildPasswordColumns(password: string): Promise<SecretColumns> {
-  parseInput(passwordSchema, { password });
-  const passwordHash = await hashPassword(password);
-  return { passwordHash, mustChangePassword: false, signInCodeExpiresAt: null };
-}
-
-async function buildSignInCodeColumns({ code, expiresAt }: SignInCode): Promise<SecretColumns> {
-  const passwordHash = await hashPassword(normalizeSignInCode(code));
-  return { passwordHash, mustChangePassword: true, signInCodeExpiresAt: expiresAt };
 }
 
 async function insertUser(
@@ -173,32 +140,4 @@ export async function disableUser(database: Database, username: string): Promise
     await updateUser(transaction, id, { active: false });
     await deleteUserSessions(transaction, id);
   });
-}
-
-function replaceSecret(database: Database, account: Credentials, secretColumns: SecretColumns) {
-  return database.transaction().execute(async (transaction) => {
-    await updateUser(transaction, account.id, secretColumns);
-    await deleteUserSessions(transaction, account.id);
-    await clearPasswordFailures(transaction, account.username);
-  });
-}
-
-export async function resetPassword(
-  database: Database,
-  username: string,
-  password: string,
-): Promise<void> {
-  const account = await getAccount(database, username);
-  await replaceSecret(database, account, await buildPasswordColumns(password));
-}
-
-/** Replaces the user's password, or their earlier code, and ends their sessions. */
-export async function issueSignInCode(
-  database: Database,
-  username: string,
-): Promise<IssuedSignInCode> {
-  const account = await getAccount(database, username);
-  const signInCode = generateSignInCode();
-  await replaceSecret(database, account, await buildSignInCodeColumns(signInCode));
-  return { ...signInCode, user: await getUser(database, account.id), email: account.email };
 }

@@ -37,6 +37,12 @@ export function findCredentials(database: Database, username: string) {
     .executeTakeFirst();
 }
 
+export async function getAccount(database: Database, username: string) {
+  const account = await findCredentials(database, username);
+  if (!account) throw new Error(`No user has the username "${username}"`);
+  return account;
+}
+
 export function getCredentials(database: Database, userId: string) {
   return database
     .selectFrom('users')
