@@ -1,4 +1,4 @@
-import { open, readFile } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
 import {
   ApiError,
   MAX_MEDIA_BYTES,
@@ -25,7 +25,7 @@ function requireDecodableSize({ width, height }: { width: number; height: number
 
 /** A truncated JPEG has a readable header, but no end marker after its last scan. */
 async function isCompleteJpeg(file: TemporaryFile): Promise<boolean> {
-  const bytes = await readFile(file.path);
+  const bytes = await file.readBytes();
   if (!bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) return false;
   if (bytes.lastIndexOf(JPEG_END_OF_IMAGE) < bytes.lastIndexOf(JPEG_START_OF_SCAN)) return false;
   const metadata = await sharp(bytes, { limitInputPixels: false })

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
@@ -35,6 +36,18 @@ describe('POST /visits/:visitId/media', () => {
 
     expect(response.status).toBe(409);
     expect(await downloadBytes(promoter, `/media/${fields.id}`)).toEqual(bytes);
+  });
+
+  it('accepts a photo that is larger than the upload buffer', async () => {
+    const raw = { width: 1600, height: 1200, channels: 3 };
+    const noise = sharp(randomBytes(raw.width * raw.height * raw.channels), { raw });
+    const { promoter, fields, bytes } = await createUploadedPhoto(
+      await noise.jpeg({ quality: 95 }).toBuffer(),
+    );
+
+    const storedBytes = await downloadBytes(promoter, `/media/${fields.id}`);
+
+    expect(storedBytes.equals(bytes)).toBe(true);
   });
 
   it('accepts the file before the fields', async () => {

@@ -6,9 +6,9 @@ import { requireOwnVisit, requireReadableMediaItem } from '../../authorization/a
 import { getCurrentDate } from '../../current-date';
 import type { Dependencies } from '../../dependencies';
 import type { Server } from '../../http/validation';
+import { createVisitLoader } from '../captures/visit-loader';
 import { requirePreviousPhoto } from '../previous-answers/access';
-import { findVisitOwner } from '../visits/queries';
-import { receiveUpload } from './upload';
+import { createUploadReceiver } from './upload';
 
 const uploadParamsSchema = buildObjectSchema({ visitId: uuidSchema.required() });
 const previousPhotoParamsSchema = uploadParamsSchema.shape({ mediaId: uuidSchema.required() });
@@ -28,6 +28,8 @@ function sendMediaFile(reply: FastifyReply, filePath: string): FastifyReply {
 
 export async function registerMediaRoutes(server: Server, dependencies: Dependencies) {
   const { database, mediaStorage } = dependencies;
+  const loadVisits = createVisitLoader(database);
+  const receiveUpload = createUploadReceiver(dependencies);
   await server.register(staticPlugin, { root: mediaStorage.rootDirectory, serve: false });
 
   server.post(
@@ -35,8 +37,9 @@ export async function registerMediaRoutes(server: Server, dependencies: Dependen
     { schema: { params: uploadParamsSchema } },
     async (request) => {
       const { visitId } = request.params;
-      requireOwnVisit(request.user, visitId, await findVisitOwner(database, visitId));
-      return { id: await receiveUpload(dependencies, request, visitId) };
+      const visits = await loadVisits([visitId]);
+      requireOwnVisit(request.user, visitId, visits.get(visitId));
+      return receiveUpload(request, visitId);
     },
   );
 

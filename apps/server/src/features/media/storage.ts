@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream, existsSync } from 'node:fs';
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { mkdir, open, readFile, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -8,8 +8,10 @@ import { ApiError, type MediaKind } from '@field-visit/domain';
 import sharp from 'sharp';
 
 const THUMBNAIL_SIDE_PX = 320;
+/** Holds a usual photo whole. */
+const BUFFER_BYTES = 1024 * 1024;
 // `flush` calls fsync before closing. The large buffer joins a photo's chunks into few writes.
-const WRITE_OPTIONS = { flags: 'wx', flush: true, highWaterMark: 512 * 1024 };
+const WRITE_OPTIONS = { flags: 'wx', flush: true, highWaterMark: BUFFER_BYTES };
 const FILE_EXTENSIONS = { photo: 'jpg', video: 'mp4' } as const;
 
 /** The hash is part of the file name, so different bytes under one id never overwrite a file. */
@@ -23,6 +25,8 @@ export interface TemporaryFile {
   path: string;
   sizeBytes: number;
   sha256: string;
+  /** Reads the disk only for a file above `BUFFER_BYTES`. */
+  readBytes: () => Promise<Buffer>;
 }
 
 export type MediaStorage = Awaited<ReturnType<typeof openMediaStorage>>;
@@ -66,11 +70,13 @@ export async function openMediaStorage(rootDirectory: string) {
   async function writeTemporaryFile(content: AsyncIterable<Buffer>): Promise<TemporaryFile> {
     const filePath = path.join(temporaryDirectory, randomUUID());
     const hash = createHash('sha256');
+    const bufferedChunks: Buffer[] = [];
     let sizeBytes = 0;
     async function* measureChunks() {
       for await (const chunk of content) {
         hash.update(chunk);
         sizeBytes += chunk.length;
+        if (sizeBytes <= BUFFER_BYTES) bufferedChunks.push(chunk);
         yield chunk;
       }
     }
@@ -84,7 +90,13 @@ export async function openMediaStorage(rootDirectory: string) {
       await rm(filePath, { force: true });
       throw error;
     }
-    return { path: filePath, sizeBytes, sha256: hash.digest('hex') };
+    return {
+      path: filePath,
+      sizeBytes,
+      sha256: hash.digest('hex'),
+      readBytes: async () =>
+        sizeBytes <= BUFFER_BYTES ? Buffer.concat(bufferedChunks) : readFile(filePath),
+    };
   }
 
   return {

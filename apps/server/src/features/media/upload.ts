@@ -1,5 +1,6 @@
 import {
   ApiError,
+  buildMissingFieldError,
   MAX_MEDIA_BYTES,
   mediaFieldsSchema,
   parseInput,
@@ -7,10 +8,12 @@ import {
 } from '@field-visit/domain';
 import type { FastifyRequest } from 'fastify';
 import { requireSameVisit } from '../../authorization/access-rules';
+import { createBatcher } from '../../database/batcher';
+import { insertNewRows, type NewRow } from '../../database/insert-rows';
 import type { Dependencies } from '../../dependencies';
 import { buildSizeLimitError, requireValidContent } from './content-checks';
 import { findMediaRow } from './queries';
-import type { MediaStorage, TemporaryFile } from './storage';
+import type { MediaFileKey, MediaStorage, TemporaryFile } from './storage';
 
 // One byte above the largest limit, so that an oversized file is recognized by its size.
 const MULTIPART_LIMITS = {
@@ -65,52 +68,61 @@ function parseFields(fields: Map<string, unknown>): MediaFields {
   });
 }
 
-/** The file is durable before its row exists, so a row always has its file. */
-async function storeMediaItem(
+/** Handles an upload whose id is already stored: a replay, a deleted item or a conflict. */
+async function reconcileUpload(
   { database, mediaStorage }: Dependencies,
-  visitId: string,
-  { id, kind, capturedAt, responseId, questionId, durationS }: MediaFields,
-  file: TemporaryFile,
+  received: MediaFileKey & { visitId: string },
 ): Promise<void> {
-  const { sha256, sizeBytes } = file;
-  const key = { id, kind, sha256 };
-  await mediaStorage.commitFile(file, key);
-  const insertedRow = await database
-    .insertInto('mediaItems')
-    .values({ ...key, visitId, capturedAt, responseId, questionId, durationS, sizeBytes })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  const stored = insertedRow ? undefined : await findMediaRow(database, id);
-  if (!stored) return;
-
+  const stored = await findMediaRow(database, received.id);
+  if (!stored) throw new Error(`Media item ${received.id} was neither inserted nor stored`);
   const isTombstone = stored.deletedAt !== null;
-  const hasSameBytes = stored.sha256 === sha256;
-  if (isTombstone || !hasSameBytes) await mediaStorage.removeFile(key);
-  requireSameVisit(stored, { id, visitId });
+  const hasSameBytes = stored.sha256 === received.sha256;
+  if (isTombstone || !hasSameBytes) await mediaStorage.removeFile(received);
+  requireSameVisit(stored, received);
   if (!isTombstone && !hasSameBytes) {
-    throw new ApiError('record_conflict', `id ${id} is already stored with different bytes`, {
-      field: 'file',
-    });
+    const message = `id ${received.id} is already stored with different bytes`;
+    throw new ApiError('record_conflict', message, { field: 'file' });
   }
 }
 
-/** Stores the multipart upload of an authorized visit, and returns the media item's id. */
-export async function receiveUpload(
-  dependencies: Dependencies,
-  request: FastifyRequest,
-  visitId: string,
-): Promise<string> {
-  const parts: ReceivedParts = { fields: new Map() };
-  try {
-    await receiveParts(request, dependencies.mediaStorage, parts);
-    const fields = parseFields(parts.fields);
-    if (!parts.file) throw new ApiError('invalid_request', 'file is required', { field: 'file' });
-    await requireValidContent(parts.file, fields.kind);
-    await storeMediaItem(dependencies, visitId, fields, parts.file);
-    return fields.id;
-  } catch (error) {
-    if (parts.file) await dependencies.mediaStorage.removeTemporaryFile(parts.file);
-    throw error;
+/** Returns the function that stores the multipart upload of an authorized visit. */
+export function createUploadReceiver(dependencies: Dependencies) {
+  const { database, mediaStorage } = dependencies;
+  const insertTogether = createBatcher((newRows: NewRow[]) => insertNewRows(database, newRows));
+
+  /** The file is durable before its row exists, so a row always has its file. */
+  async function storeMediaItem(visitId: string, fields: MediaFields, file: TemporaryFile) {
+    const { id, kind, capturedAt, responseId, questionId, durationS } = fields;
+    const { sha256, sizeBytes } = file;
+    const row = {
+      id,
+      visitId,
+      kind,
+      capturedAt,
+      responseId,
+      questionId,
+      durationS,
+      sha256,
+      sizeBytes,
+    };
+    await mediaStorage.commitFile(file, row);
+    const newRow = { table: { name: 'media_items' }, row };
+    const insertedRows = await insertTogether(newRow);
+    if (!insertedRows.has(newRow)) await reconcileUpload(dependencies, row);
   }
+
+  return async function receiveUpload(request: FastifyRequest, visitId: string) {
+    const parts: ReceivedParts = { fields: new Map() };
+    try {
+      await receiveParts(request, mediaStorage, parts);
+      const fields = parseFields(parts.fields);
+      if (!parts.file) throw buildMissingFieldError('file');
+      await requireValidContent(parts.file, fields.kind);
+      await storeMediaItem(visitId, fields, parts.file);
+      return { id: fields.id };
+    } catch (error) {
+      if (parts.file) await mediaStorage.removeTemporaryFile(parts.file);
+      throw error;
+    }
+  };
 }

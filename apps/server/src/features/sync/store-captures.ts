@@ -3,9 +3,9 @@ import { requireOwnVisit } from '../../authorization/access-rules';
 import type { Actor } from '../../authorization/authentication';
 import { createBatcher } from '../../database/batcher';
 import type { Database } from '../../database/connection';
+import { insertNewRows } from '../../database/insert-rows';
 import { createAnswerValidatorCache } from '../captures/answer-validators';
 import type { CaptureRow, CaptureTable } from '../captures/capture-table';
-import { insertNewCaptures, type Capture } from '../captures/insert-captures';
 import { createVisitLoader } from '../captures/visit-loader';
 import type { EntryFailures } from './entry-failures';
 import { getCaptureTable } from './tables';
@@ -21,8 +21,10 @@ interface ParsedEntry {
   record: CaptureRow;
 }
 
-interface EntryCapture extends Capture {
+interface Capture {
   entry: SyncEntry;
+  table: CaptureTable;
+  row: CaptureRow;
 }
 
 function parseEntries(entries: SyncEntry[], failures: EntryFailures): ParsedEntry[] {
@@ -43,7 +45,7 @@ export function createCaptureWriter(database: Database) {
   const answerValidators = createAnswerValidatorCache(database);
   const loadVisits = createVisitLoader(database);
   const insertTogether = createBatcher((captureLists: Capture[][]) =>
-    insertNewCaptures(database, captureLists.flat()),
+    insertNewRows(database, captureLists.flat()),
   );
 
   async function buildCaptures(
@@ -56,7 +58,7 @@ export function createCaptureWriter(database: Database) {
     const clockOffsetMs = Date.parse(sentAt) - now.getTime();
     const visits = await loadVisits(entries.map(({ record }) => record.visitId));
 
-    const captures: EntryCapture[] = [];
+    const captures: Capture[] = [];
     for (const { entry, table, record } of entries) {
       try {
         const geofence = requireOwnVisit(actor, record.visitId, visits.get(record.visitId));
@@ -75,11 +77,11 @@ export function createCaptureWriter(database: Database) {
   }
 
   /** After a database error each capture is inserted alone, so that one cannot fail another. */
-  async function writeCaptures(captures: EntryCapture[], failures: EntryFailures): Promise<void> {
+  async function writeCaptures(captures: Capture[], failures: EntryFailures): Promise<void> {
     const insertedTogether = await insertTogether(captures).catch(() => undefined);
     for (const capture of captures) {
       try {
-        const insertedCaptures = insertedTogether ?? (await insertNewCaptures(database, [capture]));
+        const insertedCaptures = insertedTogether ?? (await insertNewRows(database, [capture]));
         if (!insertedCaptures.has(capture)) await capture.table.reconcileRow(database, capture.row);
       } catch (error) {
         failures.set(capture.entry, error);

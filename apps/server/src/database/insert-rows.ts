@@ -1,12 +1,12 @@
 import { groupBy } from '@field-visit/domain';
 import { CompiledQuery } from 'kysely';
-import type { Database } from '../../database/connection';
-import { PREPARED_MARKER } from '../../database/prepared-statements';
-import type { CaptureRow, CaptureTable } from './capture-table';
+import type { Database } from './connection';
+import { PREPARED_MARKER } from './prepared-statements';
 
-export interface Capture {
-  table: CaptureTable;
-  row: CaptureRow;
+export interface NewRow {
+  table: { name: string };
+  /** A column without a field is stored as null, not as its default. */
+  row: { id: string };
 }
 
 // Rows have a few dozen field names in all, and converting one costs more than looking it up.
@@ -21,9 +21,9 @@ function getColumnName(field: string): string {
   return columnName;
 }
 
-function toColumnValues({ row }: Capture): Record<string, unknown> {
+function toColumnValues({ row }: NewRow): Record<string, unknown> {
   const values: Record<string, unknown> = {};
-  for (const field in row) values[getColumnName(field)] = row[field as keyof CaptureRow];
+  for (const field in row) values[getColumnName(field)] = row[field as keyof typeof row];
   return values;
 }
 
@@ -41,23 +41,20 @@ function buildInsertStatement(tableNames: string[]): string {
 
 /**
  * Inserts rows of several tables in one statement, and so in one commit.
- * Rows whose id is already stored are skipped. Returns the captures that were inserted.
+ * Rows whose id is already stored are skipped. Returns the items of `newRows` that were inserted.
  */
-export async function insertNewCaptures(
-  database: Database,
-  captures: Capture[],
-): Promise<Set<Capture>> {
-  const capturesByTable = groupBy(captures, ({ table }) => table.name);
-  const tableNames = [...capturesByTable.keys()].sort();
-  const captureLists = tableNames.map((tableName) => capturesByTable.get(tableName) ?? []);
-  const parameters = captureLists.map((list) => JSON.stringify(list.map(toColumnValues)));
+export async function insertNewRows(database: Database, newRows: NewRow[]): Promise<Set<NewRow>> {
+  const rowsByTable = groupBy(newRows, ({ table }) => table.name);
+  const tableNames = [...rowsByTable.keys()].sort();
+  const rowLists = tableNames.map((tableName) => rowsByTable.get(tableName) ?? []);
+  const parameters = rowLists.map((list) => JSON.stringify(list.map(toColumnValues)));
   const { rows } = await database.executeQuery<{ ids: (string[] | null)[] }>(
     CompiledQuery.raw(buildInsertStatement(tableNames), parameters),
   );
 
   return new Set(
-    captureLists.flatMap((list, tableIndex) => {
-      // When a batch repeats an id, only its first capture was inserted; `delete` is true once.
+    rowLists.flatMap((list, tableIndex) => {
+      // When a batch repeats an id, only its first row was inserted; `delete` is true once.
       const insertedIds = new Set(rows[0]?.ids[tableIndex]);
       return list.filter(({ row }) => insertedIds.delete(row.id));
     }),
