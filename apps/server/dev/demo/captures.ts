@@ -116,8 +116,8 @@ export function buildCaptures(visit: DemoVisit, now: Date) {
       inside: true,
     });
   }
-  const skippedCount = hasTrait(visit, 'incomplete', 10) ? 1 : 0;
-  const templates = REQUIRED_DEMO_TEMPLATES.slice(0, REQUIRED_DEMO_TEMPLATES.length - skippedCount);
+  const templates = REQUIRED_DEMO_TEMPLATES.filter(({ id }) => visit.templateIds.includes(id));
+  if (hasTrait(visit, 'incomplete', 10)) templates.pop();
   templates.forEach((template, templateIndex) => {
     const minute = 9 * (templateIndex + 1);
     addEntry(minute, 'survey_responses', buildResponse(visit, template, minute));

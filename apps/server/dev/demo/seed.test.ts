@@ -3,7 +3,7 @@ import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { getPlan } from '../../test/factories';
 import { setUpTestServer } from '../../test/set-up-test-server';
 import { signInUser } from '../api-client';
-import { DEMO_PASSWORD, DEMO_PROMOTER } from './accounts';
+import { DEMO_PASSWORD, DEMO_PROMOTER, DEMO_SUPERVISOR } from './accounts';
 import { seedDemoData } from './seed';
 
 const api = setUpTestServer();
@@ -21,6 +21,15 @@ describe('seedDemoData', () => {
     const { visits } = await getPlan(promoter, toCalendarDate(new Date()));
 
     expect(visits.map(({ status }) => status)).toEqual(Array(5).fill('planned'));
+  });
+
+  it("has visited stores in each past week of the reports' overview", async () => {
+    const supervisor = await signInUser(api, DEMO_SUPERVISOR.username, DEMO_PASSWORD);
+
+    const date = toCalendarDate(new Date());
+    const { weeks } = await supervisor.getJson(`/reports/overview?date=${date}`);
+
+    expect(weeks.slice(0, -1).map(({ percent }) => percent > 50)).toEqual([true, true, true]);
   });
 
   it('adds nothing when it runs again on the same day', async () => {

@@ -9,6 +9,7 @@ import { DEMO_PASSWORD, DEMO_PROMOTER, DEMO_PROMOTERS, DEMO_SUPERVISOR } from '.
 import { buildCaptures } from './captures';
 import { seedExceptions } from './exceptions';
 import { seedFlaggedEvidence } from './flagged-evidence';
+import { seedHistory } from './history';
 import { deriveDemoNumber } from './ids';
 import { DEMO_PRODUCTS } from './products';
 import { seedRecurringAssignments } from './recurring-assignments';
@@ -44,10 +45,10 @@ async function readShelfPhoto(mediaId: string): Promise<Buffer> {
 async function seedCaptures(promoter: UserClient, visit: DemoVisit): Promise<void> {
   const { entries, photos } = buildCaptures(visit, new Date());
   const failure = (await promoter.sendEntries(entries)).find(({ status }) => status !== 200);
-  if (failure) throw new Error(`A demo capture was refused: ${failure.error?.message}`);
+  if (failure) throw new Error(`A demo capture was rejected: ${failure.error?.message}`);
   for (const photo of photos) {
     const response = await promoter.uploadMedia(visit.id, photo, await readShelfPhoto(photo.id));
-    if (!response.ok) throw new Error(`A demo photo was refused: ${await response.text()}`);
+    if (!response.ok) throw new Error(`A demo photo was rejected: ${await response.text()}`);
   }
   if (visit.isRoutine && photos[0]) await seedVideo(promoter, visit, photos[0].capturedAt);
 }
@@ -58,6 +59,9 @@ async function seedPromoter(supervisor: UserClient, promoter: UserClient, index:
   const dates = Array.from({ length: PAST_DAY_COUNT + 1 + FUTURE_DAY_COUNT }, (_, dayIndex) =>
     addCalendarDays(today, dayIndex - PAST_DAY_COUNT),
   );
+  const endDate = addCalendarDays(today, -PAST_DAY_COUNT - 1);
+  await seedHistory(supervisor, { ...promoter, index }, { endDate, today });
+
   const plan = await promoter.getJson<Plan>(`/plan?startDate=${dates[0]}&endDate=${dates.at(-1)}`);
   const newVisits = dates
     .filter((date) => !plan.visits.some(({ planDate }) => planDate === date))

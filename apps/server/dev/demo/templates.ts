@@ -33,7 +33,7 @@ const DISPLAY_CHECK = buildTemplate('Display check', [
   { id: 'displayPhoto', type: 'photo', label: 'Photo of the display', required: true },
 ]);
 
-const STOCK_COUNT = buildTemplate('Stock count', [
+export const STOCK_COUNT = buildTemplate('Stock count', [
   { id: 'shelf', type: 'number', label: 'Units on the shelf', required: true, min: 0, max: 999 },
   { id: 'backroom', type: 'number', label: 'Cases in the back room', required: true, min: 0 },
   { id: 'isRestocked', type: 'yesno', label: 'Did you restock the shelf?', required: true },
