@@ -63,10 +63,13 @@ function toApiError(issue: z.core.$ZodIssue): ApiError {
   return buildInvalidFieldError({ field, message, value, limit });
 }
 
-/** Returns the fields of `value` that `schema` declares, or throws the error `parseInput` would. */
-export function parseSyncInput<Output>(schema: z.ZodType<Output>, value: unknown): Output {
-  const result = schema.safeParse(value, { reportInput: true });
-  if (result.success) return result.data;
-  const [firstIssue] = result.error.issues;
-  throw firstIssue ? toApiError(firstIssue) : result.error;
+/** The parser returns the fields that `schema` declares, or throws an error as `parseInput` does. */
+export function compileParser<Output>(schema: z.ZodType<Output>): (value: unknown) => Output {
+  const compiledSchema = z.compile(schema, { strict: true });
+  return (value) => {
+    const result = compiledSchema.safeParse(value, { reportInput: true });
+    if (result.success) return result.data;
+    const [firstIssue] = result.error.issues;
+    throw firstIssue ? toApiError(firstIssue) : result.error;
+  };
 }

@@ -13,9 +13,9 @@ import {
   buildIntegerField,
   buildNumberField,
   buildObjectField,
+  compileParser,
   latitudeField,
   longitudeField,
-  parseSyncInput,
   timestampField,
   uuidField,
 } from '../../http/sync-fields';
@@ -54,6 +54,8 @@ const attendanceSchema = buildObjectField({
 
 type AttendanceRecord = z.infer<typeof attendanceSchema>;
 
+const parseAttendance = compileParser(attendanceSchema);
+
 /** A check-in has a whole fix. A check-out has a whole fix or none. */
 function requireWholeFix(attendance: AttendanceRecord): void {
   const missingFields = FIX_FIELDS.filter((field) => (attendance[field] ?? null) === null);
@@ -65,7 +67,7 @@ export const attendanceTable: CaptureTable<Attendance, AttendanceRecord> = {
   name: 'attendances',
 
   parseRecord(record) {
-    const attendance = parseSyncInput(attendanceSchema, record);
+    const attendance = parseAttendance(record);
     requireWholeFix(attendance);
     return attendance;
   },

@@ -2,9 +2,9 @@ import type { PermanenceSample } from '@field-visit/domain';
 import {
   booleanField,
   buildObjectField,
+  compileParser,
   latitudeField,
   longitudeField,
-  parseSyncInput,
   timestampField,
   uuidField,
 } from '../../http/sync-fields';
@@ -21,7 +21,7 @@ const sampleSchema = buildObjectField({
 
 export const permanenceSampleTable: CaptureTable<PermanenceSample, PermanenceSample> = {
   name: 'permanence_samples',
-  parseRecord: (record) => parseSyncInput(sampleSchema, record),
+  parseRecord: compileParser(sampleSchema),
 
   buildRow({ id, visitId, at, lat, lng, inside }) {
     return { id, visitId, at: normalizeTimestamp(at), lat, lng, inside };

@@ -17,7 +17,7 @@ import {
   buildEnumField,
   buildIntegerField,
   buildObjectField,
-  parseSyncInput,
+  compileParser,
   timestampField,
   uuidField,
 } from '../../http/sync-fields';
@@ -86,7 +86,7 @@ async function storeResubmission(transaction: Database, received: SurveyResponse
 
 export const surveyResponseTable: CaptureTable<SurveyResponse, ResponseRecord> = {
   name: 'survey_responses',
-  parseRecord: (record) => parseSyncInput(responseSchema, record),
+  parseRecord: compileParser(responseSchema),
 
   async buildRow(response, { receivedAt, answerValidators }) {
     const { id, visitId, templateId, templateVersion, revision, status } = response;

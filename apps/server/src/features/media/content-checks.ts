@@ -27,7 +27,8 @@ function requireDecodableSize({ width, height }: { width: number; height: number
 async function isCompleteJpeg(file: TemporaryFile): Promise<boolean> {
   const bytes = await file.readBytes();
   if (!bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) return false;
-  if (bytes.lastIndexOf(JPEG_END_OF_IMAGE) < bytes.lastIndexOf(JPEG_START_OF_SCAN)) return false;
+  const endOffset = bytes.lastIndexOf(JPEG_END_OF_IMAGE);
+  if (endOffset < 0 || bytes.includes(JPEG_START_OF_SCAN, endOffset)) return false;
   const metadata = await sharp(bytes, { limitInputPixels: false })
     .metadata()
     .catch(() => undefined);

@@ -11,7 +11,7 @@ import {
   buildIntegerField,
   buildObjectField,
   buildTextField,
-  parseSyncInput,
+  compileParser,
   timestampField,
 } from '../../http/sync-fields';
 
@@ -33,6 +33,4 @@ const requestSchema = buildObjectField({
 });
 
 /** Validates the envelope only. Each record is validated by its table, so that it fails alone. */
-export function parseSyncRequest(body: unknown): SyncRequest {
-  return parseSyncInput(requestSchema, body);
-}
+export const parseSyncRequest = compileParser<SyncRequest>(requestSchema);

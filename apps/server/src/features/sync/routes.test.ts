@@ -67,6 +67,31 @@ describe('POST /sync', () => {
     expect(result.error.message).toBe(expectedMessage);
   });
 
+  it.each([
+    [{ lat: 91 }, 'lat must be between -90 and 90, received 91'],
+    [{ lat: '19.4' }, 'lat must be a number, received "19.4"'],
+    [{ sequenceNumber: 1.5 }, 'sequenceNumber must be an integer, received 1.5'],
+    [{ type: 'pause' }, 'type must be one of check_in, check_out, received "pause"'],
+    [{ visitId: 'A' }, 'visitId must be a lowercase UUID, received "A"'],
+    [{ at: undefined }, 'at is required'],
+    [{ accuracyM: null }, 'accuracyM is required'],
+  ])('names the field and the value for an attendance with %o', async (fields, expectedMessage) => {
+    const { promoter } = await createTeam(api);
+
+    const result = await sendRecord(promoter, 'attendances', buildAttendance(fields));
+
+    expect(result.error.message).toBe(expectedMessage);
+  });
+
+  it('names the index of an invalid entry', async () => {
+    const { promoter } = await createTeam(api);
+    const entries = [{ id: 'entry', table: 'stores', op: 'upsert' }];
+
+    const response = await promoter.postJson('/sync', { sentAt: new Date(), entries });
+
+    expect((await response.json()).message).toBe('entries[0].record is required');
+  });
+
   it('refuses more than 500 entries and names the limit', async () => {
     const { promoter } = await createTeam(api);
     const entries = Array(501).fill({ id: 'entry', table: 'stores', op: 'upsert', record: {} });
