@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { buildPosition } from '@field-visit/domain/test';
 import { keepMedia } from '@/data/actions/media';
-import { mergePlan, PLAN_RESOURCE } from '@/data/plan';
+import { PLAN_RESOURCE } from '@/data/plan';
+import { createPlanMerger } from '@/data/plan-merger';
 import { createRuntime } from '@/data/runtime';
-import { listEntries } from '@/sync/outbox';
+import { listEntries } from '@/sync/partitions';
 import { TEST_PASSWORD } from './server';
 
 export function buildFix(distanceM = 40) {
@@ -25,9 +26,11 @@ export async function openUserSession(device, user) {
   const userRuntime = await runtime.getUserRuntime(user.id);
   const { localStore, snapshots } = userRuntime;
   let snapshot = await snapshots.readSnapshot(PLAN_RESOURCE);
+  await localStore.loadAllVisits();
+  const mergePlan = createPlanMerger(user.id);
 
   const getDetail = (visit) =>
-    mergePlan(user.id, snapshot, localStore.state.getState()).visits.find(
+    mergePlan(snapshot, localStore.state.getState()).visits.find(
       (detail) => detail.visit.id === visit.id,
     );
 
@@ -45,7 +48,7 @@ export async function openUserSession(device, user) {
     settings: runtime.settings,
     sessions: runtime.sessions,
     getDetail,
-    listEntries: () => listEntries(localStore.state.getState().outbox),
+    listEntries: () => listEntries(localStore.state.getState()),
     downloadPlan: async () => (snapshot = await snapshots.fetchSnapshot(PLAN_RESOURCE, snapshot)),
 
     keepPhoto: async (visit) =>

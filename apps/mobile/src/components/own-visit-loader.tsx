@@ -14,7 +14,7 @@ function MissingVisit() {
   const query = usePlanQuery();
   const appBar = { title: t('visit.title') };
 
-  if (query.snapshot && !query.isFetching) {
+  if (query.snapshot && !query.isFetching && !query.isRestoring) {
     return (
       <MessageScreen
         appBar={appBar}

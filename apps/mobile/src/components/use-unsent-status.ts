@@ -1,6 +1,7 @@
 import type { SyncTable } from '@field-visit/domain';
 import { useTranslation } from 'react-i18next';
-import { isFailedEntry, useUnsentEntry } from '@/data/use-sync-status';
+import { useUnsentEntry } from '@/data/use-sync-status';
+import { isFailedEntry } from '@/sync/local-state';
 import type { ListRowProps } from '@/ui/list-row';
 import { describeFailure } from './describe-failure';
 import { getStatus } from './statuses';

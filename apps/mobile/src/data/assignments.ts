@@ -6,7 +6,8 @@ import {
   type Visit,
 } from '@field-visit/domain';
 import { useMemo } from 'react';
-import type { LocalState } from '@/sync/local-state';
+import type { LocalChanges } from '@/sync/local-state';
+import { getTableChanges } from '@/sync/partitions';
 import { useLocalState } from './contexts';
 import { compareVisits } from './plan';
 import { useMergedRecords, useSnapshot } from './use-snapshot';
@@ -18,7 +19,7 @@ interface VisitRange {
 }
 
 /** The server cancels a replaced visit. Until it does, this applies the cancellation locally. */
-function applyReassignments(visits: Visit[], outbox: LocalState['outbox']): Visit[] {
+function applyReassignments(visits: Visit[], outbox: LocalChanges['outbox']): Visit[] {
   const rejectedIds = new Set(
     [...outbox.values()]
       .filter(({ delivery }) => delivery.state === 'rejected')
@@ -44,7 +45,7 @@ export function usePromoterVisits({ promoterId, startDate, endDate }: VisitRange
     retention: 'recent',
   });
   const mergedVisits = useMergedRecords('visits', query.snapshot, query.snapshot?.body.visits);
-  const outbox = useLocalState((state) => state.outbox);
+  const outbox = useLocalState((state) => getTableChanges(state, 'visits').outbox);
   const visits = useMemo(
     () =>
       applyReassignments(mergedVisits, outbox)

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useUserRuntime } from './contexts';
+import { usePlanQuery } from './plan-provider';
 import { useOnForeground } from './use-app-state';
 import { useToday } from './use-clock';
 import { useIsSessionExpired } from './use-sync-status';
@@ -8,6 +9,7 @@ import { useIsSessionExpired } from './use-sync-status';
 export function useAutomaticSync(): void {
   const { services, api, syncEngine, refreshSnapshots } = useUserRuntime();
   const isSessionExpired = useIsSessionExpired();
+  const { isRestoring } = usePlanQuery();
   const today = useToday();
 
   function synchronizeData(): void {
@@ -21,20 +23,20 @@ export function useAutomaticSync(): void {
 
   // Runs on sign-in, when a session is renewed, and when midnight moves the plan's date range.
   useEffect(() => {
-    if (!isSessionExpired) handleTrigger();
-  }, [isSessionExpired, today]);
+    if (!isSessionExpired && !isRestoring) handleTrigger();
+  }, [isSessionExpired, isRestoring, today]);
 
   useOnForeground(synchronizeData);
 
-  useEffect(
-    () =>
-      services.network.subscribe(({ isConnected }) => {
-        if (!isConnected) api.setOnline(false);
-        // The flush tests the connection, whatever the system believes.
-        void syncEngine.resume();
-      }),
-    [services, api, syncEngine],
-  );
+  useEffect(() => {
+    // A flush loads every visit, which would delay Today's first render.
+    if (isRestoring) return;
+    return services.network.subscribe(({ isConnected }) => {
+      if (!isConnected) api.setOnline(false);
+      // The flush tests the connection, whatever the system believes.
+      void syncEngine.resume();
+    });
+  }, [services, api, syncEngine, isRestoring]);
 
   useEffect(() => {
     // A refresh in which one download fails and another succeeds looks like a reconnection too.

@@ -2,6 +2,7 @@ import type { SyncRecords, SyncTable } from '@field-visit/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { mergeRecords, NO_SNAPSHOT_COUNTER } from '@/sync/merge';
+import { getTableChanges } from '@/sync/partitions';
 import type { Snapshot, SnapshotResource } from '@/sync/snapshot-store';
 import { useLocalState, useUserRuntime } from './contexts';
 import { SNAPSHOT_QUERY_KEY } from './user-runtime';
@@ -49,11 +50,10 @@ export function useMergedRecords<Table extends SyncTable>(
   snapshot: Snapshot<unknown> | null,
   snapshotRecords: readonly SyncRecords[Table][] | undefined,
 ): SyncRecords[Table][] {
-  const outbox = useLocalState((state) => state.outbox);
-  const acknowledged = useLocalState((state) => state.acknowledged);
+  const changes = useLocalState((state) => getTableChanges(state, table));
   const requestedAtCounter = snapshot?.requestedAtCounter ?? NO_SNAPSHOT_COUNTER;
   return useMemo(
-    () => mergeRecords(table, snapshotRecords ?? [], requestedAtCounter, { outbox, acknowledged }),
-    [table, snapshotRecords, requestedAtCounter, outbox, acknowledged],
+    () => mergeRecords(table, snapshotRecords, requestedAtCounter, changes),
+    [table, snapshotRecords, requestedAtCounter, changes],
   );
 }

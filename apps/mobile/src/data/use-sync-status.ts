@@ -1,11 +1,9 @@
 import type { SyncTable } from '@field-visit/domain';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { LocalState, OutboxEntry } from '@/sync/local-state';
+import { getTableChanges, listEntries } from '@/sync/partitions';
 import { useLocalState, useRuntime, useUserRuntime } from './contexts';
-
-export function isFailedEntry({ delivery }: OutboxEntry): boolean {
-  return delivery.state !== 'queued';
-}
 
 export function useIsOnline(): boolean {
   return useStore(useUserRuntime().api.connection, (connection) => connection.isOnline);
@@ -16,17 +14,23 @@ export function useIsSessionExpired(): boolean {
 }
 
 export function useUnsentCount(): number {
-  return useLocalState((state) => state.outbox.size);
+  return useLocalState((state) => state.unsentCount);
 }
 
 export function useFailedCount(): number {
-  return useLocalState((state) => [...state.outbox.values()].filter(isFailedEntry).length);
+  return useLocalState((state) => state.failedCount);
 }
 
-function findLatestEntry({ outbox }: LocalState, table: SyncTable, recordId: string) {
+/** In creation order. */
+export function useOutboxEntries(): OutboxEntry[] {
+  const partitions = useLocalState((state) => state.partitions);
+  return useMemo(() => listEntries({ partitions }), [partitions]);
+}
+
+function findLatestEntry(state: LocalState, table: SyncTable, recordId: string) {
   let latestEntry: OutboxEntry | undefined;
-  for (const entry of outbox.values()) {
-    const isOfRecord = entry.table === table && entry.record.id === recordId;
+  for (const entry of getTableChanges(state, table).outbox.values()) {
+    const isOfRecord = entry.record.id === recordId;
     if (isOfRecord && entry.sequenceNumber > (latestEntry?.sequenceNumber ?? 0))
       latestEntry = entry;
   }

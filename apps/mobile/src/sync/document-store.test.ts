@@ -28,7 +28,7 @@ describe('openDocumentStore', () => {
     const documents = new Map(Array.from({ length: 1200 }, (_, index) => [`entry${index}`, index]));
     await store.write(documents);
 
-    expect(await store.read(store.listNames())).toEqual(documents);
+    expect(await store.read([...documents.keys()])).toEqual(documents);
   });
 
   it('drops the surplus parts when a document shrinks', async () => {

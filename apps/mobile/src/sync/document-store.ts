@@ -26,22 +26,37 @@ function splitKeys(keys: string[]): string[][] {
   );
 }
 
+export type DocumentStore = Awaited<ReturnType<typeof openDocumentStore>>;
+
 /**
  * JSON documents of any size under one key prefix, with atomic writes.
  * Only `setMany` is a transaction, so a removal is written as an empty value and purged later.
  */
 export async function openDocumentStore(storage: KeyValueStorage, prefix: string) {
-  const storedKeys = new Set((await storage.getAllKeys()).filter((key) => key.startsWith(prefix)));
+  const initialNames: string[] = [];
+  // Of the documents that have ever had more than one part.
+  const partCounts = new Map<string, number>();
   const enqueueTask = createTaskQueue();
 
-  function getPartKey(name: string, partIndex: number): string {
-    return partIndex === 0 ? prefix + name : `${prefix}${name}${PART_SEPARATOR}${partIndex}`;
+  function raisePartCount(name: string, partCount: number): void {
+    if (partCount > (partCounts.get(name) ?? 1)) partCounts.set(name, partCount);
+  }
+
+  for (const key of await storage.getAllKeys()) {
+    if (!key.startsWith(prefix)) continue;
+    const separatorIndex = key.indexOf(PART_SEPARATOR);
+    if (separatorIndex === -1) {
+      initialNames.push(key.slice(prefix.length));
+    } else {
+      const partIndex = Number(key.slice(separatorIndex + 1));
+      raisePartCount(key.slice(prefix.length, separatorIndex), partIndex + 1);
+    }
   }
 
   function listPartKeys(name: string): string[] {
-    const keys: string[] = [];
-    for (let key = getPartKey(name, 0); storedKeys.has(key); key = getPartKey(name, keys.length)) {
-      keys.push(key);
+    const keys = [prefix + name];
+    while (keys.length < (partCounts.get(name) ?? 1)) {
+      keys.push(`${prefix}${name}${PART_SEPARATOR}${keys.length}`);
     }
     return keys;
   }
@@ -60,34 +75,24 @@ export async function openDocumentStore(storage: KeyValueStorage, prefix: string
     return documents;
   }
 
-  async function purgeKeys(keys: string[]): Promise<void> {
-    try {
-      await storage.removeMany(keys);
-      for (const key of keys) storedKeys.delete(key);
-    } catch {
-      // An empty value already reads as removed.
-    }
-  }
-
   async function writeDocuments(changes: ReadonlyMap<string, unknown>): Promise<void> {
     const entries: Record<string, string> = {};
     for (const [name, document] of changes) {
-      for (const key of listPartKeys(name)) entries[key] = REMOVED;
       const parts = document === undefined ? [] : splitText(JSON.stringify(document));
-      parts.forEach((part, partIndex) => (entries[getPartKey(name, partIndex)] = part));
+      raisePartCount(name, parts.length);
+      listPartKeys(name).forEach((key, partIndex) => (entries[key] = parts[partIndex] ?? REMOVED));
     }
     await storage.setMany(entries);
-    const keys = Object.keys(entries);
-    for (const key of keys) storedKeys.add(key);
-    const removedKeys = keys.filter((key) => entries[key] === REMOVED);
-    for (const keysOfCall of splitKeys(removedKeys)) await purgeKeys(keysOfCall);
+    const removedKeys = Object.keys(entries).filter((key) => entries[key] === REMOVED);
+    for (const keys of splitKeys(removedKeys)) {
+      // After a failed purge, the empty value still reads as removed.
+      await storage.removeMany(keys).catch(() => undefined);
+    }
   }
 
   return {
-    listNames: () =>
-      [...storedKeys]
-        .filter((key) => !key.includes(PART_SEPARATOR))
-        .map((key) => key.slice(prefix.length)),
+    /** The documents that existed when the store was opened. */
+    initialNames,
 
     /** A name that has no document is absent from the result. A read error is thrown. */
     read: (names: string[]) => enqueueTask(() => readDocuments(names)),

@@ -53,13 +53,11 @@ export interface Draft {
 export interface VisitCopy {
   visit: Visit;
   store: Store;
+  /** This phone's latest attendance is a check-out, so a cold start can load the captures last. */
+  isCheckedOut: boolean;
 }
 
 export interface CollectionItems {
-  /** By entry id. */
-  outbox: OutboxEntry;
-  /** By `getRecordKey`. */
-  acknowledged: AcknowledgedChange;
   /** By response id. */
   drafts: Draft;
   /** By visit id. */
@@ -70,13 +68,40 @@ export interface CollectionItems {
 
 export type CollectionName = keyof CollectionItems;
 
-export type Collections = { [Name in CollectionName]: ReadonlyMap<string, CollectionItems[Name]> };
+type Collections = { [Name in CollectionName]: ReadonlyMap<string, CollectionItems[Name]> };
 
-export interface LocalState extends Collections {
-  /** Identifies this store to the server, which compares sequence numbers per device. */
-  deviceId: string;
+/** One partition: the changes to one visit's captures, or to one other table. */
+export interface LocalChanges {
+  /** By entry id. */
+  outbox: ReadonlyMap<string, OutboxEntry>;
+  /** By `getRecordKey`. */
+  acknowledged: ReadonlyMap<string, AcknowledgedChange>;
+}
+
+export interface LocalData extends Collections {
+  /** By `getPartitionKey`, so that a write copies and merges one partition only. */
+  partitions: ReadonlyMap<string, LocalChanges>;
+}
+
+/** Stored with every transaction, so they include the entries of unloaded visits. */
+export interface Counters {
   /** Orders saves, acknowledgements and snapshot requests without a clock. */
   counter: number;
+  /** Of the latest entry that was appended. */
+  lastSequenceNumber: number;
+  unsentCount: number;
+  failedCount: number;
+}
+
+export interface LocalState extends LocalData, Counters {
+  /** Identifies this store to the server, which compares sequence numbers per device. */
+  deviceId: string;
+  /** Checked-out visits whose partitions are not in memory yet. Empty in every transaction. */
+  unloadedVisitIds: ReadonlySet<string>;
+}
+
+export function isFailedEntry({ delivery }: OutboxEntry): boolean {
+  return delivery.state !== 'queued';
 }
 
 export function getRecordKey({ table, record }: { table: SyncTable; record: { id: string } }) {

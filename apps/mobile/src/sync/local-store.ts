@@ -1,88 +1,103 @@
+import { groupBy, toCalendarDate, type CalendarDate } from '@field-visit/domain';
 import { createStore } from 'zustand/vanilla';
 import type { Services } from '@/services/services';
-import { openDocumentStore } from './document-store';
-import type { CollectionItems, CollectionName, Collections, LocalState } from './local-state';
+import { openDocumentStore, type DocumentStore } from './document-store';
+import { applyDocuments, findPartitionKey } from './local-documents';
+import type { Counters, LocalData, LocalState } from './local-state';
 import { createTaskQueue } from './task-queue';
+import { collectWrites, type Transaction } from './transaction';
 
 const FORMAT_VERSION = 1;
 const METADATA_NAME = 'metadata';
 
-interface Metadata extends Pick<LocalState, 'deviceId' | 'counter'> {
+interface Metadata {
   formatVersion: number;
+  deviceId: string;
+  counters: Counters;
 }
 
-export interface Transaction {
-  /** The state when the transaction began. It does not reflect this transaction's own writes. */
-  state: LocalState;
-  now: Date;
-  createId: () => string;
-  incrementCounter: () => number;
-  put: <Name extends CollectionName>(name: Name, key: string, item: CollectionItems[Name]) => void;
-  remove: (name: CollectionName, key: string) => void;
-}
+const INITIAL_COUNTERS: Counters = {
+  counter: 0,
+  lastSequenceNumber: 0,
+  unsentCount: 0,
+  failedCount: 0,
+};
+
+const EMPTY_DATA: LocalData = {
+  partitions: new Map(),
+  drafts: new Map(),
+  visitCopies: new Map(),
+  templateCopies: new Map(),
+};
 
 export type LocalStore = Awaited<ReturnType<typeof openLocalStore>>;
 
-/** Applies documents named `<collection>/<key>`, copying only the collections that change. */
-function applyDocuments(collections: Collections, documents: ReadonlyMap<string, unknown>) {
-  const changedCollections: Partial<Record<CollectionName, Map<string, unknown>>> = {};
-  for (const [documentName, item] of documents) {
-    if (documentName === METADATA_NAME) continue;
-    const separatorIndex = documentName.indexOf('/');
-    const name = documentName.slice(0, separatorIndex) as CollectionName;
-    const key = documentName.slice(separatorIndex + 1);
-    const collection = (changedCollections[name] ??= new Map<string, unknown>(collections[name]));
-    if (item === undefined) collection.delete(key);
-    else collection.set(key, item);
+/** Reads everything except the captures of checked-out visits whose date is not `today`. */
+async function readStartupData(documentStore: DocumentStore, today: CalendarDate) {
+  const namesByPartition = groupBy(documentStore.initialNames, findPartitionKey);
+  const documents = await documentStore.read(namesByPartition.get(undefined) ?? []);
+  namesByPartition.delete(undefined);
+  const metadata = documents.get(METADATA_NAME) as Metadata | undefined;
+  documents.delete(METADATA_NAME);
+  const collections = applyDocuments(EMPTY_DATA, documents);
+
+  const unloadedNamesByVisit = new Map<string, string[]>();
+  for (const [visitId, { visit, isCheckedOut }] of collections.visitCopies) {
+    if (!isCheckedOut || visit.planDate === today) continue;
+    unloadedNamesByVisit.set(visitId, namesByPartition.get(visitId) ?? []);
+    namesByPartition.delete(visitId);
   }
-  return { ...collections, ...changedCollections } as Collections;
+  const changes = await documentStore.read([...namesByPartition.values()].flat());
+  return { metadata, data: applyDocuments(collections, changes), unloadedNamesByVisit };
 }
 
 /** One user's durable local data. Memory changes only after the disk has. */
 export async function openLocalStore(
-  { storage, clock, createId }: Pick<Services, 'storage' | 'clock' | 'createId'>,
+  services: Pick<Services, 'storage' | 'clock' | 'createId'>,
   userId: string,
 ) {
-  const documentStore = await openDocumentStore(storage, `users/${userId}/local/`);
-  const documents = await documentStore.read(documentStore.listNames());
-  const { deviceId = createId(), counter = 0 } = (documents.get(METADATA_NAME) ??
-    {}) as Partial<Metadata>;
-  const emptyCollections: Collections = {
-    outbox: new Map(),
-    acknowledged: new Map(),
-    drafts: new Map(),
-    visitCopies: new Map(),
-    templateCopies: new Map(),
-  };
+  const documentStore = await openDocumentStore(services.storage, `users/${userId}/local/`);
+  const today = toCalendarDate(services.clock.getNow());
+  const { metadata, data, unloadedNamesByVisit } = await readStartupData(documentStore, today);
+  const deviceId = metadata?.deviceId ?? services.createId();
   const state = createStore<LocalState>(() => ({
-    ...applyDocuments(emptyCollections, documents),
+    ...data,
+    ...(metadata?.counters ?? INITIAL_COUNTERS),
     deviceId,
-    counter,
+    unloadedVisitIds: new Set(unloadedNamesByVisit.keys()),
   }));
   const enqueueTask = createTaskQueue();
 
+  async function readUnloadedVisits(): Promise<void> {
+    const documents = await documentStore.read([...unloadedNamesByVisit.values()].flat());
+    unloadedNamesByVisit.clear();
+    state.setState({ ...applyDocuments(state.getState(), documents), unloadedVisitIds: new Set() });
+  }
+
+  /** Runs `task` after all earlier tasks, and only once every visit is loaded. */
+  function enqueueWithAllVisits<Result>(task: () => Promise<Result>): Promise<Result> {
+    return enqueueTask(async () => {
+      if (unloadedNamesByVisit.size > 0) await readUnloadedVisits();
+      return task();
+    });
+  }
+
   async function runTransaction<Result>(update: (transaction: Transaction) => Result) {
     const previousState = state.getState();
-    const metadata = { formatVersion: FORMAT_VERSION, deviceId, counter: previousState.counter };
-    const changes = new Map<string, unknown>();
-    const result = update({
-      state: previousState,
-      now: clock.getNow(),
-      createId,
-      incrementCounter: () => ++metadata.counter,
-      put: (name, key, item) => changes.set(`${name}/${key}`, item),
-      remove: (name, key) => changes.set(`${name}/${key}`, undefined),
-    });
-    if (changes.size === 0) return result;
-    await documentStore.write(changes.set(METADATA_NAME, metadata satisfies Metadata));
-    state.setState({ ...applyDocuments(previousState, changes), counter: metadata.counter });
+    const { result, documents, counters } = collectWrites(services, previousState, update);
+    if (documents.size === 0) return result;
+    const nextMetadata: Metadata = { formatVersion: FORMAT_VERSION, deviceId, counters };
+    await documentStore.write(new Map(documents).set(METADATA_NAME, nextMetadata));
+    state.setState({ ...applyDocuments(previousState, documents), ...counters });
     return result;
   }
 
   return {
     state,
-    /** Runs after all earlier transactions. Resolves once durable; on failure nothing changes. */
+    /** Resolves once `unloadedVisitIds` is empty. After a read error, the next call reads again. */
+    loadAllVisits: () => enqueueWithAllVisits(() => Promise.resolve()),
+    /** `update` sees every visit. Resolves once durable; on failure nothing changes. */
     transact: <Result>(update: (transaction: Transaction) => Result) =>
-      enqueueTask(() => runTransaction(update)),
+      enqueueWithAllVisits(() => runTransaction(update)),
   };
 }

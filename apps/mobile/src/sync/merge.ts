@@ -1,5 +1,5 @@
 import { indexById, type SyncRecords, type SyncTable } from '@field-visit/domain';
-import type { LocalState, RecordChange } from './local-state';
+import type { LocalChanges, RecordChange } from './local-state';
 
 /** The counter to merge with when there is no snapshot: every local change wins. */
 export const NO_SNAPSHOT_COUNTER = -1;
@@ -12,8 +12,6 @@ const CAPTURE_TABLES: readonly SyncTable[] = [
   'missed_visit_reports',
 ];
 
-export type LocalChanges = Pick<LocalState, 'outbox' | 'acknowledged'>;
-
 export function isCaptureTable(table: SyncTable): boolean {
   return CAPTURE_TABLES.includes(table);
 }
@@ -25,10 +23,11 @@ export function isCaptureTable(table: SyncTable): boolean {
  */
 export function mergeRecords<Table extends SyncTable>(
   table: Table,
-  snapshotRecords: readonly SyncRecords[Table][],
+  snapshotRecords: readonly SyncRecords[Table][] = [],
   requestedAtCounter: number,
   { outbox, acknowledged }: LocalChanges,
 ): SyncRecords[Table][] {
+  if (outbox.size + acknowledged.size === 0) return [...snapshotRecords];
   const records = indexById(snapshotRecords);
   const latestChanges = new Map<string, RecordChange & { sequenceNumber: number }>();
   const idsWhereSnapshotIsCurrent = new Set<string>();
@@ -57,7 +56,7 @@ export function mergeRecords<Table extends SyncTable>(
   return [...records.values()];
 }
 
-/** Every record of `table` that this device has saved and not yet pruned. */
+/** Every record of `table` in `changes` that this device has saved and not yet pruned. */
 export function listLocalRecords<Table extends SyncTable>(table: Table, changes: LocalChanges) {
   return mergeRecords(table, [], NO_SNAPSHOT_COUNTER, changes);
 }

@@ -1,16 +1,13 @@
 import type { MediaItem, MediaKind, Timestamp } from '@field-visit/domain';
-import {
-  getRecordKey,
-  type Failure,
-  type LocalState,
-  type OutboxEntry,
-  type RecordChange,
-} from './local-state';
-import type { Transaction } from './local-store';
+import { getRecordKey, type Failure, type OutboxEntry, type RecordChange } from './local-state';
+import { findCurrentEntry, getPartition, listEntries } from './partitions';
 import { INITIAL_DELIVERY, scheduleRetry } from './retry-schedule';
+import type { Transaction } from './transaction';
 
 export type Outcome =
   { type: 'acknowledged' } | { type: 'retryable' | 'rejected'; failure: Failure };
+
+export type Outcomes = Map<OutboxEntry, Outcome>;
 
 export function getMediaFileName({ id, kind }: Pick<MediaItem, 'id' | 'kind'>): string {
   return `${id}.${kind === 'photo' ? 'jpg' : 'mp4'}`;
@@ -24,20 +21,14 @@ export function isDeferredEntry(entry: OutboxEntry, deferredKinds: readonly Medi
   return isFileEntry(entry) && deferredKinds.includes(entry.record.kind);
 }
 
-/** In creation order. */
-export function listEntries(outbox: LocalState['outbox']): OutboxEntry[] {
-  return [...outbox.values()].sort((first, second) => first.sequenceNumber - second.sequenceNumber);
-}
-
 export function appendEntry(
   transaction: Transaction,
   change: RecordChange,
   baseUpdatedAt: Timestamp | null = null,
 ): void {
-  const id = transaction.createId();
-  transaction.put('outbox', id, {
+  transaction.putEntry({
     ...change,
-    id,
+    id: transaction.createId(),
     sequenceNumber: transaction.incrementCounter(),
     createdAt: transaction.now.toISOString(),
     baseUpdatedAt,
@@ -50,9 +41,9 @@ export function requeueEntries(
   transaction: Transaction,
   shouldRequeue: (entry: OutboxEntry) => boolean,
 ): void {
-  for (const entry of transaction.state.outbox.values()) {
+  for (const entry of listEntries(transaction.state)) {
     if (entry.delivery.attemptCount > 0 && shouldRequeue(entry)) {
-      transaction.put('outbox', entry.id, { ...entry, delivery: INITIAL_DELIVERY });
+      transaction.putEntry({ ...entry, delivery: INITIAL_DELIVERY });
     }
   }
 }
@@ -60,10 +51,10 @@ export function requeueEntries(
 function acknowledgeEntry(transaction: Transaction, entry: OutboxEntry): void {
   const { table, op, record, sequenceNumber } = entry;
   const recordKey = getRecordKey(entry);
-  transaction.remove('outbox', entry.id);
-  const latestSequenceNumber = transaction.state.acknowledged.get(recordKey)?.sequenceNumber ?? 0;
-  if (sequenceNumber < latestSequenceNumber) return;
-  transaction.put('acknowledged', recordKey, {
+  const { acknowledged } = getPartition(transaction.state, entry);
+  transaction.removeEntry(entry);
+  if (sequenceNumber < (acknowledged.get(recordKey)?.sequenceNumber ?? 0)) return;
+  transaction.putAcknowledgedChange({
     ...({ table, op, record } as RecordChange),
     sequenceNumber,
     acknowledgedAt: transaction.now.toISOString(),
@@ -75,19 +66,19 @@ function removeSupersededRejections(transaction: Transaction, acknowledgedEntrie
   const sequenceNumbers = new Map(
     acknowledgedEntries.map((entry) => [getRecordKey(entry), entry.sequenceNumber]),
   );
-  for (const entry of transaction.state.outbox.values()) {
+  for (const entry of listEntries(transaction.state)) {
     if (entry.delivery.state !== 'rejected') continue;
     const isSuperseded = entry.sequenceNumber < (sequenceNumbers.get(getRecordKey(entry)) ?? 0);
-    if (isSuperseded) transaction.remove('outbox', entry.id);
+    if (isSuperseded) transaction.removeEntry(entry);
   }
 }
 
-/** Records what happened to the entries of one request. `outcomes` is in send order, by entry id. */
-export function applyOutcomes(transaction: Transaction, outcomes: Map<string, Outcome>): void {
+/** Records what happened to the entries of one request. `outcomes` is in send order. */
+export function applyOutcomes(transaction: Transaction, outcomes: Outcomes): void {
   const acknowledgedEntries: OutboxEntry[] = [];
-  for (const [entryId, outcome] of outcomes) {
+  for (const [sentEntry, outcome] of outcomes) {
     // The user may have removed the entry while it was in flight.
-    const entry = transaction.state.outbox.get(entryId);
+    const entry = findCurrentEntry(transaction.state, sentEntry);
     if (!entry) continue;
     if (outcome.type === 'acknowledged') {
       acknowledgeEntry(transaction, entry);
@@ -99,7 +90,7 @@ export function applyOutcomes(transaction: Transaction, outcomes: Map<string, Ou
       outcome.type === 'rejected'
         ? ({ state: 'rejected', attemptCount, failure: outcome.failure } as const)
         : scheduleRetry(attemptCount, outcome.failure, transaction.now);
-    transaction.put('outbox', entryId, { ...entry, delivery });
+    transaction.putEntry({ ...entry, delivery });
   }
 
   if (acknowledgedEntries.length === 0) return;

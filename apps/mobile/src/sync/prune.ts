@@ -1,18 +1,23 @@
 import type { MediaItem, Plan } from '@field-visit/domain';
-import { findVisitId, type LocalState } from './local-state';
-import type { Transaction } from './local-store';
+import { findVisitId, type AcknowledgedChange, type LocalState } from './local-state';
+import { listEntries } from './partitions';
 import type { Snapshot } from './snapshot-store';
+import type { Transaction } from './transaction';
 
 const PLAN_EDIT_RETENTION_MS = 30 * 24 * 60 * 60_000;
 
+function listAcknowledgedChanges({ partitions }: LocalState): AcknowledgedChange[] {
+  return [...partitions.values()].flatMap(({ acknowledged }) => [...acknowledged.values()]);
+}
+
 function listVisitIdsInUse(state: LocalState, plan: Snapshot<Plan>): Set<string | undefined> {
-  const changesAfterPlan = [...state.acknowledged.values()].filter(
+  const changesAfterPlan = listAcknowledgedChanges(state).filter(
     (change) => change.acknowledgedAtCounter > plan.requestedAtCounter,
   );
   return new Set([
     // The plan contains every visit in its date range, and every open one.
     ...plan.body.visits.map((visit) => visit.id),
-    ...[...state.outbox.values(), ...changesAfterPlan].map((change) =>
+    ...[...listEntries(state), ...changesAfterPlan].map((change) =>
       // An unplanned visit that the plan does not contain yet reads its store from its copy.
       change.table === 'visits' ? change.record.id : findVisitId(change),
     ),
@@ -34,13 +39,13 @@ export function pruneLocalData(transaction: Transaction, plan: Snapshot<Plan>): 
     if (!visitIdsInUse.has(visitId)) transaction.remove('visitCopies', visitId);
     else for (const templateId of visit.templateIds) templateIdsInUse.add(templateId);
   }
-  for (const [key, change] of state.acknowledged) {
+  for (const change of listAcknowledgedChanges(state)) {
     const visitId = findVisitId(change);
     const isInUse = visitId
       ? visitIdsInUse.has(visitId)
       : now.getTime() - Date.parse(change.acknowledgedAt) < PLAN_EDIT_RETENTION_MS;
     if (isInUse) continue;
-    transaction.remove('acknowledged', key);
+    transaction.removeAcknowledgedChange(change);
     if (change.table === 'media_items') prunedMediaItems.push(change.record);
   }
   for (const [key, template] of state.templateCopies) {

@@ -9,7 +9,7 @@ import {
 import type { ApiClient } from '@/api/api-client';
 import { ConnectionError } from '@/api/errors';
 import type { OutboxEntry } from './local-state';
-import type { Outcome } from './outbox';
+import type { Outcome, Outcomes } from './outbox';
 import { classifyError } from './retry-schedule';
 
 // Small enough for a slow link to finish within the request timeout.
@@ -52,12 +52,12 @@ export async function sendRecords(
   api: ApiClient,
   envelope: Omit<SyncRequest, 'entries'>,
   batch: OutboxEntry[],
-): Promise<Map<string, Outcome>> {
+): Promise<Outcomes> {
   const { body } = await api.request<SyncResponse>('/sync', {
     method: 'POST',
     body: { ...envelope, entries: batch.map(toSyncEntry) },
     expectedField: 'results',
   });
   const results = new Map(body.results.map((result) => [result.id, result]));
-  return new Map(batch.map(({ id }) => [id, toOutcome(results.get(id))]));
+  return new Map(batch.map((entry) => [entry, toOutcome(results.get(entry.id))]));
 }

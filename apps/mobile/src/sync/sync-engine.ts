@@ -9,10 +9,11 @@ import {
   applyOutcomes,
   isDeferredEntry,
   isFileEntry,
-  listEntries,
   requeueEntries,
   type Outcome,
+  type Outcomes,
 } from './outbox';
+import { listEntries } from './partitions';
 import { calculateWaitMs, classifyError } from './retry-schedule';
 import { selectFile, sendFile } from './send-file';
 import { selectBatch, sendRecords } from './send-records';
@@ -50,7 +51,7 @@ export function createSyncEngine({
 
   function listDueEntries(): OutboxEntry[] {
     const now = services.clock.getNow();
-    return listEntries(localStore.state.getState().outbox).filter(
+    return listEntries(localStore.state.getState()).filter(
       ({ delivery }) => calculateWaitMs(delivery, now) === 0,
     );
   }
@@ -67,10 +68,10 @@ export function createSyncEngine({
     const { type, failure } = classifyError(error);
     // The refusal of a whole request does not say which of several entries caused it.
     const outcome: Outcome = { type: entries.length > 1 ? 'retryable' : type, failure };
-    return new Map(entries.map(({ id }) => [id, outcome]));
+    return new Map(entries.map((entry) => [entry, outcome]));
   }
 
-  async function deliverEntries(entries: OutboxEntry[], send: () => Promise<Map<string, Outcome>>) {
+  async function deliverEntries(entries: OutboxEntry[], send: () => Promise<Outcomes>) {
     const outcomes = await send().catch((error) => classifyRequestError(entries, error));
     await localStore.transact((transaction) => applyOutcomes(transaction, outcomes));
     onEntriesSent(entries);
@@ -103,7 +104,7 @@ export function createSyncEngine({
       reportProgress(0);
       try {
         await deliverEntries([entry], async () => {
-          return new Map([[entry.id, await sendFile(api, services, entry, reportProgress)]]);
+          return new Map([[entry, await sendFile(api, services, entry, reportProgress)]]);
         });
       } finally {
         activity.setState({ upload: null });
@@ -126,8 +127,9 @@ export function createSyncEngine({
 
   /** Sends everything that is due, and schedules the next attempt. It never rejects. */
   async function flushOutbox(): Promise<void> {
-    const listAllEntries = () => [...localStore.state.getState().outbox.values()];
+    const listAllEntries = () => listEntries(localStore.state.getState());
     try {
+      await localStore.loadAllVisits();
       await flushRecords();
       // A record's retry must not wait for a long upload.
       scheduleFlush(calculateNextWaitMs(listAllEntries().filter((entry) => !isFileEntry(entry))));
@@ -163,10 +165,7 @@ export function createSyncEngine({
     start(): () => void {
       isStarted = true;
       const unsubscribeFromStore = localStore.state.subscribe((state, previousState) => {
-        // The size would miss an entry that replaces another, as a file's removal does.
-        const isNew = (entry: OutboxEntry) => entry.sequenceNumber > previousState.counter;
-        const hasChanged = state.outbox !== previousState.outbox;
-        if (hasChanged && [...state.outbox.values()].some(isNew)) void flushOutbox();
+        if (state.lastSequenceNumber > previousState.lastSequenceNumber) void flushOutbox();
       });
       const unsubscribeFromConnection = api.connection.subscribe(({ isOnline }) => {
         scheduleFlush(isOnline ? 0 : BLOCKED_RETRY_DELAY_MS);

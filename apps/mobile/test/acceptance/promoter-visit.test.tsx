@@ -133,8 +133,6 @@ it('acceptance check 11: denied location blocks the check-in and offers the sett
 
   expect(await screen.findByText('Allow location to check in')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeEnabled();
-  const { outbox, acknowledged } = (
-    await runtime.getUserRuntime(promoter.id)
-  ).localStore.state.getState();
-  expect([...outbox, ...acknowledged]).toEqual([]);
+  const { partitions } = (await runtime.getUserRuntime(promoter.id)).localStore.state.getState();
+  expect([...partitions]).toEqual([]);
 });

@@ -16,6 +16,7 @@ async function runSchedule(api, steps) {
   for (const step of steps) {
     await runStep(world, step);
     invariants.expectNoScreenWentBack(world);
+    invariants.expectDerivedStateIsCurrent(world);
   }
   const rejectedEntryIds = await invariants.stopFaults(world);
 

@@ -1,7 +1,10 @@
 import { listDistinct } from '@field-visit/domain';
 import { expect } from 'vitest';
 import { discardRejectedEntry } from '@/data/actions/maintenance';
+import { createPlanMerger } from '@/data/plan-merger';
+import { isFailedEntry } from '@/sync/local-state';
 import { isCaptureTable } from '@/sync/merge';
+import { listEntries } from '@/sync/partitions';
 import { getReview } from '../../../server/test/factories';
 
 const PLAN_REJECTION_CODES = ['edit_conflict', 'visit_started', 'visit_cancelled', 'forbidden'];
@@ -29,7 +32,22 @@ export function expectNoScreenWentBack(world) {
   }
 }
 
-async function visitEachSession(world, action) {
+/** Checked after every step: what a phone updates incrementally equals a full recalculation. */
+export function expectDerivedStateIsCurrent(world) {
+  for (const { app, user } of world.phones) {
+    const state = app.localStore.state.getState();
+    const entries = listEntries(state);
+    expect(state).toMatchObject({
+      unsentCount: entries.length,
+      failedCount: entries.filter(isFailedEntry).length,
+    });
+    expect(app.listVisits()).toEqual(
+      createPlanMerger(user.id)(app.getPlanSnapshot(), state).visits,
+    );
+  }
+}
+
+async function forEachSession(world, action) {
   for (const phone of world.phones) {
     for (const user of [
       phone.user,
@@ -50,9 +68,9 @@ export async function stopFaults(world) {
   }
 
   const rejectedEntryIds = new Set();
-  await visitEachSession(world, async (app) => {
+  await forEachSession(world, async (app) => {
     await app.syncEngine.resume();
-    for (const entry of app.localStore.state.getState().outbox.values()) {
+    for (const entry of listEntries(app.localStore.state.getState())) {
       expect(isCaptureTable(entry.table), `an unsent ${entry.table} entry`).toBe(false);
       expect(PLAN_REJECTION_CODES, 'the reason for an unsent edit').toContain(
         entry.delivery.failure?.code,
@@ -139,7 +157,7 @@ function summarizeVisit({ visit, attendances, responses, mediaItems }) {
 export async function expectPhonesMatchServer(world, reviews) {
   const summarizeAll = (details) =>
     details.map(summarizeVisit).sort((first, second) => first.id.localeCompare(second.id));
-  await visitEachSession(world, async (app, user) => {
+  await forEachSession(world, async (app, user) => {
     await app.downloadSnapshot();
     if (user.role === 'supervisor') {
       expect(app.listStores()).toContainEqual(reviews[0].store);

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createHttpAuthClient } from '@/api/http-auth-client';
-import { mergePlan, PLAN_RESOURCE } from '@/data/plan';
+import { PLAN_RESOURCE } from '@/data/plan';
+import { createPlanMerger } from '@/data/plan-merger';
 import { createRuntime } from '@/data/runtime';
 import { STORES_RESOURCE } from '@/data/stores';
 import { mergeRecords, NO_SNAPSHOT_COUNTER } from '@/sync/merge';
+import { getTableChanges, listEntries } from '@/sync/partitions';
 import { TEST_PASSWORD } from '../../../server/test/factories';
 import { createDeviceControls } from '../../dev/device-controls';
 import { createFakeFiles } from '../../dev/fake-files';
@@ -74,8 +76,10 @@ export function createSimulatedPhone({ apiUrl, network, onEntrySaved }) {
   async function openUser(user) {
     const userRuntime = await phone.runtime.getUserRuntime(user.id);
     const { localStore, snapshots } = userRuntime;
-    const reportEntries = ({ outbox }) =>
-      outbox.forEach((entry) => onEntrySaved(entry, phone, user));
+    await localStore.loadAllVisits();
+    const mergePlan = createPlanMerger(user.id);
+    const reportEntries = (state) =>
+      listEntries(state).forEach((entry) => onEntrySaved(entry, phone, user));
     reportEntries(localStore.state.getState());
     localStore.state.subscribe(reportEntries);
 
@@ -89,13 +93,13 @@ export function createSimulatedPhone({ apiUrl, network, onEntrySaved }) {
     phone.app = {
       ...userRuntime,
       getPlanSnapshot: () => shown.plan,
-      listVisits: () => mergePlan(user.id, shown.plan, localStore.state.getState()).visits,
+      listVisits: () => mergePlan(shown.plan, localStore.state.getState()).visits,
       listStores: () =>
         mergeRecords(
           'stores',
           shown.stores?.body.stores ?? [],
           shown.stores?.requestedAtCounter ?? NO_SNAPSHOT_COUNTER,
-          localStore.state.getState(),
+          getTableChanges(localStore.state.getState(), 'stores'),
         ),
 
       /** As in TanStack Query, a new download cancels the one before it. */

@@ -8,18 +8,19 @@ import {
   type AttendanceType,
   type Timestamp,
 } from '@field-visit/domain';
-import type { LocalStore, Transaction } from '@/sync/local-store';
+import type { LocalStore } from '@/sync/local-store';
 import { listLocalRecords } from '@/sync/merge';
 import { appendEntry } from '@/sync/outbox';
+import { getVisitChanges } from '@/sync/partitions';
+import type { Transaction } from '@/sync/transaction';
 import type { Fix } from '../location/acquire-fix';
 import type { VisitDetail } from '../plan';
 import { copyVisit } from './visit-copies';
 
 /** Includes attendances saved since `detail` was rendered, as after a double tap. */
 function listCurrentAttendances(transaction: Transaction, detail: VisitDetail): Attendance[] {
-  const localAttendances = listLocalRecords('attendances', transaction.state).filter(
-    (attendance) => attendance.visitId === detail.visit.id,
-  );
+  const changes = getVisitChanges(transaction.state, detail.visit.id);
+  const localAttendances = listLocalRecords('attendances', changes);
   return [...indexById([...localAttendances, ...detail.attendances]).values()];
 }
 
@@ -53,7 +54,7 @@ function appendAttendance(
     clockOffsetMs: isClockAdjusted ? fix.clockOffsetMs : null,
     syncedAt: null,
   };
-  copyVisit(transaction, detail);
+  copyVisit(transaction, detail, { isCheckedOut: type === 'check_out' });
   appendEntry(transaction, { table: 'attendances', op: 'upsert', record });
   return true;
 }
@@ -67,7 +68,7 @@ function appendSample(transaction: Transaction, detail: VisitDetail, fix: Fix): 
     lng: fix.lng,
     inside: checkGeofence(fix, detail.store).inside,
   };
-  copyVisit(transaction, detail);
+  copyVisit(transaction, detail, { isCheckedOut: false });
   appendEntry(transaction, { table: 'permanence_samples', op: 'upsert', record });
 }
 

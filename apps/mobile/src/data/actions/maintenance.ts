@@ -1,6 +1,7 @@
 import type { Plan } from '@field-visit/domain';
 import type { OutboxEntry } from '@/sync/local-state';
 import { getMediaFileName, isFileEntry } from '@/sync/outbox';
+import { findCurrentEntry } from '@/sync/partitions';
 import { pruneLocalData } from '@/sync/prune';
 import type { Snapshot } from '@/sync/snapshot-store';
 import type { UserRuntime } from '../user-runtime';
@@ -21,8 +22,8 @@ export async function discardRejectedEntry(
   entry: OutboxEntry,
 ): Promise<void> {
   const isDiscarded = await localStore.transact((transaction) => {
-    const isRejected = transaction.state.outbox.get(entry.id)?.delivery.state === 'rejected';
-    if (isRejected) transaction.remove('outbox', entry.id);
+    const isRejected = findCurrentEntry(transaction.state, entry)?.delivery.state === 'rejected';
+    if (isRejected) transaction.removeEntry(entry);
     return isRejected;
   });
   if (isDiscarded && isFileEntry(entry)) {

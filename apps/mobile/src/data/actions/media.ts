@@ -1,6 +1,7 @@
 import { MAX_PHOTO_SIDE_PX, type MediaItem } from '@field-visit/domain';
 import { listLocalRecords } from '@/sync/merge';
 import { appendEntry, getMediaFileName } from '@/sync/outbox';
+import { getVisitChanges } from '@/sync/partitions';
 import type { VisitDetail } from '../plan';
 import type { UserRuntime } from '../user-runtime';
 import { copyVisit } from './visit-copies';
@@ -18,8 +19,10 @@ export async function keepMedia(
   detail: VisitDetail,
   { temporaryUri, ...fields }: CapturedMedia,
 ): Promise<void> {
-  const isKept = () =>
-    listLocalRecords('media_items', localStore.state.getState()).some(({ id }) => id === fields.id);
+  function isKept(): boolean {
+    const changes = getVisitChanges(localStore.state.getState(), detail.visit.id);
+    return listLocalRecords('media_items', changes).some(({ id }) => id === fields.id);
+  }
   if (isKept()) return;
 
   const finalUri =
@@ -42,8 +45,8 @@ export async function removeMediaItem(
   item: MediaItem,
 ): Promise<void> {
   await localStore.transact((transaction) => {
-    for (const entry of transaction.state.outbox.values()) {
-      if (entry.record.id === item.id) transaction.remove('outbox', entry.id);
+    for (const entry of getVisitChanges(transaction.state, item.visitId).outbox.values()) {
+      if (entry.record.id === item.id) transaction.removeEntry(entry);
     }
     copyVisit(transaction, detail);
     appendEntry(transaction, { table: 'media_items', op: 'delete', record: item });

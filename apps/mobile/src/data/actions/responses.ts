@@ -8,6 +8,7 @@ import {
 import type { LocalStore } from '@/sync/local-store';
 import { listLocalRecords } from '@/sync/merge';
 import { appendEntry } from '@/sync/outbox';
+import { getVisitChanges } from '@/sync/partitions';
 import type { VisitDetail } from '../plan';
 import { copyTemplate, copyVisit } from './visit-copies';
 
@@ -44,7 +45,8 @@ export function submitResponse(
   return localStore.transact((transaction) => {
     const hasId = (response: SurveyResponse) => response.id === id;
     const shownRevision = detail.responses.find(hasId)?.revision ?? 0;
-    const localResponse = listLocalRecords('survey_responses', transaction.state).find(hasId);
+    const changes = getVisitChanges(transaction.state, detail.visit.id);
+    const localResponse = listLocalRecords('survey_responses', changes).find(hasId);
     const localRevision = localResponse?.revision ?? 0;
     transaction.remove('drafts', id);
 

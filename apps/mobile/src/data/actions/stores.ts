@@ -1,5 +1,5 @@
 import { ApiError, type Store } from '@field-visit/domain';
-import { getRecordKey } from '@/sync/local-state';
+import { getTableChanges } from '@/sync/partitions';
 import type { UserRuntime } from '../user-runtime';
 
 /** Deletes on the server, not through the outbox, so that a refusal is known at once. */
@@ -12,14 +12,15 @@ export async function deleteStore(
     if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
   });
   await localStore.transact((transaction) => {
-    const change = { table: 'stores', op: 'delete', record: store } as const;
-    for (const entry of transaction.state.outbox.values()) {
-      if (getRecordKey(entry) === getRecordKey(change)) transaction.remove('outbox', entry.id);
+    for (const entry of getTableChanges(transaction.state, 'stores').outbox.values()) {
+      if (entry.record.id === store.id) transaction.removeEntry(entry);
     }
     // Hides the store until a snapshot without it arrives.
     const counter = transaction.incrementCounter();
-    transaction.put('acknowledged', getRecordKey(change), {
-      ...change,
+    transaction.putAcknowledgedChange({
+      table: 'stores',
+      op: 'delete',
+      record: store,
       sequenceNumber: counter,
       acknowledgedAt: transaction.now.toISOString(),
       acknowledgedAtCounter: counter,

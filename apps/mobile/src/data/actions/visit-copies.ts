@@ -1,6 +1,6 @@
 import type { SurveyTemplate } from '@field-visit/domain';
-import { getTemplateKey } from '@/sync/local-state';
-import type { Transaction } from '@/sync/local-store';
+import { getTemplateKey, type VisitCopy } from '@/sync/local-state';
+import type { Transaction } from '@/sync/transaction';
 import type { VisitDetail } from '../plan';
 
 export function copyTemplate(transaction: Transaction, template: SurveyTemplate): void {
@@ -12,9 +12,12 @@ export function copyTemplate(transaction: Transaction, template: SurveyTemplate)
 export function copyVisit(
   transaction: Transaction,
   { visit, store, templates }: Pick<VisitDetail, 'visit' | 'store' | 'templates'>,
+  attendanceState?: Pick<VisitCopy, 'isCheckedOut'>,
 ) {
-  if (transaction.state.visitCopies.get(visit.id)?.visit.updatedAt !== visit.updatedAt) {
-    transaction.put('visitCopies', visit.id, { visit, store });
+  const copy = transaction.state.visitCopies.get(visit.id);
+  const isCheckedOut = attendanceState?.isCheckedOut ?? copy?.isCheckedOut ?? false;
+  if (copy?.visit.updatedAt !== visit.updatedAt || copy.isCheckedOut !== isCheckedOut) {
+    transaction.put('visitCopies', visit.id, { visit, store, isCheckedOut });
   }
   for (const template of templates) copyTemplate(transaction, template);
 }

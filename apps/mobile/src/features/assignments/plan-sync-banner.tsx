@@ -4,9 +4,9 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { OutdatedBanner } from '@/components/outdated-banner';
-import { useLocalState } from '@/data/contexts';
 import type { SnapshotQuery } from '@/data/use-snapshot';
-import { isFailedEntry, useIsOnline } from '@/data/use-sync-status';
+import { useIsOnline, useOutboxEntries } from '@/data/use-sync-status';
+import { isFailedEntry } from '@/sync/local-state';
 import { Banner } from '@/ui/banner';
 import { TextButton } from '@/ui/button';
 
@@ -16,8 +16,7 @@ const PLANNING_TABLES: SyncTable[] = ['visits', 'recurring_assignments', 'absenc
 export function PlanSyncBanner({ query }: { query: SnapshotQuery<unknown> }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const outbox = useLocalState((state) => state.outbox);
-  const entries = [...outbox.values()].filter(({ table }) => PLANNING_TABLES.includes(table));
+  const entries = useOutboxEntries().filter(({ table }) => PLANNING_TABLES.includes(table));
   const failedCount = entries.filter(isFailedEntry).length;
   const syncQueueButton = (
     <TextButton

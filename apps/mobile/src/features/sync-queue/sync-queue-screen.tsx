@@ -11,12 +11,12 @@ import { StyleSheet, View } from 'react-native';
 import { SaveError } from '@/components/error-states';
 import { MessageScreen } from '@/components/message-screen';
 import { SessionBanner } from '@/components/session-banner';
-import { useLocalState, useUserRuntime } from '@/data/contexts';
+import { useUserRuntime } from '@/data/contexts';
 import { useAction } from '@/data/use-action';
 import { useToday } from '@/data/use-clock';
-import { isFailedEntry, useIsOnline, useIsSessionExpired } from '@/data/use-sync-status';
-import type { OutboxEntry } from '@/sync/local-state';
-import { isDeferredEntry, listEntries } from '@/sync/outbox';
+import { useIsOnline, useIsSessionExpired, useOutboxEntries } from '@/data/use-sync-status';
+import { isFailedEntry, type OutboxEntry } from '@/sync/local-state';
+import { isDeferredEntry } from '@/sync/outbox';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
 import { AppBar, SectionHeader } from '@/ui/headers';
@@ -70,7 +70,7 @@ function buildItems(
 export function SyncQueueScreen() {
   const { t } = useTranslation();
   const { syncEngine } = useUserRuntime();
-  const entries = listEntries(useLocalState((state) => state.outbox));
+  const entries = useOutboxEntries();
   const isOnline = useIsOnline();
   const isSessionExpired = useIsSessionExpired();
   const deferredKinds = useDeferredKinds();
