@@ -16,7 +16,10 @@ function defineProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     testMatch,
     testEnvironment: '<rootDir>/test/setup/environment.js',
-    setupFilesAfterEnv: ['<rootDir>/test/setup/native-libraries.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/native-libraries.js',
+      '<rootDir>/test/setup/globals.js',
+    ],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
   };
@@ -27,8 +30,6 @@ module.exports = {
   globalTeardown: '<rootDir>/test/setup/global-teardown.js',
   // The first render on a cold transform cache takes tens of seconds.
   testTimeout: 120_000,
-  // TanStack Query's cache timers outlive the screens of a finished test.
-  forceExit: true,
   workerIdleMemoryLimit: '1.5GB',
   // Android runs everything. iOS runs what can differ by platform.
   projects: [
