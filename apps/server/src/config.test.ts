@@ -13,6 +13,7 @@ describe('readConfig', () => {
     ['MEDIA_DIRECTORY', ''],
     ['JWT_SECRET', 'x'.repeat(31)],
     ['PORT', 'eighty'],
+    ['TRUSTED_PROXIES', '10.0.0.0/8, proxy.example.com'],
     ['TIME_ZONE', 'Mexico City'],
     ['CURRENCY', 'pesos'],
   ])('names %s when its value is %s', (name, value) => {

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import path from 'node:path';
 import { findLanguage, LANGUAGE_CODES, type LanguageCode } from '@field-visit/domain';
 
@@ -43,6 +44,16 @@ function readPort({ PORT = '3000' }: NodeJS.ProcessEnv): number {
     throw new Error(`PORT must be an integer between 0 and ${MAX_PORT}, received "${PORT}"`);
   }
   return Number(PORT);
+}
+
+function readTrustedProxies({ TRUSTED_PROXIES = 'loopback' }: NodeJS.ProcessEnv): string {
+  const isValid = (entry: string) => entry === 'loopback' || isIP(entry.replace(/\/\d+$/, '')) > 0;
+  if (!TRUSTED_PROXIES.split(',').every((entry) => isValid(entry.trim()))) {
+    throw new Error(
+      `TRUSTED_PROXIES must list IP addresses, CIDR ranges or loopback, received "${TRUSTED_PROXIES}"`,
+    );
+  }
+  return TRUSTED_PROXIES;
 }
 
 export function readTimeZone({ TIME_ZONE }: NodeJS.ProcessEnv): string {
@@ -91,7 +102,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     mediaDirectory: path.resolve(getRequiredVariable(environment, 'MEDIA_DIRECTORY')),
     host: environment.HOST ?? '127.0.0.1',
     port: readPort(environment),
-    trustedProxies: environment.TRUSTED_PROXIES || 'loopback',
+    trustedProxies: readTrustedProxies(environment),
     timeZone: readTimeZone(environment),
     currency: readCurrency(environment),
   };

@@ -7,7 +7,7 @@ import {
 import { string } from 'yup';
 import type { Database } from '../../database/connection';
 import { createUserWithSignInCode, listAccounts, updateProfile } from '../users/administration';
-import { type IssuedSignInCode } from '../users/secrets';
+import type { IssuedSignInCode } from '../users/secrets';
 import { normalizeUsername } from '../users/queries';
 import {
   buildValueError,
