@@ -1,8 +1,8 @@
 import { MIN_PASSWORD_LENGTH } from '@field-visit/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useRef, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { describeRequestError } from '@/components/describe-failure';
 import { ActionBar } from '@/ui/action-bar';
 import { Banner } from '@/ui/banner';
@@ -16,8 +16,6 @@ import type { PasswordForm } from './use-password-form';
 /** The fields and the action bar. `children` introduce the form. */
 export function PasswordFormBody({ form, children }: PropsWithChildren<{ form: PasswordForm }>) {
   const { t } = useTranslation();
-  const newPasswordRef = useRef<TextInput>(null);
-  const repeatedPasswordRef = useRef<TextInput>(null);
   return (
     <>
       <ScreenScrollView contentContainerStyle={styles.content}>
@@ -26,22 +24,11 @@ export function PasswordFormBody({ form, children }: PropsWithChildren<{ form: P
           <PasswordField
             {...form.getFieldProps('currentPassword')}
             autoComplete="current-password"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => newPasswordRef.current?.focus()}
           />
         )}
-        <PasswordField
-          {...form.getFieldProps('newPassword')}
-          ref={newPasswordRef}
-          autoComplete="new-password"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => repeatedPasswordRef.current?.focus()}
-        />
+        <PasswordField {...form.getFieldProps('newPassword')} autoComplete="new-password" />
         <PasswordField
           {...form.getFieldProps('repeatedPassword')}
-          ref={repeatedPasswordRef}
           autoComplete="new-password"
           returnKeyType="go"
           onSubmitEditing={form.submit}

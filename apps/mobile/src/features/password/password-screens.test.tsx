@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { signInUser } from '../../../../server/dev/api-client';
 import { createDevice } from '../../../test/create-device';
+import { getLastFocusedLabel } from '../../../test/native-controls';
 import {
   renderApp,
   renderSignedInApp,
@@ -126,6 +127,22 @@ describe('Change password', () => {
     await savePassword();
 
     expect(await screen.findByText('That is not your current password.')).toBeOnTheScreen();
+  });
+
+  it('focuses the first invalid field', async () => {
+    await renderChangePassword(TEST_PASSWORD);
+
+    await savePassword('short', 'a typo');
+
+    expect(getLastFocusedLabel()).toBe('New password');
+  });
+
+  it('focuses the current password when the server refuses it', async () => {
+    await renderChangePassword('wrong');
+
+    await savePassword();
+
+    await waitFor(() => expect(getLastFocusedLabel()).toBe('Current password'));
   });
 
   it('says when the server cannot be reached', async () => {

@@ -1,5 +1,5 @@
 import { ApiError, passwordRequestSchema } from '@field-visit/domain';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describePasswordFailure } from '@/components/describe-password-failure';
 import { listFormErrors } from '@/components/form-errors';
@@ -8,10 +8,12 @@ import { useRuntime } from '@/data/contexts';
 import { useAction } from '@/data/use-action';
 import { playHaptic } from '@/ui/haptics';
 import type { TextFieldProps } from '@/ui/text-field';
+import { useInputOrder } from '@/ui/use-input-order';
 
+const FIELD_NAMES = ['currentPassword', 'newPassword', 'repeatedPassword'] as const;
 const EMPTY_VALUES = { currentPassword: '', newPassword: '', repeatedPassword: '' };
 
-type FieldName = keyof typeof EMPTY_VALUES;
+type FieldName = (typeof FIELD_NAMES)[number];
 
 export type PasswordForm = ReturnType<typeof usePasswordForm>;
 
@@ -22,6 +24,7 @@ export function usePasswordForm(userId: string, purpose: 'choose' | 'change') {
   const [values, setValues] = useState(EMPTY_VALUES);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
+  const { focusInput, getOrderProps } = useInputOrder(FIELD_NAMES);
   const { newPassword, repeatedPassword } = values;
   const currentPassword = purpose === 'change' ? values.currentPassword : undefined;
   const save = useAction(async () => {
@@ -48,6 +51,7 @@ export function usePasswordForm(userId: string, purpose: 'choose' | 'change') {
 
   function getFieldProps(name: FieldName): TextFieldProps {
     return {
+      ...getOrderProps(name),
       label: t(`password.${name}`),
       value: values[name],
       onChangeText: (text) => setValues((previousValues) => ({ ...previousValues, [name]: text })),
@@ -55,10 +59,23 @@ export function usePasswordForm(userId: string, purpose: 'choose' | 'change') {
     };
   }
 
+  /** The scroll view follows the focus. */
+  function focusInvalidField(name: FieldName): void {
+    playHaptic('error');
+    focusInput(name);
+  }
+
+  const refusedName = FIELD_NAMES.find((name) => findRefusal(name) !== undefined);
+  const handleRefusal = useEffectEvent(focusInvalidField);
+  useEffect(() => {
+    if (refusedName) handleRefusal(refusedName);
+  }, [refusedName]);
+
   function submitForm(): void {
     setHasSubmitted(true);
-    if (errors.size === 0) save.run();
-    else playHaptic('error');
+    const invalidName = FIELD_NAMES.find((name) => errors.has(name));
+    if (invalidName) focusInvalidField(invalidName);
+    else save.run();
   }
 
   return {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { postJson } from '../../../../server/dev/api-client';
 import { createDevice } from '../../../test/create-device';
+import { getLastFocusedLabel } from '../../../test/native-controls';
 import { renderApp, restartApp, setConditions, signIn } from '../../../test/render-app';
 import { api, createPlannedVisit, createSignedInUser } from '../../../test/server';
 
@@ -12,6 +13,17 @@ describe('Sign-in', () => {
     await signIn({ username, password: 'wrong' });
 
     expect(await screen.findByText('Incorrect username or password.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ username: '', password: '' }, 'Username'],
+    [{ username: 'daniela.ortega', password: '' }, 'Password'],
+  ])('focuses the first blank field of %j', async (credentials, expectedLabel) => {
+    renderApp();
+
+    await signIn(credentials);
+
+    expect(getLastFocusedLabel()).toBe(expectedLabel);
   });
 
   it('says when the account is disabled', async () => {

@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
 import { PasswordField } from '@/ui/password-field';
@@ -9,6 +9,7 @@ import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { spacing } from '@/ui/tokens';
+import { useOverflow } from '@/ui/use-overflow';
 import { SignInHero } from './sign-in-hero';
 import { SignInProblem } from './sign-in-problem';
 import { useSignInForm } from './use-sign-in-form';
@@ -16,34 +17,23 @@ import { useSignInForm } from './use-sign-in-form';
 export function SignInScreen() {
   const { t } = useTranslation();
   const [username, setUsername] = useState('');
-  const passwordRef = useRef<TextInput>(null);
+  const { isOverflowing, overflowProps } = useOverflow();
   const form = useSignInForm(username);
 
   return (
     <Screen hasBrandHeader>
-      <ScreenScrollView bounces={false} contentContainerStyle={styles.content}>
+      <ScreenScrollView {...overflowProps} bounces={false} contentContainerStyle={styles.content}>
         <SignInHero />
         <Column gap="lg" style={styles.form}>
           <SignInProblem error={form.error} offlineTitle={t('signIn.offline')} />
-          <TextField
-            label={t('signIn.username')}
-            value={username}
-            onChangeText={setUsername}
-            error={form.usernameError}
-            autoCapitalize="none"
-            autoComplete="username"
-            autoCorrect={false}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => passwordRef.current?.focus()}
-          />
-          <PasswordField ref={passwordRef} {...form.passwordProps} />
+          <TextField {...form.usernameProps} onChangeText={setUsername} />
+          <PasswordField {...form.passwordProps} />
           <Text variant="bodySmall" color="textSecondary">
             {t('signIn.help')}
           </Text>
         </Column>
       </ScreenScrollView>
-      <ActionBar hasDivider={false}>
+      <ActionBar hasDivider={isOverflowing}>
         <Button {...form.buttonProps} />
       </ActionBar>
     </Screen>

@@ -7,24 +7,39 @@ import { useAction } from '@/data/use-action';
 import type { ButtonProps } from '@/ui/button';
 import { playHaptic } from '@/ui/haptics';
 import type { TextFieldProps } from '@/ui/text-field';
+import { useInputOrder } from '@/ui/use-input-order';
 
-/** The password field and the button that sign `username` in. */
+const FIELD_NAMES = ['username', 'password'] as const;
+
+/** The props of the fields and the button that sign `username` in. */
 export function useSignInForm(username: string) {
   const { t } = useTranslation();
   const { sessions } = useRuntime();
   const [password, setPassword] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { run: signIn, isRunning, error } = useAction(sessions.signIn);
+  const { focusInput, getOrderProps } = useInputOrder(FIELD_NAMES);
   const isUsernameBlank = username.trim() === '';
   const refusal = error instanceof ApiError ? describePasswordFailure(t, error) : undefined;
 
   function submitCredentials(): void {
     setHasSubmitted(true);
-    if (isUsernameBlank || password === '') playHaptic('error');
-    else signIn(username, password);
+    if (!isUsernameBlank && password !== '') return signIn(username, password);
+    playHaptic('error');
+    focusInput(isUsernameBlank ? 'username' : 'password');
   }
 
+  const usernameProps: TextFieldProps = {
+    ...getOrderProps('username'),
+    label: t('signIn.username'),
+    value: username,
+    error: hasSubmitted && isUsernameBlank ? t('signIn.usernameRequired') : undefined,
+    autoCapitalize: 'none',
+    autoComplete: 'username',
+    autoCorrect: false,
+  };
   const passwordProps: TextFieldProps = {
+    ...getOrderProps('password'),
     label: t('signIn.password'),
     value: password,
     onChangeText: setPassword,
@@ -38,6 +53,5 @@ export function useSignInForm(username: string) {
     isLoading: isRunning,
     onPress: submitCredentials,
   };
-  const usernameError = hasSubmitted && isUsernameBlank ? t('signIn.usernameRequired') : undefined;
-  return { error, usernameError, passwordProps, buttonProps };
+  return { error, usernameProps, passwordProps, buttonProps };
 }

@@ -4,7 +4,7 @@ export const signIn = {
   password: 'Password',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
-  help: 'Your organization issues your username and password. Ask your supervisor if you need them.',
+  help: 'If you were given a sign-in code, enter it as your password. For an account or a new code, ask your supervisor.',
   submit: 'Sign in',
   submitting: 'Signing in…',
   usernameRequired: 'Enter your username.',

@@ -4,7 +4,7 @@ export const signIn = {
   password: 'Contraseña',
   showPassword: 'Mostrar contraseña',
   hidePassword: 'Ocultar contraseña',
-  help: 'Tu empresa te da el usuario y la contraseña. Si los necesitas, pídelos a tu supervisor.',
+  help: 'Si recibiste un código de acceso, escríbelo como contraseña. Pide tu usuario o un código nuevo a tu supervisor.',
   submit: 'Iniciar sesión',
   submitting: 'Iniciando sesión…',
   usernameRequired: 'Escribe tu usuario.',

@@ -4,7 +4,7 @@ export const signIn = {
   password: 'Senha',
   showPassword: 'Mostrar senha',
   hidePassword: 'Ocultar senha',
-  help: 'Sua empresa fornece o usuário e a senha. Se precisar, peça ao seu supervisor.',
+  help: 'Se você recebeu um código de acesso, digite-o como senha. Peça seu usuário ou um novo código ao supervisor.',
   submit: 'Entrar',
   submitting: 'Entrando…',
   usernameRequired: 'Digite seu usuário.',
