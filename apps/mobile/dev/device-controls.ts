@@ -13,8 +13,12 @@ export interface DeviceConditions {
   /** An `undetermined` permission is granted when the app asks for it. */
   locationPermission: LocationPermission;
   isCameraAllowed: boolean;
+  /** `unavailable` reports an error, as a camera in use does. `crashing` throws while rendering. */
+  cameraStatus: 'working' | 'unavailable' | 'crashing';
   isMicrophoneAllowed: boolean;
   isStorageLow: boolean;
+  /** Every read and write of the key-value storage is rejected. */
+  isStorageFailing: boolean;
   /** BCP 47. The app reads it at launch and on returning to the foreground. */
   languageTag: string;
 }
@@ -29,8 +33,10 @@ export const DEFAULT_CONDITIONS: DeviceConditions = {
   isLocationEnabled: true,
   locationPermission: 'granted',
   isCameraAllowed: true,
+  cameraStatus: 'working',
   isMicrophoneAllowed: true,
   isStorageLow: false,
+  isStorageFailing: false,
   languageTag: 'en-US',
 };
 

@@ -1,6 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import type {
   CameraService,
   CameraViewProps,
@@ -36,16 +37,22 @@ function startFakeRecording(scene: CameraScene, options: RecordingOptions): Vide
   return { stop: stopRecording };
 }
 
-export function createFakeCameraView(scene: CameraScene) {
-  return function FakeCameraView({ ref, mode, onReady }: CameraViewProps) {
+export function createFakeCameraView(controls: DeviceControls, scene: CameraScene) {
+  return function FakeCameraView({ ref, mode, onReady, onError }: CameraViewProps) {
+    const status = useStore(controls, ({ cameraStatus }) => cameraStatus);
     useImperativeHandle(ref, () => ({
       capturePhoto: () => scene.capturePhoto(),
       startRecording: (options) => Promise.resolve(startFakeRecording(scene, options)),
     }));
-    const reportReady = useEffectEvent(() => onReady({ hasFlash: true }));
+    const reportStatus = useEffectEvent(() =>
+      status === 'working'
+        ? onReady({ hasFlash: true })
+        : onError(new Error(`cameraStatus is ${status}`)),
+    );
     useEffect(() => {
-      reportReady();
-    }, [mode]);
+      reportStatus();
+    }, [mode, status]);
+    if (status === 'crashing') throw new Error('cameraStatus is crashing');
     return <Image source={scene.getViewfinderSource()} style={StyleSheet.absoluteFill} />;
   };
 }

@@ -19,7 +19,7 @@ import {
   createFakeSocketOpener,
   createFetchUploader,
 } from './fake-network';
-import { createFakeSecureStorage } from './fake-storage';
+import { createFakeSecureStorage, createFallibleStorage } from './fake-storage';
 
 /** What a browser or a test runner provides in place of a phone. */
 export interface FakeHost extends Pick<
@@ -39,7 +39,8 @@ export interface FakeHost extends Pick<
 
 /** Stand-ins for the hardware only. Requests go to the real server at `apiUrl`. */
 export function createFakeServices(host: FakeHost): Services {
-  const { apiUrl, storage, clock, createId, controls, blobUris, currentStore } = host;
+  const { apiUrl, clock, createId, controls, blobUris, currentStore } = host;
+  const storage = createFallibleStorage(controls, host.storage);
   const fetch = createFakeFetch(controls, host.fetch);
   return {
     apiUrl,
@@ -73,7 +74,7 @@ export function createFakeServices(host: FakeHost): Services {
     openDirections: async ({ lat, lng }) => {
       await Linking.openURL(`https://www.openstreetmap.org/directions?to=${lat},${lng}`);
     },
-    CameraView: createFakeCameraView(host.cameraScene),
+    CameraView: createFakeCameraView(controls, host.cameraScene),
     VideoPlayer: host.VideoPlayer,
     BarcodeScannerView: createFakeBarcodeScannerView(host.cameraScene),
     WebView: host.WebView,

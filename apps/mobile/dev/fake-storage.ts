@@ -1,4 +1,5 @@
 import type { KeyValueStorage, SecureStorage } from '@/services/storage';
+import type { DeviceControls } from './device-controls';
 
 /** `values` outlives the returned object, as a disk outlives the app's process. */
 export function createFakeStorage(values = new Map<string, string>()): KeyValueStorage {
@@ -14,6 +15,24 @@ export function createFakeStorage(values = new Map<string, string>()): KeyValueS
       for (const key of keys) values.delete(key);
       return Promise.resolve();
     },
+  };
+}
+
+/** Delegates to `storage`, and rejects every call while `isStorageFailing`. */
+export function createFallibleStorage(
+  controls: DeviceControls,
+  storage: KeyValueStorage,
+): KeyValueStorage {
+  function runOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return controls.getState().isStorageFailing
+      ? Promise.reject(new Error('isStorageFailing is true'))
+      : operation();
+  }
+  return {
+    getAllKeys: () => runOperation(() => storage.getAllKeys()),
+    getMany: (keys) => runOperation(() => storage.getMany(keys)),
+    setMany: (entries) => runOperation(() => storage.setMany(entries)),
+    removeMany: (keys) => runOperation(() => storage.removeMany(keys)),
   };
 }
 

@@ -32,6 +32,13 @@ const SWITCHES = [
   { label: 'Camera allowed', condition: 'isCameraAllowed' },
   { label: 'Microphone allowed', condition: 'isMicrophoneAllowed' },
   { label: 'Low storage', condition: 'isStorageLow' },
+  { label: 'Storage failure', condition: 'isStorageFailing' },
+] as const;
+
+const CAMERA_STATUSES = [
+  { label: 'Working', value: 'working' },
+  { label: 'Unavailable', value: 'unavailable' },
+  { label: 'Crashes the screen', value: 'crashing' },
 ] as const;
 
 function matchesConditions(
@@ -72,6 +79,13 @@ export function PreviewPage({ controls }: { controls: DeviceControls }) {
           options={POSITIONS}
           value={POSITIONS.find(({ value }) => matchesConditions(conditions, value))?.value}
           onSelect={(position) => controls.setState(position)}
+        />
+        <SectionHeader title="Camera" />
+        <RadioList
+          label="Camera"
+          options={CAMERA_STATUSES}
+          value={conditions.cameraStatus}
+          onSelect={(cameraStatus) => controls.setState({ cameraStatus })}
         />
       </ScrollView>
     </View>

@@ -1,13 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { useEffect } from 'react';
 import { keepVideo, recordVideo, startRecording } from '../../../test/pages/camera-page';
 import { renderOpenVisit, renderPlannedVisit } from '../../../test/pages/visit-page';
-import { restartApp, tapControl, waitUntilGone } from '../../../test/render-app';
-
-function FailingCameraView({ onError }) {
-  useEffect(() => onError(new Error('The camera is in use')), [onError]);
-  return null;
-}
+import { restartApp, setConditions, tapControl, waitUntilGone } from '../../../test/render-app';
 
 async function takePhoto() {
   await tapControl('Add evidence');
@@ -27,12 +21,10 @@ describe('Camera', () => {
   });
 
   it('starts on a second try after the camera failed', async () => {
-    const { device } = await renderOpenVisit();
-    const { CameraView } = device.services;
-    device.services.CameraView = FailingCameraView;
+    const { device } = await renderOpenVisit({ conditions: { cameraStatus: 'unavailable' } });
     await tapControl('Add evidence');
     await screen.findByText('The camera couldn’t start');
-    device.services.CameraView = CameraView;
+    await setConditions(device, { cameraStatus: 'working' });
 
     await tapControl('Try again');
 
