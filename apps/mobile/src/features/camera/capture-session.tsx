@@ -16,6 +16,7 @@ import { Screen } from '@/ui/screen';
 import { CapturePreview, PreviewActions } from './capture-preview';
 import { PreviousPhotoOverlay } from './previous-photo-overlay';
 import { RecordingTimer } from './recording-timer';
+import { ShutterFlash } from './shutter-flash';
 import { useCaptureSession } from './use-capture-session';
 import type { CaptureTarget } from './use-capture-target';
 import { ViewfinderActions } from './viewfinder-actions';
@@ -42,7 +43,7 @@ export function CaptureSession({ detail, target }: { detail: VisitDetail; target
     );
   }
 
-  const hasFlash = mode === 'photo' && cameraState.status === 'ready' && cameraState.hasFlash;
+  const hasFlash = cameraState.status === 'ready' && cameraState.hasFlash;
   const flashButton = hasFlash && !capture && (
     <IconButton
       icon={isFlashOn ? Zap : ZapOff}
@@ -60,6 +61,7 @@ export function CaptureSession({ detail, target }: { detail: VisitDetail; target
           mode={mode}
           facing={session.facing}
           isAudioEnabled={session.isAudioEnabled}
+          isTorchOn={mode === 'video' && isFlashOn}
           isActive={session.isCameraActive}
           onReady={(capabilities) => session.setCameraState({ status: 'ready', ...capabilities })}
           onError={() => session.setCameraState({ status: 'failed' })}
@@ -69,6 +71,7 @@ export function CaptureSession({ detail, target }: { detail: VisitDetail; target
         )}
         {activeRecording && <RecordingTimer startedAtMs={activeRecording.startedAtMs} />}
         {capture && <CapturePreview capture={capture} />}
+        {session.shutterCount > 0 && <ShutterFlash key={session.shutterCount} />}
       </View>
       {capture ? (
         <PreviewActions capture={capture} keep={session.keep} onRetake={session.discardCapture} />

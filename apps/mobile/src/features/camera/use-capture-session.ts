@@ -30,13 +30,19 @@ export function useCaptureSession(
   const [isFlashOn, setIsFlashOn] = useState(false);
   const [capture, setCapture] = useState<CapturedMedia | null>(null);
   const [isKept, setIsKept] = useState(false);
+  const [shutterCount, setShutterCount] = useState(0);
+
+  function signalShutter(): void {
+    playHaptic('impact');
+    setShutterCount((count) => count + 1);
+  }
 
   function showCapture(fields: Omit<CapturedMedia, 'id' | 'responseId' | 'questionId'>): void {
     setCapture({ ...fields, id: createId(), responseId, questionId });
   }
 
   const takePhoto = useAction(async () => {
-    playHaptic('impact');
+    signalShutter();
     const capturedAt = clock.getNow().toISOString();
     const temporaryUri = await cameraRef.current?.capturePhoto({ isFlashOn });
     if (temporaryUri) showCapture({ kind: 'photo', durationS: null, capturedAt, temporaryUri });
@@ -45,7 +51,10 @@ export function useCaptureSession(
   const { record, activeRecording } = useVideoRecording({
     cameraRef,
     isVisible,
-    onRecorded: (video) => showCapture({ ...video, kind: 'video' }),
+    onRecorded(video) {
+      signalShutter();
+      showCapture({ ...video, kind: 'video' });
+    },
   });
 
   const selectMode = useAction(async (selectedMode: MediaKind) => {
@@ -76,6 +85,7 @@ export function useCaptureSession(
     isFlashOn,
     toggleFlash: () => setIsFlashOn(!isFlashOn),
     shutter: mode === 'photo' ? takePhoto : record,
+    shutterCount,
     activeRecording,
     capture,
     discardCapture: () => setCapture(null),

@@ -57,7 +57,6 @@ export function useVideoRecording({ cameraRef, isVisible, onRecorded }: VideoRec
     setRecording(null);
     const startedAt = clock.getNow();
     const temporaryUri = await recordFile(cameraRef.current, startedAt.getTime());
-    playHaptic('impact');
     const stoppedAtMs = stoppedAtMsRef.current ?? clock.getNow().getTime();
     const durationS = calculateDurationS(startedAt.getTime(), stoppedAtMs);
     onRecorded({ temporaryUri, capturedAt: startedAt.toISOString(), durationS });
