@@ -21,6 +21,8 @@ export interface ButtonProps {
   label: string;
   onPress?: () => void;
   icon?: IconSource;
+  /** Keeps `icon` on a narrow screen, for a label that is unclear without it. */
+  isIconRequired?: boolean;
   variant?: keyof typeof APPEARANCES;
   isCompact?: boolean;
   isDisabled?: boolean;
@@ -31,6 +33,7 @@ export function Button({
   label,
   onPress,
   icon,
+  isIconRequired = false,
   variant = 'primary',
   isCompact = false,
   isDisabled = false,
@@ -38,7 +41,7 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   // Without its icon, a secondary button still fits beside another on a narrow screen.
-  const isIconHidden = useIsNarrow() && variant !== 'primary';
+  const isIconHidden = useIsNarrow() && variant !== 'primary' && !isIconRequired;
   const isInactive = isDisabled || isLoading;
   const { fill, pressedFill, content }: Appearance = isInactive
     ? DISABLED_APPEARANCE

@@ -16,7 +16,8 @@ import { BottomSheet, SheetHeading } from './bottom-sheet';
 import { IconButton } from './button';
 import { Row } from './stack';
 import { Text } from './text';
-import { CAPPED_FONT_SCALE, MIN_TARGET_SIZE, radii, spacing } from './tokens';
+import { useWeekInset } from './theme';
+import { CAPPED_FONT_SCALE, GUTTER, MIN_TARGET_SIZE, radii, spacing } from './tokens';
 import { Touchable } from './touchable';
 
 // Always six, so that the sheet keeps its height from month to month.
@@ -69,11 +70,12 @@ function DayCell({
 function MonthCalendar(props: CalendarProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const marginHorizontal = useWeekInset() - GUTTER;
   const [month, setMonth] = useState(getFirstOfMonth(props.value));
   const shiftMonth = (monthCount: number) =>
     setMonth(toCalendarDate(addMonths(parseCalendarDate(month), monthCount)));
   return (
-    <View style={styles.calendar}>
+    <View style={{ marginHorizontal }}>
       <Row justify="space-between">
         <IconButton
           icon={ChevronLeft}
@@ -139,9 +141,7 @@ export function DateSheet({ title, isOpen, onClose, onSelect, ...calendarProps }
 }
 
 const styles = StyleSheet.create({
-  // Reaches into the gutters, so that a day is a full target on a 360 dp screen.
-  calendar: { marginHorizontal: -spacing.sm },
-  weekday: { flex: 1, paddingVertical: 8 },
+  weekday: { flex: 1, paddingVertical: spacing.sm },
   cell: {
     flex: 1,
     height: MIN_TARGET_SIZE,

@@ -135,5 +135,5 @@ const styles = StyleSheet.create({
   },
   sectionHeader: { minHeight: MIN_TARGET_SIZE },
   sectionTitle: { flexShrink: 1, paddingVertical: spacing.md },
-  sectionNote: { maxWidth: '55%', textAlign: 'right' },
+  sectionNote: { flexShrink: 0, maxWidth: '55%', textAlign: 'right' },
 });

@@ -8,8 +8,9 @@ import { useHasLargeText, useIsNarrow, useTheme } from './theme';
 import { GUTTER, MIN_TARGET_SIZE, spacing } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
-// On a narrow screen, a longer title would take more than two lines beside a status.
-const MAX_SHARED_TITLE_LENGTH = 28;
+// A longer title would take more than two lines beside a status.
+const MAX_SHARED_TITLE_LENGTH = 44;
+const MAX_NARROW_SHARED_TITLE_LENGTH = 28;
 
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
   title: string;
@@ -17,6 +18,8 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
   isStruckThrough?: boolean;
   subtitle?: string;
   subtitleColor?: ColorName;
+  /** Puts `value` beside the title only, so that the subtitle has the row's whole width. */
+  hasWideSubtitle?: boolean;
   leading?: ReactNode;
   status?: Status;
   /** Secondary text at the end of the row. */
@@ -38,6 +41,7 @@ export function ListRow({
   isStruckThrough = false,
   subtitle,
   subtitleColor = 'textSecondary',
+  hasWideSubtitle = false,
   leading,
   status,
   value,
@@ -51,15 +55,17 @@ export function ListRow({
 }: PropsWithChildren<ListRowProps>) {
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
-  const isCrowded = useIsNarrow() && status !== undefined;
+  const isNarrow = useIsNarrow();
+  const hasStatus = status !== undefined;
+  const maxTitleLength = isNarrow ? MAX_NARROW_SHARED_TITLE_LENGTH : MAX_SHARED_TITLE_LENGTH;
   // The value and the status go under the texts, beside the title only, or beside both texts.
-  const isStacked = hasLargeText || (isCrowded && title.length > MAX_SHARED_TITLE_LENGTH);
-  const hasWideSubtitle = isCrowded && !isStacked;
+  const isStacked = hasLargeText || (hasStatus && title.length > maxTitleLength);
+  const isBesideTitle = !isStacked && (hasWideSubtitle || (isNarrow && hasStatus));
   const titleText = (
     <Text
       variant="bodyStrong"
       color={titleColor}
-      style={[isStruckThrough && styles.struck, hasWideSubtitle && styles.sharedTitle]}
+      style={[isStruckThrough && styles.struck, isBesideTitle && styles.sharedTitle]}
     >
       {title}
     </Text>
@@ -79,7 +85,7 @@ export function ListRow({
       <Row gap="md">
         {leading}
         <Column isFlexible align="flex-start">
-          {hasWideSubtitle ? (
+          {isBesideTitle ? (
             <Row style={styles.titleLine}>
               {titleText}
               {details}
@@ -98,7 +104,7 @@ export function ListRow({
             </Column>
           )}
         </Column>
-        {!isStacked && !hasWideSubtitle && details}
+        {!isStacked && !isBesideTitle && details}
         {trailing}
       </Row>
       {children}

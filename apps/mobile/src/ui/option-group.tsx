@@ -5,12 +5,13 @@ import { playHaptic } from './haptics';
 import { Icon, type IconSource } from './icon';
 import { Row } from './stack';
 import { Text } from './text';
-import { useHasLargeText, useTheme } from './theme';
+import { useHasLargeText, useIsNarrow, useTheme } from './theme';
 import { MIN_TARGET_SIZE, radii, spacing } from './tokens';
 import { Touchable } from './touchable';
 
 const MAX_INLINE_OPTION_COUNT = 3;
 const MAX_INLINE_CHARACTER_COUNT = 30;
+const MAX_NARROW_INLINE_CHARACTER_COUNT = 24;
 
 export interface Option<Value> {
   value: Value;
@@ -58,12 +59,17 @@ export function OptionGroup<Value>(props: RadioListProps<Value> & { isInvalid?: 
   const { label, options, value, onSelect, isDisabled, isInvalid = false } = props;
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
+  const maxCharacterCount = isNarrow
+    ? MAX_NARROW_INLINE_CHARACTER_COUNT
+    : MAX_INLINE_CHARACTER_COUNT;
   const longestLength = Math.max(...options.map((option) => option.label.length));
   const fitsOneLine =
     options.length <= MAX_INLINE_OPTION_COUNT &&
-    longestLength * options.length <= MAX_INLINE_CHARACTER_COUNT;
+    longestLength * options.length <= maxCharacterCount;
   if (hasLargeText || !fitsOneLine) return <RadioList {...props} />;
 
+  const hasRoomForCheck = !isNarrow || options.length < MAX_INLINE_OPTION_COUNT;
   return (
     <Row gap="sm" align="stretch" role="radiogroup" aria-label={label}>
       {options.map((option, index) => {
@@ -83,7 +89,7 @@ export function OptionGroup<Value>(props: RadioListProps<Value> & { isInvalid?: 
             }}
             style={[styles.option, { borderColor: isSelected ? colors.selected : idleBorderColor }]}
           >
-            {isSelected && <Icon source={Check} size={16} color="onSelected" />}
+            {isSelected && hasRoomForCheck && <Icon source={Check} size={16} color="onSelected" />}
             <Text
               variant="bodyStrong"
               color={isSelected ? 'onSelected' : 'text'}

@@ -2,24 +2,43 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SummaryHeader } from './headers';
 import { ScreenScrollView } from './screen';
+import { useTheme } from './theme';
 import { GUTTER, spacing } from './tokens';
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+interface SummaryScrollViewProps {
+  summary: ReactNode;
+  /** Called for a pull to refresh. */
+  onRefresh: () => Promise<unknown>;
+}
 
 /** Goes under a `BrandBar`. `summary` scrolls away, which leaves room on a small screen. */
 export function SummaryScrollView({
   summary,
+  onRefresh,
   children,
-}: PropsWithChildren<{ summary: ReactNode }>) {
+}: PropsWithChildren<SummaryScrollViewProps>) {
+  const { colors } = useTheme();
+  const refreshControl = usePullToRefresh(onRefresh, 'onBrandSecondary');
   return (
-    // A bounce would open a gap between the bar and the summary.
-    <ScreenScrollView bounces={false}>
-      <View style={styles.summary}>
-        <SummaryHeader>{summary}</SummaryHeader>
-      </View>
-      {children}
-    </ScreenScrollView>
+    <View style={styles.container}>
+      <View style={[styles.backdrop, { backgroundColor: colors.brand }]} />
+      <ScreenScrollView
+        refreshControl={refreshControl}
+        contentContainerStyle={{ backgroundColor: colors.background }}
+      >
+        <View style={styles.summary}>
+          <SummaryHeader>{summary}</SummaryHeader>
+        </View>
+        {children}
+      </ScreenScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
+  // Fills the gap that a pull opens between the bar and the summary on iOS.
+  backdrop: { position: 'absolute', top: 0, left: 0, right: 0, height: '50%' },
   summary: { marginHorizontal: -GUTTER, marginBottom: spacing.md },
 });

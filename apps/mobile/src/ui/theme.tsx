@@ -1,7 +1,9 @@
 import { createContext, use, type PropsWithChildren } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
+import { MIN_TARGET_SIZE, spacing } from './tokens';
 
+const DAYS_PER_WEEK = 7;
 const LARGE_FONT_SCALE = 1.4;
 const MIN_REGULAR_WIDTH = 375;
 const MIN_REGULAR_HEIGHT = 700;
@@ -72,6 +74,12 @@ export function useHasLargeText(): boolean {
 export function useIsNarrow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;
+}
+
+/** The side inset of a row of seven days. It shrinks, to keep each day a target of at least 44 dp. */
+export function useWeekInset(): number {
+  const spareWidth = useWindowDimensions().width - DAYS_PER_WEEK * MIN_TARGET_SIZE;
+  return spareWidth >= 2 * spacing.md ? spacing.md : spacing.xs;
 }
 
 /** Whether a screen holds fewer lines than a regular phone's, by its height or its text size. */

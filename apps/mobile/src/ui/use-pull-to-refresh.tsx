@@ -1,9 +1,13 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
+import type { ColorName } from './colors';
 import { useTheme } from './theme';
 
 /** A `refreshControl` that spins only for the user's own pull, not for background refreshes. */
-export function usePullToRefresh(refresh: () => Promise<unknown>) {
+export function usePullToRefresh(
+  refresh: () => Promise<unknown>,
+  iosSpinnerColor: ColorName = 'textSecondary',
+) {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
   return (
@@ -13,7 +17,7 @@ export function usePullToRefresh(refresh: () => Promise<unknown>) {
         setIsRefreshing(true);
         void refresh().finally(() => setIsRefreshing(false));
       }}
-      tintColor={colors.textSecondary}
+      tintColor={colors[iosSpinnerColor]}
       colors={[colors.text]}
       progressBackgroundColor={colors.surfaceRaised}
     />

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
 import { Row } from './stack';
 import { Text } from './text';
-import { useTheme } from './theme';
-import { CAPPED_FONT_SCALE, radii, spacing } from './tokens';
+import { useTheme, useWeekInset } from './theme';
+import { CAPPED_FONT_SCALE, radii } from './tokens';
 import { Touchable } from './touchable';
 
 const MAX_DOT_COUNT = 5;
@@ -22,8 +22,9 @@ export function WeekStrip({ selectedDate, today, countVisits, onSelect }: WeekSt
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate } = useFormat();
+  const paddingHorizontal = useWeekInset();
   return (
-    <Row role="tablist" style={styles.strip}>
+    <Row role="tablist" style={{ paddingHorizontal }}>
       {listWeekDates(selectedDate).map((date) => {
         const isSelected = date === selectedDate;
         const count = countVisits(date);
@@ -70,7 +71,6 @@ export function WeekStrip({ selectedDate, today, countVisits, onSelect }: WeekSt
 }
 
 const styles = StyleSheet.create({
-  strip: { paddingHorizontal: spacing.md },
   cell: {
     flex: 1,
     minHeight: 64,

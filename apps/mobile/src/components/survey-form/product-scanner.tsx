@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
@@ -12,6 +13,7 @@ import { Button, TextButton } from '@/ui/button';
 import { playHaptic } from '@/ui/haptics';
 import { useTheme } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
+import { useBackKey } from '@/ui/use-back-key';
 import type { FormStore } from './form-store';
 import { findScannedRow } from './product-navigation';
 
@@ -24,7 +26,8 @@ function Viewfinder({ form, onClose, onError }: ProductScannerProps & { onError:
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { BarcodeScannerView } = useServices();
-  const isInForeground = useIsAppInForeground();
+  const isFocused = useIsFocused();
+  const isVisible = useIsAppInForeground() && isFocused;
   const [unknownCode, setUnknownCode] = useState<string>();
 
   function handleScan(code: string): void {
@@ -39,7 +42,7 @@ function Viewfinder({ form, onClose, onError }: ProductScannerProps & { onError:
   return (
     <>
       <View style={[styles.viewfinder, { backgroundColor: colors.brand }]}>
-        <BarcodeScannerView isActive={isInForeground} onScan={handleScan} onError={onError} />
+        <BarcodeScannerView isActive={isVisible} onScan={handleScan} onError={onError} />
         <View style={[styles.frame, { borderColor: colors.onBrand }]} />
       </View>
       {unknownCode === undefined ? (
@@ -62,6 +65,7 @@ export function ProductScanner({ form, onClose }: ProductScannerProps) {
   const { openAppSettings } = useServices();
   const permission = useCameraPermission();
   const [hasFailed, setHasFailed] = useState(false);
+  useBackKey(useIsFocused(), onClose);
 
   return (
     <>

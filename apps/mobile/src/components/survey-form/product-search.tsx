@@ -29,5 +29,5 @@ export function ProductSearch({ form, productCount }: { form: FormStore; product
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: GUTTER, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  search: { paddingHorizontal: GUTTER, paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

@@ -22,6 +22,11 @@ interface ProductSummaryProps {
   onAccept: (() => void) | undefined;
 }
 
+/** Joins a final size and its unit with a no-break space, so that "330 ml" wraps as one word. */
+function joinSizeAndUnit(name: string): string {
+  return name.replace(/(\d) ([a-z]{1,3})$/i, '$1\u00a0$2');
+}
+
 /** A product's name, with the previous visit's value and the change from it. */
 export function ProductSummary(props: ProductSummaryProps) {
   const { row, isNotOnShelf, previousValue, change, onAccept } = props;
@@ -60,7 +65,7 @@ export function ProductSummary(props: ProductSummaryProps) {
   const hint = isNotOnShelf ? t('survey.product.notOnShelf') : describePreviousValue();
   const content = (
     <>
-      <Text variant="bodyStrong">{product.name}</Text>
+      <Text variant="bodyStrong">{joinSizeAndUnit(product.name)}</Text>
       <Row style={styles.hint}>
         {hint !== null && (
           <Text variant="bodySmall" color="textSecondary">

@@ -12,6 +12,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { SectionHeader } from '@/ui/headers';
 import { LIST_CONTENT_STYLE, ScreenScrollView } from '@/ui/screen';
 import { Column } from '@/ui/stack';
+import { spacing } from '@/ui/tokens';
 import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
 import { NotificationRow } from './notification-row';
 import { useOpenNotification } from './use-open-notification';
@@ -34,7 +35,7 @@ export function NotificationList({ notifications, saveError }: NotificationListP
   const refreshControl = usePullToRefresh(useUserRuntime().refreshSnapshots);
 
   const banners = (
-    <Column gap="sm">
+    <Column gap="sm" style={{ paddingTop: spacing.xs }}>
       <SaveError error={saveError ?? openNotification.error} />
       {!isOnline && (
         <Banner

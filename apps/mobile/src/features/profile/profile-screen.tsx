@@ -62,7 +62,7 @@ export function ProfileScreen() {
           title={t('syncQueue.title')}
           value={t('common.itemCount', { count: unsentCount })}
           hasDivider={user.supervisorName !== null}
-          onPress={() => router.push('/sync-queue')}
+          onPress={() => router.navigate('/sync-queue')}
         />
         <DataSaverRow />
         <LanguageRow onSelect={(language) => updateSettings.run({ language })} />

@@ -22,7 +22,7 @@ export function SignOutSheet({ isOpen, onClose, onSignOut }: SignOutSheetProps) 
   function sendFirst(): void {
     onClose();
     void syncEngine.resume();
-    router.push('/sync-queue');
+    router.navigate('/sync-queue');
   }
 
   return (

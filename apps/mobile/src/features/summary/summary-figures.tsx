@@ -114,7 +114,7 @@ export function SummaryFigures({ summary }: { summary: DaySummary }) {
         <Row gap="sm">
           <Icon source={CalendarPlus} size={16} color="textSecondary" />
           <Text variant="bodySmall" color="textSecondary">
-            {t('summary.unplannedCount', { count: coverage.unplannedCount })}
+            {t('unplannedVisit.count', { count: coverage.unplannedCount })}
           </Text>
         </Row>
       )}

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildAttendance, buildCheckOut, buildResponse } from '@field-visit/domain/test';
 import { screen } from '@testing-library/react-native';
+import { pullToRefresh } from '../../../test/native-controls';
 import { renderSignedInApp, tapControl } from '../../../test/render-app';
 import { api, assignVisit, createPlannedVisit, createTeam } from '../../../test/server';
 
@@ -10,6 +11,17 @@ it('explains a day without visits', async () => {
   await renderSignedInApp(promoter, '/summary');
 
   expect(await screen.findByText('Nothing to summarize today')).toBeOnTheScreen();
+});
+
+it('downloads the plan on a pull to refresh', async () => {
+  const { promoter, visit } = await createPlannedVisit(api);
+  await renderSignedInApp(promoter, '/summary');
+  await screen.findByLabelText('Coverage, 0%, 0 of 1 visited');
+  await promoter.saveRecords('attendances', [buildAttendance({ visitId: visit.id })]);
+
+  await pullToRefresh();
+
+  expect(await screen.findByLabelText('Coverage, 100%, 1 of 1 visited')).toBeOnTheScreen();
 });
 
 it('lists a visit that could not be made, with its reason', async () => {

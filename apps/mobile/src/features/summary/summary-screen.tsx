@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { openOwnVisit } from '@/components/navigation';
 import { SnapshotPlaceholder } from '@/components/snapshot-placeholder';
 import { SyncBadge } from '@/components/sync-badge';
+import { usePlanRefresh } from '@/components/use-plan-refresh';
 import { useSession } from '@/data/contexts';
 import { buildDayPlan } from '@/data/day-plan';
 import type { VisitDetail } from '@/data/plan';
@@ -20,11 +21,12 @@ import { Screen, ScreenScrollView } from '@/ui/screen';
 import { Column } from '@/ui/stack';
 import { SummaryScrollView } from '@/ui/summary-scroll-view';
 import { useIsNarrow } from '@/ui/theme';
+import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
 import { SummaryFigures } from './summary-figures';
 import { Timeline } from './timeline';
 import { UnfinishedVisits } from './unfinished-visits';
 
-const REFRESH_INTERVAL_MS = 30_000;
+const CLOCK_TICK_MS = 30_000;
 
 /** A supervisor has no Summary tab, and comes here from Today. */
 function TitleBar({ today }: { today: CalendarDate }) {
@@ -46,10 +48,11 @@ function TitleBar({ today }: { today: CalendarDate }) {
 function MissingSummary() {
   const { t } = useTranslation();
   const query = usePlanQuery();
+  const refreshControl = usePullToRefresh(usePlanRefresh());
   if (!query.snapshot)
     return <SnapshotPlaceholder errorTitle={t('today.errorTitle')} query={query} />;
   return (
-    <ScreenScrollView>
+    <ScreenScrollView refreshControl={refreshControl}>
       <EmptyState
         icon={ChartPie}
         title={t('summary.emptyTitle')}
@@ -60,9 +63,13 @@ function MissingSummary() {
 }
 
 function SummaryContent({ details }: { details: VisitDetail[] }) {
-  const now = useNow(REFRESH_INTERVAL_MS);
+  const now = useNow(CLOCK_TICK_MS);
+  const refreshPlan = usePlanRefresh();
   return (
-    <SummaryScrollView summary={<SummaryFigures summary={calculateDaySummary(details, now)} />}>
+    <SummaryScrollView
+      summary={<SummaryFigures summary={calculateDaySummary(details, now)} />}
+      onRefresh={refreshPlan}
+    >
       <Column gap="md">
         <Timeline details={details} now={now} />
         <UnfinishedVisits details={details} />

@@ -1,6 +1,7 @@
 import { buildQuestion } from '@field-visit/domain/test';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
+import { getLastFocusedLabel } from '../../../test/native-controls';
 import {
   buildPriceQuestion,
   buildProducts,
@@ -74,7 +75,6 @@ describe.each([
     await tapControl('Submit');
 
     await screen.findByLabelText('Price: Product 180');
-    const focusedInput = TextInput.prototype.focus.mock.contexts.at(-1);
-    expect(focusedInput.props['aria-label']).toBe('Price: Product 180');
+    expect(getLastFocusedLabel()).toBe('Price: Product 180');
   });
 });

@@ -15,26 +15,29 @@ import { Button } from '@/ui/button';
 import { AppBar } from '@/ui/headers';
 import { Icon } from '@/ui/icon';
 import { Screen } from '@/ui/screen';
-import { Row } from '@/ui/stack';
+import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useIsNarrow } from '@/ui/theme';
+import { CAPPED_FONT_SCALE } from '@/ui/tokens';
 import { UnusualPricesSheet } from './unusual-prices-sheet';
 import { useDraftForm } from './use-draft-form';
 import { useSurveySubmission } from './use-survey-submission';
 
 function DraftSavedMark() {
   const { t } = useTranslation();
-  const label = t('survey.draftSaved');
   const isNarrow = useIsNarrow();
+  const Layout = isNarrow ? Column : Row;
   return (
-    <Row accessible aria-label={label} gap="xs">
+    <Layout accessible align="center" gap={isNarrow ? undefined : 'xs'}>
       <Icon source={Check} size={16} color="success" />
-      {!isNarrow && (
-        <Text variant="bodySmall" color="textSecondary">
-          {label}
-        </Text>
-      )}
-    </Row>
+      <Text
+        variant={isNarrow ? 'caption' : 'bodySmall'}
+        color="textSecondary"
+        maxFontSizeMultiplier={CAPPED_FONT_SCALE}
+      >
+        {t('survey.draftSaved')}
+      </Text>
+    </Layout>
   );
 }
 

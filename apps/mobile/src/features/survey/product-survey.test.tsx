@@ -1,6 +1,7 @@
 import { buildAttendance, buildVisit } from '@field-visit/domain/test';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Keyboard, TextInput } from 'react-native';
+import { Keyboard } from 'react-native';
+import { getLastFocusedLabel, pressBackKey } from '../../../test/native-controls';
 import {
   buildPriceQuestion,
   buildProducts,
@@ -22,8 +23,6 @@ const previous = { answers: { price: { [first.id]: 20, [second.id]: 30, [third.i
 
 const getInput = (number) => screen.getByLabelText(`Price: Product ${number}`);
 const focusInput = (number) => act(async () => fireEvent(getInput(number), 'focus'));
-const getLastFocusedLabel = () =>
-  TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'];
 
 async function scanBarcode(text) {
   const input = await screen.findByLabelText('Simulated barcode');
@@ -107,6 +106,15 @@ describe('The barcode scanner', () => {
     await scanBarcode('96385074');
 
     expect(screen.getByText('96385074 isn’t in this survey')).toBeOnTheScreen();
+  });
+
+  it("closes on Android's Back key, and the survey stays open", async () => {
+    await renderSurvey(questions);
+    await tapControl('Scan');
+
+    await pressBackKey();
+
+    expect(screen.getByRole('button', { name: 'Submit' })).toBeOnTheScreen();
   });
 
   it('explains a denied camera permission', async () => {

@@ -67,6 +67,7 @@ export function EntryRow({
   const isSending = isRecordSending || uploadFraction !== undefined;
   const waitingStatus = isFailedEntry(entry) ? 'failed' : 'queued';
   const status = getStatus(t, isSending ? 'sending' : waitingStatus);
+  const isRejected = entry.delivery.state === 'rejected';
   const reason = isSending ? undefined : describeDelivery(t, entry.delivery);
 
   return (
@@ -85,9 +86,7 @@ export function EntryRow({
       status={status}
       hasDivider={hasDivider}
       accessibilityLabel={[title, subtitle, status.label, reason].filter(Boolean).join(', ')}
-      onPress={
-        entry.delivery.state === 'rejected' ? () => onSelectRejected(entry, title) : undefined
-      }
+      onPress={isRejected ? () => onSelectRejected(entry, title) : undefined}
     >
       {reason !== undefined && (
         <Text
@@ -96,6 +95,11 @@ export function EntryRow({
           style={styles.detail}
         >
           {reason}
+        </Text>
+      )}
+      {isRejected && (
+        <Text variant="label" color="link" style={styles.detail}>
+          {t('syncQueue.discardHint')}
         </Text>
       )}
       {uploadFraction !== undefined && (

@@ -60,7 +60,9 @@ function buildItems(
     ...buildSection(t('syncQueue.failedSection'), countItems(failedEntries), failedEntries),
     ...buildSection(
       t('syncQueue.queuedSection'),
-      t('syncQueue.oldestFirst', { items: countItems(queuedEntries) }),
+      queuedEntries.length > 1
+        ? t('syncQueue.oldestFirst', { items: countItems(queuedEntries) })
+        : countItems(queuedEntries),
       queuedEntries,
     ),
     ...buildSection(t('dataSaver.waitingSection'), countItems(deferredEntries), deferredEntries),
@@ -126,7 +128,9 @@ export function SyncQueueScreen() {
         }
         ListHeaderComponent={
           <Column gap="xs" style={styles.section}>
-            <Text variant="title">{t('syncQueue.heading', { count: entries.length })}</Text>
+            <Text variant="title" role="heading">
+              {t('syncQueue.heading', { count: entries.length })}
+            </Text>
             {!isSessionExpired && (
               <Text color="textSecondary">
                 {t(deferredCount > 0 ? 'dataSaver.waitingMessage' : connectionMessageKey)}

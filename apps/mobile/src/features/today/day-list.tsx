@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SessionBanner } from '@/components/session-banner';
-import { useUserRuntime } from '@/data/contexts';
+import { usePlanRefresh } from '@/components/use-plan-refresh';
 import type { DayPlan } from '@/data/day-plan';
 import type { VisitDetail } from '@/data/plan';
 import { useFormat } from '@/i18n/use-format';
@@ -94,11 +94,7 @@ function EmptyDay({
 }
 
 export function DayList({ dayPlan, date, today }: DayListProps) {
-  const { syncEngine, refreshSnapshots } = useUserRuntime();
-  const refreshControl = usePullToRefresh(() => {
-    void syncEngine.resume();
-    return refreshSnapshots();
-  });
+  const refreshControl = usePullToRefresh(usePlanRefresh());
   const { visits, currentVisit, laterVisit } = dayPlan;
 
   if (visits.length === 0) {

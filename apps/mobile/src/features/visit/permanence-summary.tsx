@@ -12,6 +12,7 @@ import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/stack';
 import { StatusChip } from '@/ui/status-chip';
 import { Text } from '@/ui/text';
+import { useIsNarrow } from '@/ui/theme';
 import { CAPPED_FONT_SCALE, GUTTER, spacing } from '@/ui/tokens';
 
 const OPEN_TICK_MS = 1000;
@@ -79,18 +80,20 @@ function LatestPairLine({ attendances }: { attendances: Attendance[] }) {
 
 export function PermanenceSummary({ detail }: { detail: VisitDetail }) {
   const { t } = useTranslation();
+  // On a narrow screen, the timer needs its whole line.
+  const isNarrow = useIsNarrow();
+  const statusChip = <StatusChip {...getVisitStatus(t, detail)} />;
   return (
     <Column style={styles.summary}>
-      <Text variant="bodySmall" color="textSecondary" aria-hidden>
-        {t('visit.timeOnSite')}
-      </Text>
+      <Row justify="space-between" style={styles.labelRow}>
+        <Text variant="bodySmall" color="textSecondary" aria-hidden>
+          {t('visit.timeOnSite')}
+        </Text>
+        {isNarrow && statusChip}
+      </Row>
       <Row justify="space-between" style={styles.timerRow}>
-        <PermanenceTimer
-          key={String(detail.isOpen)}
-          attendances={detail.attendances}
-          isOpen={detail.isOpen}
-        />
-        <StatusChip {...getVisitStatus(t, detail)} />
+        <PermanenceTimer attendances={detail.attendances} isOpen={detail.isOpen} />
+        {!isNarrow && statusChip}
       </Row>
       <LatestPairLine attendances={detail.attendances} />
     </Column>
@@ -99,6 +102,7 @@ export function PermanenceSummary({ detail }: { detail: VisitDetail }) {
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: GUTTER, paddingTop: spacing.md },
+  labelRow: { flexWrap: 'wrap' },
   timerRow: { flexWrap: 'wrap', marginBottom: spacing.xs },
   durationPart: { gap: 3 },
   pairText: { flex: 1 },

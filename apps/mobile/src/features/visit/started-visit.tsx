@@ -14,6 +14,7 @@ import {
 } from '@/components/media/media-grid';
 import { openCamera, openOwnMediaItem } from '@/components/navigation';
 import { SyncBadge } from '@/components/sync-badge';
+import { usePlanRefresh } from '@/components/use-plan-refresh';
 import type { VisitDetail } from '@/data/plan';
 import { useToday } from '@/data/use-clock';
 import { ActionBar } from '@/ui/action-bar';
@@ -110,6 +111,7 @@ function ReentryBar({ flow }: { flow: AttendanceFlow }) {
 export function StartedVisit({ detail, flow }: StartedVisitProps) {
   const { t } = useTranslation();
   const today = useToday();
+  const refreshPlan = usePlanRefresh();
   const { visit, store, isOpen } = detail;
   const isCancelled = visit.status === 'cancelled';
   return (
@@ -117,7 +119,7 @@ export function StartedVisit({ detail, flow }: StartedVisitProps) {
       <BrandBar>
         <AppBar title={store.name} subtitle={store.address} trailing={<SyncBadge />} />
       </BrandBar>
-      <SummaryScrollView summary={<PermanenceSummary detail={detail} />}>
+      <SummaryScrollView summary={<PermanenceSummary detail={detail} />} onRefresh={refreshPlan}>
         <Column gap="sm">
           {flow.forgottenCheckOut && <ForgottenCheckOutBanner {...flow.forgottenCheckOut} />}
           {isCancelled && (

@@ -21,8 +21,9 @@ import { Screen } from '@/ui/screen';
 import { Column, Row } from '@/ui/stack';
 import { StatusChip } from '@/ui/status-chip';
 import { Text } from '@/ui/text';
-import { useTheme } from '@/ui/theme';
+import { useIsNarrow, useIsShort, useTheme } from '@/ui/theme';
 import { GUTTER, MAP_SHADOW, radii, spacing } from '@/ui/tokens';
+import { useOverflow } from '@/ui/use-overflow';
 import { ArrivalActions, formatCoordinates } from './arrival-actions';
 import { ArrivalMap } from './arrival-map';
 import { AttendanceButton } from './attendance-button';
@@ -33,6 +34,7 @@ function VisitHeading({ detail, isToday }: { detail: VisitDetail; isToday: boole
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const hasMapProvider = useServices().MapView !== null;
+  const isShort = useIsShort();
   const { visit, store, templates } = detail;
   const date = isToday ? t('visit.today') : formatDate(visit.planDate, 'short');
   const schedule = visit.plannedTime
@@ -47,7 +49,7 @@ function VisitHeading({ detail, isToday }: { detail: VisitDetail; isToday: boole
         </Text>
         <StatusChip {...getVisitStatus(t, detail)} />
       </Row>
-      <Text variant="title" role="heading">
+      <Text variant={isShort ? 'heading' : 'title'} role="heading">
         {store.name}
       </Text>
       <Text color="textSecondary">{store.address}</Text>
@@ -63,6 +65,7 @@ function VisitHeading({ detail, isToday }: { detail: VisitDetail; isToday: boole
 function LocationDetails({ store, location }: { store: Store; location: LocationState }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
+  const isNarrow = useIsNarrow();
   const { fix, problem, isLocating } = location;
   if (problem) return <LocationProblemBanner problem={problem} />;
 
@@ -74,7 +77,7 @@ function LocationDetails({ store, location }: { store: Store; location: Location
       <Divider />
       {fix || isLocating ? (
         <Row gap="sm" justify="space-between" style={styles.wrapping}>
-          <Row gap="xxxl">
+          <Row gap={isNarrow ? 'lg' : 'xxxl'}>
             <Metric label={t('location.distance')} value={distance ?? t('format.noValue')} />
             <Metric label={t('location.accuracy')} value={accuracy ?? t('format.noValue')} />
           </Row>
@@ -115,6 +118,7 @@ export function UnstartedVisit({ detail, flow }: { detail: VisitDetail; flow: At
   const { colors } = useTheme();
   const today = useToday();
   const { visit, store } = detail;
+  const { isOverflowing, overflowProps } = useOverflow();
   const { location } = flow;
   const { problem, locateIfPermitted } = location;
   const canCheckIn = visit.planDate === today && visit.status === 'planned';
@@ -130,9 +134,10 @@ export function UnstartedVisit({ detail, flow }: { detail: VisitDetail; flow: At
       <ArrivalMap store={store} fix={location.fix} onLocateAgain={locateAgain} />
       <View style={[styles.panel, { backgroundColor: colors.background }]}>
         <ScrollView
+          {...overflowProps}
           bounces={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.panelContent}
+          contentContainerStyle={[styles.panelContent, isOverflowing && styles.aboveDivider]}
         >
           <VisitHeading detail={detail} isToday={visit.planDate === today} />
           {report && (
@@ -146,7 +151,7 @@ export function UnstartedVisit({ detail, flow }: { detail: VisitDetail; flow: At
           {canCheckIn && <LocationDetails store={store} location={location} />}
           {visit.status === 'planned' && <ArrivalActions detail={detail} report={report} />}
         </ScrollView>
-        <ActionBar hasDivider={false}>
+        <ActionBar hasDivider={isOverflowing}>
           <SaveError error={flow.saveError} />
           {!canCheckIn && <UnavailableBanner detail={detail} today={today} />}
           {canCheckIn && problem && (
@@ -170,6 +175,7 @@ const styles = StyleSheet.create({
     boxShadow: MAP_SHADOW,
   },
   panelContent: { gap: spacing.lg, paddingHorizontal: GUTTER, paddingTop: spacing.sm },
+  aboveDivider: { paddingBottom: spacing.md },
   heading: { gap: 2 },
   wrapping: { flexWrap: 'wrap' },
 });

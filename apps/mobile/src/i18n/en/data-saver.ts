@@ -5,7 +5,7 @@ export const dataSaver = {
   option: {
     off: 'Send everything on any connection',
     videos: 'Send videos on Wi-Fi only',
-    media: 'Send photos and videos on Wi-Fi only',
+    media: 'Send all media on Wi-Fi only',
   },
   waitingSection: 'Waiting for Wi-Fi',
   waitingMessage:

@@ -9,8 +9,6 @@ export const summary = {
   pending: 'Pending',
   surveyUnit_one: 'survey',
   surveyUnit_other: 'surveys',
-  unplannedCount_one: 'Plus {{count}} unplanned visit',
-  unplannedCount_other: 'Plus {{count}} unplanned visits',
   timeline: 'Timeline',
   now: 'Now',
   timeRange: '{{start}}–{{end}}',

@@ -44,6 +44,7 @@ export const syncQueue = {
     absence: 'Absence cover',
     cancellation: 'Visit cancellation',
   },
+  discardHint: 'Tap to discard',
   discardTitle: 'Discard “{{title}}”?',
   discardCaptureMessage:
     'The server refused it. If you discard it, it is deleted from this phone and your supervisor will never receive it.',

@@ -13,7 +13,7 @@ export const status = {
   draft: 'Borrador',
   submitted: 'Enviada',
   new: 'Nuevo',
-  updated: 'Cambia',
+  updated: 'Modificado',
   problem: 'Error',
   queued: 'En espera',
   sending: 'Enviando',

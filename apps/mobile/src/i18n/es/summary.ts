@@ -9,8 +9,6 @@ export const summary = {
   pending: 'Pendientes',
   surveyUnit_one: 'encuesta',
   surveyUnit_other: 'encuestas',
-  unplannedCount_one: 'Más {{count}} visita fuera de ruta',
-  unplannedCount_other: 'Más {{count}} visitas fuera de ruta',
   timeline: 'Cronología',
   now: 'Ahora',
   timeRange: '{{start}}–{{end}}',

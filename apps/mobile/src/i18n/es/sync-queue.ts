@@ -44,6 +44,7 @@ export const syncQueue = {
     absence: 'Suplencia por ausencia',
     cancellation: 'Cancelación de visita',
   },
+  discardHint: 'Toca para descartar',
   discardTitle: '¿Descartar “{{title}}”?',
   discardCaptureMessage:
     'El servidor rechazó este registro. Si lo descartas, se borra de este teléfono y tu supervisor nunca lo recibirá.',

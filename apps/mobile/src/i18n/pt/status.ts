@@ -13,7 +13,7 @@ export const status = {
   draft: 'Rascunho',
   submitted: 'Enviada',
   new: 'Novo',
-  updated: 'Muda',
+  updated: 'Alterado',
   problem: 'Erro',
   queued: 'Na fila',
   sending: 'Enviando',

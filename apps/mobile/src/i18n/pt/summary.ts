@@ -9,8 +9,6 @@ export const summary = {
   pending: 'Pendentes',
   surveyUnit_one: 'pesquisa',
   surveyUnit_other: 'pesquisas',
-  unplannedCount_one: 'Mais {{count}} visita fora do roteiro',
-  unplannedCount_other: 'Mais {{count}} visitas fora do roteiro',
   timeline: 'Linha do tempo',
   now: 'Agora',
   timeRange: '{{start}}–{{end}}',

@@ -44,6 +44,7 @@ export const syncQueue = {
     absence: 'Substituição por ausência',
     cancellation: 'Cancelamento de visita',
   },
+  discardHint: 'Toque para descartar',
   discardTitle: 'Descartar “{{title}}”?',
   discardCaptureMessage:
     'O servidor recusou este item. Se você o descartar, ele é apagado deste celular e seu supervisor nunca o receberá.',
