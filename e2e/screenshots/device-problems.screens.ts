@@ -79,3 +79,46 @@ defineScreens('problems during a visit', async (phone, capture) => {
   await phone.waitForText('Everything has been sent');
   await capture('sync-queue-empty');
 });
+
+async function checkIn(phone) {
+  const { promoter } = await createPlannedVisit(connectToApi());
+  await phone.signIn(promoter);
+  await phone.tapControl('Open next visit');
+  await phone.tapControl('Check in');
+  await phone.waitForText('Tasks');
+}
+
+defineScreens('camera failures', async (phone, capture) => {
+  await checkIn(phone);
+  await phone.setConditions({ cameraStatus: 'unavailable' });
+  await phone.tapControl('Add evidence');
+  await phone.getByRole('button', 'Try again').waitFor();
+  await capture('camera-unavailable');
+  await phone.setConditions({ cameraStatus: 'crashing' });
+  await phone.tapControl('Try again');
+  await phone.waitForText('Something went wrong');
+  await capture('crash');
+  await phone.tapControl('Try again');
+  await phone.waitForText('Continue visit');
+});
+
+defineScreens('storage failure', async (phone, capture) => {
+  await checkIn(phone);
+  await phone.tapControl('Add evidence');
+  await phone.tapControl('Take photo');
+  await phone.setConditions({ isStorageFailing: true });
+  await phone.tapControl('Keep');
+  await capture('camera-save-failed');
+  await phone.setConditions({ isStorageFailing: false });
+  await phone.tapControl('Keep');
+  await phone.tapControl(/^Display check/);
+  await phone.setConditions({ isStorageFailing: true });
+  await phone.page.getByRole('textbox').first().fill('12');
+  await capture('survey-save-failed');
+  await phone.restart();
+  await phone.waitForText('Couldn’t open your saved work');
+  await capture('storage-failure');
+  await phone.setConditions({ isStorageFailing: false });
+  await phone.tapControl('Try again');
+  await phone.getByRole('button', 'Try again').waitFor({ state: 'hidden' });
+});

@@ -1,15 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import { addCalendarDays } from '@field-visit/domain';
 import { buildAttendance, buildSample } from '@field-visit/domain/test';
 import { assignVisit, createTeam, TEST_PASSWORD } from '../../apps/server/test/factories';
 import { connectToApi } from '../support/phone';
 import { createDemoDay, defineScreens } from '../support/screenshots';
 
+const openPath = (phone, path) => phone.page.goto(process.env.TEST_PREVIEW_URL + path);
+
 defineScreens('missed and unplanned visits', async (phone, capture) => {
   const { promoter } = await createDemoDay();
   await phone.signIn(promoter);
   await phone.tapControl('Open next visit');
   await phone.waitForText('Inside area');
-  await capture('visit-arrival-actions');
   await phone.tapControl('Can’t visit');
   await phone.tapControl('Store is closed', 'radio');
   await phone.fill('Note (optional)', 'Closed for inventory until 14:00');
@@ -88,4 +90,35 @@ defineScreens('passwords', async (phone, capture) => {
   await phone.tapControl('Save password');
   await phone.waitForText('Password changed');
   await capture('change-password-done');
+});
+
+defineScreens('visits that cannot be started', async (phone, capture) => {
+  const { supervisor, promoter, visits } = await createDemoDay();
+  await supervisor.saveRecords('visits', [{ ...visits[3], status: 'cancelled' }]);
+  await phone.signIn(promoter);
+  await phone.tapControl(/Cancelled$/);
+  await capture('visit-cancelled');
+  await openPath(phone, `/visits/${visits.at(-1).id}`);
+  await phone.waitForText('Directions');
+  await capture('visit-future');
+});
+
+defineScreens('missing records', async (phone, capture) => {
+  const { promoter, visits } = await createDemoDay();
+  const finishedVisitPath = `/visits/${visits[0].id}`;
+  await phone.signIn(promoter);
+  await phone.waitForText('Open next visit');
+  const pathsByName = {
+    'visit-missing': `/visits/${randomUUID()}`,
+    'survey-missing': `${finishedVisitPath}/surveys/${randomUUID()}`,
+    'media-missing': `${finishedVisitPath}/media/${randomUUID()}`,
+    'camera-visit-closed': `${finishedVisitPath}/camera`,
+    'survey-read-only': `${finishedVisitPath}/surveys/${visits[0].templateIds[0]}`,
+  };
+  for (const [name, path] of Object.entries(pathsByName)) {
+    await openPath(phone, path);
+    await phone.getByRole('button', /^(Back|Close)$/).waitFor();
+    await phone.getByRole('progressbar', /^Loading/).waitFor({ state: 'hidden' });
+    await capture(name);
+  }
 });

@@ -1,5 +1,4 @@
 import { createRequire } from 'node:module';
-import { DEMO_PASSWORD, DEMO_SUPERVISOR } from '../../apps/server/dev/demo/accounts';
 import { TEST_PASSWORD } from '../../apps/server/test/factories';
 import { createDemoDay, defineScreens } from '../support/screenshots';
 
@@ -14,98 +13,124 @@ const LANGUAGES = [
   { languageTag: 'pt-BR', texts: pt },
 ];
 
-const matchPrefix = (text) => new RegExp(`^${text}`);
-const openPath = (phone, path) => phone.page.goto(process.env.TEST_PREVIEW_URL + path);
+/** Matches what starts as `text` does, up to its first placeholder. */
+const matchPrefix = (text) => new RegExp(`^${text.split('{{')[0]}`);
 
-async function walkPromoterScreens(phone, capture, texts) {
-  const { common, tabs, visit } = texts;
-  await phone.waitForText(texts.today.openNextVisit);
+async function signInWithCode(phone, capture, { signIn, password }) {
+  const { api, promoter } = await createDemoDay();
+  const { code } = await api.runAdministration('issueSignInCode', promoter.username);
+  await phone.fill(signIn.username, promoter.username);
+  await phone.fill(signIn.password, code);
+  await capture('sign-in');
+  await phone.tapControl(signIn.submit);
+  await phone.fill(password.newPassword, TEST_PASSWORD);
+  await phone.tapControl(password.save);
+  await capture('choose-password-error');
+  await phone.fill(password.repeatedPassword, TEST_PASSWORD);
+  await phone.tapControl(password.save);
+}
+
+async function checkInOffline(phone, capture, { today, visit }) {
+  await phone.waitForText(today.openNextVisit);
   await capture('today');
   await phone.setConditions({ distanceM: 420 });
-  await phone.tapControl(texts.today.openNextVisit);
+  await phone.tapControl(today.openNextVisit);
   await capture('visit-before-check-in');
   await phone.tapControl(visit.checkIn);
   await capture('visit-outside-confirmation');
   await phone.setConditions({ isAirplaneMode: true });
   await phone.tapControl(visit.confirmOutside.check_in);
   await capture('visit-in-progress');
-  await phone.tapControl(/^Display check/);
-  await phone.tapControl(texts.survey.submit);
-  await capture('survey-error');
+}
+
+async function answerPriceCheck(phone, capture, { common, survey }) {
+  await phone.tapControl(/^Price check/);
+  await capture('price-list');
+  await phone.fill('Shelf price: Pomela Orange 1 L', '320');
+  await phone.tapControl(survey.product.next);
+  await phone.tapControl(survey.product.notOnShelf);
+  await capture('price-list-editing');
+  await phone.tapControl(survey.scanner.open);
+  await capture('price-list-scanner');
+  await phone.tapControl(survey.scanner.close);
   await phone.tapControl(common.back);
+}
+
+async function answerDisplayCheck(phone, capture, { camera, common, media, survey }) {
+  await phone.tapControl(/^Display check/);
+  await phone.tapControl(survey.submit);
+  await capture('survey-error');
+  await phone.tapControl(matchPrefix(media.addPhotoTo));
+  await capture('camera');
+  await phone.tapControl(camera.takePhoto);
+  await capture('camera-preview');
+  await phone.tapControl(camera.keep);
+  await phone.tapControl(common.back);
+}
+
+async function checkOut(phone, capture, { common, syncQueue, visit }) {
   await phone.tapControl(visit.checkOut);
   await capture('visit-pending-confirmation');
   await phone.tapControl(visit.checkOutWithPending);
   await phone.tapControl(visit.confirmOutside.check_out);
   await phone.waitForText(visit.reenter);
-  await phone.tapControl(matchPrefix(texts.syncQueue.title));
+  await capture('visit-checked-out');
+  await phone.tapControl(matchPrefix(syncQueue.title));
   await capture('sync-queue');
   await phone.tapControl(common.back);
   await phone.tapControl(common.back);
+  await capture('today-offline');
+}
+
+async function reportMissedVisit(phone, capture, { common, missedVisit, today }) {
+  await phone.tapControl(today.openNextVisit);
+  await phone.tapControl(missedVisit.open);
+  await phone.tapControl(missedVisit.reason.store_closed, 'radio');
+  await capture('visit-missed-form');
+  await phone.tapControl(missedVisit.send);
+  await capture('visit-missed');
+  await phone.tapControl(common.back);
+}
+
+async function addUnplannedVisit(phone, capture, { common, unplannedVisit, visit }) {
+  await phone.tapControl(unplannedVisit.open);
+  await phone.page.getByRole('radio').first().click();
+  await capture('unplanned-visit');
+  await phone.setConditions({ locationPermission: 'denied' });
+  await phone.tapControl(unplannedVisit.add);
+  await phone.tapControl(visit.checkIn);
+  await capture('visit-permission-denied');
+  await phone.tapControl(common.back);
+}
+
+async function openOtherTabs(phone, capture, { profile, tabs }) {
   for (const tab of ['summary', 'inbox', 'profile']) {
     await phone.tapControl(matchPrefix(tabs[tab]), 'tab');
     await capture(tab);
   }
-  await phone.tapControl(matchPrefix(texts.profile.language));
+  await phone.tapControl(matchPrefix(profile.language));
   await capture('profile-language');
+  await phone.page.keyboard.press('Escape');
+  await phone.tapControl(profile.signOut);
+  await capture('profile-sign-out-warning');
 }
 
-async function walkSupervisorScreens(phone, capture, texts) {
-  const { common, tabs, team } = texts;
-  await phone.tapControl(matchPrefix(tabs.team), 'tab');
-  await phone.waitForText(team.attention);
-  await capture('team');
-  await phone.tapControl(/^Ximena Mora, /);
-  await phone.waitForText(team.day.timeOnSite);
-  await capture('promoter-day');
-  await phone.tapControl(new RegExp(texts.status.done));
-  await phone.waitForText(texts.review.timeline);
-  await capture('review');
-  await phone.tapControl(common.back);
-  await phone.tapControl(common.back);
-  await phone.tapControl(matchPrefix(texts.reports.title));
-  await phone.waitForText(texts.reports.trendTitle);
-  await capture('reports');
-  await phone.tapControl(texts.reports.create);
-  await capture('report-new');
-  await openPath(phone, '/plan');
-  await phone.waitForText(texts.assignments.newAssignment);
-  await capture('plan');
-  await phone.tapControl(texts.assignments.newAssignment);
-  await phone.tapControl(texts.assignments.repeat.weekly, 'radio');
-  await capture('assignment');
-  await openPath(phone, '/library');
-  await phone.waitForText(texts.stores.newStore);
-  await capture('stores');
-  await phone.tapControl(texts.stores.newStore);
-  await capture('store-editor');
-  await openPath(phone, '/library/surveys');
-  await phone.waitForText('Display check');
-  await capture('templates');
-  await phone.tapControl(/^Display check/);
-  await capture('template-editor');
-}
+const DAY_STEPS = [
+  signInWithCode,
+  checkInOffline,
+  answerPriceCheck,
+  answerDisplayCheck,
+  checkOut,
+  reportMissedVisit,
+  addUnplannedVisit,
+  openOtherTabs,
+];
 
 for (const { languageTag, texts } of LANGUAGES) {
-  /** Signs in on a phone set to the language. Returns a `capture` that prefixes each name. */
-  async function signIn(phone, capture, { username, password = TEST_PASSWORD }) {
+  defineScreens(`promoter in ${languageTag}`, async (phone, capture) => {
     const capturePrefixed = (name) => capture(`${languageTag}-${name}`);
     await phone.setConditions({ languageTag });
     await phone.restart();
-    await phone.fill(texts.signIn.username, username);
-    await phone.fill(texts.signIn.password, password);
-    await capturePrefixed('sign-in');
-    await phone.tapControl(texts.signIn.submit);
-    return capturePrefixed;
-  }
-
-  defineScreens(`promoter in ${languageTag}`, async (phone, capture) => {
-    const { promoter } = await createDemoDay();
-    await walkPromoterScreens(phone, await signIn(phone, capture, promoter), texts);
-  });
-
-  defineScreens(`supervisor in ${languageTag}`, async (phone, capture) => {
-    const supervisor = { ...DEMO_SUPERVISOR, password: DEMO_PASSWORD };
-    await walkSupervisorScreens(phone, await signIn(phone, capture, supervisor), texts);
+    for (const runStep of DAY_STEPS) await runStep(phone, capturePrefixed, texts);
   });
 }

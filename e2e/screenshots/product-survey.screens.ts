@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { DEMO_PRODUCTS } from '../../apps/server/dev/demo/products';
 import { createPlannedVisit } from '../../apps/server/test/factories';
 import { buildQuestion } from '../../packages/domain/test/builders';
+import { holdRequests } from '../support/held-requests';
 import { connectToApi } from '../support/phone';
 import { createDemoDay, defineScreens } from '../support/screenshots';
 
@@ -19,8 +20,7 @@ defineScreens('price check', async (phone, capture) => {
   await phone.tapControl('Next');
   await phone.tapControl('Not on shelf');
   await phone.tapControl('Hide keyboard');
-  await phone.page.mouse.move(100, 300);
-  await phone.page.mouse.wheel(0, -1000);
+  await phone.getByText('Shelf price').scrollIntoViewIfNeeded();
   await capture('price-list');
   await getPriceInput(3).click();
   await keyboard.type('320');
@@ -54,6 +54,8 @@ defineScreens('price check', async (phone, capture) => {
   await capture('survey-conditional-question');
   await phone.tapControl('Submit');
   await capture('price-list-second-look');
+  // Once sent, these prices would be the next variant's previous prices.
+  await holdRequests(phone, /^\/sync$/);
   await phone.tapControl('Submit anyway');
 
   await phone.tapControl(/^Display check/);

@@ -78,9 +78,13 @@ defineScreens('visit', async (phone, capture) => {
   await phone.tapControl('Price cut', 'radio');
   await capture('survey-choices');
   await phone.tapControl('Back');
+  await phone.getByText('Time on site').scrollIntoViewIfNeeded();
   await capture('visit-in-progress');
   await phone.tapControl(/^Photo taken/);
   await capture('photo-viewer');
+  await phone.tapControl('Remove this file');
+  await capture('photo-removal');
+  await phone.page.keyboard.press('Escape');
   await phone.tapControl('Close');
   await phone.tapControl('Check out');
   await capture('visit-pending-confirmation');
