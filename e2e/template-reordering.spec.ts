@@ -4,7 +4,7 @@ import { expect, test } from '@playwright/test';
 import { createTeam } from '../apps/server/test/factories';
 import { connectToApi, openPhone } from './support/phone';
 
-const ROW_HEIGHT = 60;
+const ROW_HEIGHT_PX = 60;
 
 async function openEditor(page, questionCount) {
   const { supervisor } = await createTeam(connectToApi());
@@ -21,7 +21,7 @@ async function openEditor(page, questionCount) {
   await phone.getByRole('searchbox', 'Search surveys').fill(template.title);
   await phone.tapControl(new RegExp(`^${template.title}`));
 
-  async function saveQuestionIds() {
+  async function saveAndListQuestionIds() {
     const findTemplate = async () =>
       (await supervisor.getJson('/survey-templates')).templates.find(
         ({ id }) => id === template.id,
@@ -30,37 +30,37 @@ async function openEditor(page, questionCount) {
     await expect.poll(async () => (await findTemplate()).version).toBe(2);
     return (await findTemplate()).questions.map(({ id }) => id);
   }
-  return { phone, saveQuestionIds };
+  return { phone, saveAndListQuestionIds };
 }
 
-async function dragFirstQuestion(page, distance) {
+async function dragFirstQuestion(page, distancePx) {
   const handle = page.getByLabel('Reorder question 1', { exact: true });
   await handle.hover();
   const { x, y, width, height } = await handle.boundingBox();
   await page.mouse.down();
-  await page.mouse.move(x + width / 2, y + height / 2 + distance, { steps: 20 });
+  await page.mouse.move(x + width / 2, y + height / 2 + distancePx, { steps: 20 });
 }
 
 test('dragging a handle moves its question', async ({ page }) => {
-  const { saveQuestionIds } = await openEditor(page, 4);
+  const { saveAndListQuestionIds } = await openEditor(page, 4);
 
-  await dragFirstQuestion(page, 2.5 * ROW_HEIGHT);
+  await dragFirstQuestion(page, 2.5 * ROW_HEIGHT_PX);
   await expect(page.getByLabel('Reorder question 3').locator('xpath=../..')).toContainText(
     'Item 1',
   );
   await page.mouse.up();
 
-  expect(await saveQuestionIds()).toEqual(['q2', 'q3', 'q1', 'q4']);
+  expect(await saveAndListQuestionIds()).toEqual(['q2', 'q3', 'q1', 'q4']);
 });
 
 test('holding a question at the bottom edge scrolls it through a long survey', async ({ page }) => {
-  const { phone, saveQuestionIds } = await openEditor(page, 500);
+  const { phone, saveAndListQuestionIds } = await openEditor(page, 500);
 
-  await dragFirstQuestion(page, 10 * ROW_HEIGHT);
+  await dragFirstQuestion(page, 10 * ROW_HEIGHT_PX);
   await phone.waitForText('Item 40');
   await page.mouse.up();
 
-  expect((await saveQuestionIds()).indexOf('q1')).toBeGreaterThan(25);
+  expect((await saveAndListQuestionIds()).indexOf('q1')).toBeGreaterThan(25);
 });
 
 test('a question added to a long survey scrolls into view', async ({ page }) => {

@@ -3,9 +3,9 @@ import type { LocationService } from '@/services/location';
 import type { Clock } from '@/services/services';
 import type { DeviceControls } from './device-controls';
 
-// The position lies to the south-west of the store.
-const NORTH_SHARE = -0.8;
-const EAST_SHARE = -0.6;
+// A unit vector: the position lies to the south-west of the store.
+const NORTH_COMPONENT = -0.8;
+const EAST_COMPONENT = -0.6;
 
 export function createFakeLocation(
   controls: DeviceControls,
@@ -32,8 +32,8 @@ export function createFakeLocation(
         onReading({
           ...offsetCoordinates(
             getStoreCoordinates(),
-            NORTH_SHARE * distanceM,
-            EAST_SHARE * distanceM,
+            NORTH_COMPONENT * distanceM,
+            EAST_COMPONENT * distanceM,
           ),
           accuracyM,
           timestampMs: clock.getNow().getTime(),

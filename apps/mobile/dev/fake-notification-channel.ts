@@ -1,7 +1,7 @@
 import type { UserNotification } from '@field-visit/domain';
 import type { NotificationChannel, NotificationSubscriber } from '@/services/notifications';
 
-export interface FakeNotificationChannel extends NotificationChannel {
+interface FakeNotificationChannel extends NotificationChannel {
   emitNotification(notification: UserNotification): void;
   emitCatchUp(): void;
   getSubscriberCount(): number;

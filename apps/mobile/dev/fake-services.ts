@@ -22,7 +22,7 @@ import {
 import { createFakeSecureStorage, createFallibleStorage } from './fake-storage';
 
 /** What a browser or a test runner provides in place of a phone. */
-export interface FakeHost extends Pick<
+interface FakeHost extends Pick<
   Services,
   'apiUrl' | 'fetch' | 'storage' | 'clock' | 'createId' | 'videos' | 'VideoPlayer' | 'WebView'
 > {

@@ -71,7 +71,7 @@ export function createUserClient(endpoint: Endpoint, session: SessionResponse) {
     async saveRecords(table: string, records: unknown[], envelope?: Partial<SyncRequest>) {
       const inputs = records.map((record) => ({ table, record }));
       const failure = (await sendEntries(inputs, envelope)).find(({ status }) => status !== 200);
-      if (failure) throw new Error(`${table} refused a record: ${failure.error?.message}`);
+      if (failure) throw new Error(`${table} rejected a record: ${failure.error?.message}`);
     },
 
     uploadMedia(visitId: string, fields: MediaFields, bytes: Uint8Array): Promise<Response> {

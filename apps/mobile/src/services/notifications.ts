@@ -3,7 +3,7 @@ import type { UserNotification } from '@field-visit/domain';
 export interface NotificationSubscriber {
   deviceId: string;
   getAccessToken(): Promise<string>;
-  renewAccessToken(refusedAccessToken: string): Promise<string>;
+  renewAccessToken(rejectedAccessToken: string): Promise<string>;
   onNotification(notification: UserNotification): void;
   /** Notifications may have been missed, as they are before every connection. */
   onCatchUp(): void;

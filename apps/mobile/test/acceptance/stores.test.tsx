@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { renderSignedInApp, tapControl } from '../render-app';
 import { api, createPlannedVisit } from '../server';
 
-it('acceptance check 12: deleting a store with a future visit is refused with the reason', async () => {
+it('acceptance check 12: deleting a store with a future visit is rejected with the reason', async () => {
   const planDate = addCalendarDays(toCalendarDate(new Date()), 3);
   const { supervisor, store } = await createPlannedVisit(api, { visit: { planDate } });
   await renderSignedInApp(supervisor, `/stores/${store.id}`);

@@ -35,7 +35,7 @@ export async function seedFlaggedEvidence(
     const id = deriveDemoId(`${visitId}/repeated-photo`);
     const capturedAt = new Date(`${planDate}T08:25`).toISOString();
     const response = await promoter.uploadMedia(visitId, { id, kind: 'photo', capturedAt }, bytes);
-    if (!response.ok) throw new Error(`A demo photo was refused: ${await response.text()}`);
+    if (!response.ok) throw new Error(`A demo photo was rejected: ${await response.text()}`);
   }
   await promoter.saveRecords('attendances', buildDistantReEntry(laterVisit));
 }

@@ -34,5 +34,5 @@ export async function seedRecurringAssignments(
     },
   }));
   const failure = (await supervisor.sendEntries(entries)).find(({ status }) => status !== 200);
-  if (failure) throw new Error(`A demo route was refused: ${failure.error?.message}`);
+  if (failure) throw new Error(`A demo route was rejected: ${failure.error?.message}`);
 }

@@ -10,5 +10,5 @@ export async function seedVideo(promoter: UserClient, visit: DemoVisit, captured
   const id = deriveDemoId(`${visit.id}/video`);
   const fields = { id, kind: 'video', capturedAt, durationS: VIDEO_DURATION_S } as const;
   const response = await promoter.uploadMedia(visit.id, fields, await readFile(VIDEO_URL));
-  if (!response.ok) throw new Error(`A demo video was refused: ${await response.text()}`);
+  if (!response.ok) throw new Error(`A demo video was rejected: ${await response.text()}`);
 }

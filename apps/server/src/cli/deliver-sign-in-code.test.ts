@@ -17,13 +17,26 @@ async function signInWithCode(username, text) {
   return (await signInUser(api, username, code)).session;
 }
 
+function startRejectingSmtpServer() {
+  return startSmtpServer({
+    onRcptTo: (_address, _session, reject) => reject(new Error('No such mailbox')),
+  });
+}
+
 describe('admin user without --password-stdin', () => {
-  it('mails a new user a code that signs in', async () => {
+  it("sends one mail to a new user's address", async () => {
+    const { messages, environment } = await startSmtpServer();
+
+    await runCreate('addressed', environment);
+
+    expect(messages.map(({ recipients }) => recipients)).toEqual([['i@example.com']]);
+  });
+
+  it('mails a code that signs in', async () => {
     const { messages, environment } = await startSmtpServer();
 
     await runCreate('mailed', environment);
 
-    expect(messages.map(({ recipients }) => recipients)).toEqual([['i@example.com']]);
     expect((await signInWithCode('mailed', messages[0].source)).mustChangePassword).toBe(true);
   });
 
@@ -35,18 +48,24 @@ describe('admin user without --password-stdin', () => {
     expect(messages[0].source).toContain('Usuario: translated');
   });
 
-  it('prints a valid code and exits with 1 when the mail is refused', async () => {
-    const { environment } = await startSmtpServer({
-      onRcptTo: (_address, _session, refuse) => refuse(new Error('No such mailbox')),
+  it('exits with 1 and the cause when the mail is rejected', async () => {
+    const { environment } = await startRejectingSmtpServer();
+
+    expect(await runCreate('rejected', environment)).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringContaining('No such mailbox'),
     });
-
-    const { exitCode, stdout, stderr } = await runCreate('refused', environment);
-
-    expect([exitCode, stderr]).toEqual([1, expect.stringContaining('No such mailbox')]);
-    expect((await signInWithCode('refused', stdout)).mustChangePassword).toBe(true);
   });
 
-  it('says that nothing was mailed when SMTP_URL is not set', async () => {
+  it('prints a valid code when the mail is rejected', async () => {
+    const { environment } = await startRejectingSmtpServer();
+
+    const { stdout } = await runCreate('printed', environment);
+
+    expect((await signInWithCode('printed', stdout)).mustChangePassword).toBe(true);
+  });
+
+  it('warns that nothing was mailed when SMTP_URL is not set', async () => {
     const { exitCode, stderr } = await runCreate('unmailed', { SMTP_URL: '' });
 
     expect([exitCode, stderr]).toEqual([0, expect.stringContaining('SMTP_URL is not set')]);

@@ -22,12 +22,19 @@ async function runStoreImport(lines, options = []) {
   return { ...result, storeNames: stores.map(({ name }) => name) };
 }
 
-it('prints the preview and saves nothing with --dry-run', async () => {
+it('prints the preview with --dry-run', async () => {
   const lines = [STORE_HEADER, '1,Alba Juárez,Liverpool 88,19.4,-99.1'];
 
-  const { stdout, storeNames } = await runStoreImport(lines, ['--dry-run']);
+  const { stdout } = await runStoreImport(lines, ['--dry-run']);
 
   expect(stdout).toMatch(/2 +new +name="Alba Juárez"/);
+});
+
+it('saves nothing with --dry-run', async () => {
+  const lines = [STORE_HEADER, '1,Alba Juárez,Liverpool 88,19.4,-99.1'];
+
+  const { storeNames } = await runStoreImport(lines, ['--dry-run']);
+
   expect(storeNames).not.toContain('Alba Juárez');
 });
 

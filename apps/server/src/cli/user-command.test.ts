@@ -29,7 +29,7 @@ describe('admin user', () => {
     });
   });
 
-  it('refuses a username that is in use', async () => {
+  it('rejects a username that is in use', async () => {
     const { promoter } = await createTeam(api);
 
     expect((await runCreate(promoter.username)).stderr).toContain('already in use');

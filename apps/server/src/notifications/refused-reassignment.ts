@@ -1,7 +1,7 @@
 import type { Database } from '../database/connection';
 import { insertNotifications } from './queries';
 
-/** Tells `supervisorId` that `visitId` had started, and so was not reassigned. */
+/** Notifies `supervisorId` that `visitId` had started, and so was not reassigned. */
 export async function notifyRefusedReassignment(
   transaction: Database,
   supervisorId: string,

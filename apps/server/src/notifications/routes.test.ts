@@ -76,7 +76,7 @@ describe('a plan edit', () => {
     expect(await listNotifications(supervisor)).toEqual([]);
   });
 
-  it('tells the previous promoter that a reassigned visit is cancelled', async () => {
+  it('notifies the previous promoter that a reassigned visit is cancelled', async () => {
     const { supervisor, promoter, visit } = await createPlannedVisit(api);
     const replacement = copyVisit(visit, { promoterId: supervisor.id, replacesVisitId: visit.id });
 
@@ -85,7 +85,7 @@ describe('a plan edit', () => {
     expect((await getLatestNotification(promoter)).data.cancelledCount).toBe(1);
   });
 
-  it('tells the supervisor that a started visit was not reassigned', async () => {
+  it('notifies the supervisor that a started visit was not reassigned', async () => {
     const { supervisor, promoter, visit } = await createPlannedVisit(api);
     await promoter.saveRecords('attendances', [buildAttendance({ visitId: visit.id })]);
     const replacement = copyVisit(visit, { promoterId: supervisor.id, replacesVisitId: visit.id });
@@ -114,7 +114,7 @@ describe('marking a notification read', () => {
     expect((await getLatestNotification(promoter)).readAt).toBe('2027-01-13T10:00:00.000Z');
   });
 
-  it("refuses another user's notification", async () => {
+  it("rejects another user's notification", async () => {
     const { supervisor, promoter } = await createPlannedVisit(api);
     const { id } = await getLatestNotification(promoter);
 

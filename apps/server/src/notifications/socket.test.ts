@@ -146,7 +146,16 @@ describe('two servers on one database', () => {
     expect((await client.waitForMessage('new_assignment')).data.visitId).toBe(visit.id);
   });
 
-  it("ask for a catch-up and deliver again after the listener's connection drops", async () => {
+  it("send catch_up after the listener's connection drops", async () => {
+    const { promoter } = await createTeam(api);
+    const client = await openUserSocket(await startSecondServer(), promoter);
+
+    await dropListenerConnections();
+
+    expect(await client.waitForMessage('catch_up')).toEqual({ type: 'catch_up' });
+  });
+
+  it("deliver again after the listener's connection drops", async () => {
     const team = await createTeam(api);
     const client = await openUserSocket(await startSecondServer(), team.promoter);
 

@@ -21,7 +21,7 @@ function buildInvalidCredentialsError(): ApiError {
   return new ApiError('invalid_credentials', 'Incorrect username or password.');
 }
 
-/** Locks the account, so that a reset during the password's verification is not overtaken. */
+/** Locks the account, so that a reset during the password's verification is not lost. */
 async function lockUnchangedAccount(transaction: Database, { id, passwordHash }: Credentials) {
   const account = await transaction
     .selectFrom('users')
@@ -35,7 +35,7 @@ async function lockUnchangedAccount(transaction: Database, { id, passwordHash }:
 }
 
 /**
- * A sign-in code is used up when it has set a password, not at sign-in, whose response can be
+ * A sign-in code is invalidated when it has set a password, not at sign-in, whose response can be
  * lost. Until then it holds one session: signing in with it again ends the earlier one.
  */
 export async function signIn(
@@ -45,7 +45,7 @@ export async function signIn(
 ): Promise<Session> {
   const credentials = await findCredentials(database, username);
   const isCorrect = await verifySecret(credentials, password);
-  // A code is too long to guess. Exempting it gives a user access that no stranger can block.
+  // A code is too long to guess. Exempting it gives a user access that no attacker can block.
   const isCorrectCode = isCorrect && credentials?.mustChangePassword;
   if (!isCorrectCode) {
     await applyRateLimits(database, listSignInLimits(clientAddress), { username, isCorrect });

@@ -33,7 +33,7 @@ function exhaustAttemptsOnAllNetworks(username) {
 }
 
 describe('the password rate limit', () => {
-  it('refuses the right password after ten wrong ones', async () => {
+  it('rejects the right password after ten wrong ones', async () => {
     const { username } = await createSignedInUser(api);
     await exhaustAttempts(username);
 

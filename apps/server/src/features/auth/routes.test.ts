@@ -56,7 +56,7 @@ describe('POST /auth/login', () => {
     expect(await postLogin(42)).toMatchObject({ status: 400, details: { field: 'username' } });
   });
 
-  it('refuses a body that is not JSON', async () => {
+  it('rejects a body that is not JSON', async () => {
     const headers = { 'content-type': 'application/json' };
 
     const response = await fetch(`${api.apiUrl}/auth/login`, {
@@ -77,7 +77,7 @@ describe('POST /auth/refresh', () => {
     expect((await postRefresh(user)).status).toBe(200);
   });
 
-  it('refuses an expired token', async () => {
+  it('rejects an expired token', async () => {
     const user = await createSignedInUser(api);
     await api.database
       .updateTable('sessions')
@@ -111,7 +111,7 @@ describe('POST /auth/password', () => {
     expect((await postLogin(user.username, 'a new password')).status).toBe(200);
   });
 
-  it('refuses a wrong current password', async () => {
+  it('rejects a wrong current password', async () => {
     const user = await createSignedInUser(api);
     const body = { currentPassword: 'wrong', newPassword: 'a new password' };
 

@@ -27,7 +27,7 @@ function postLogin(username, password) {
 }
 
 describe('issuing a sign-in code', () => {
-  it('gives the code 72 hours', async () => {
+  it('sets its expiry 72 hours ahead', async () => {
     const { expiresAt } = await createUserWithCode();
 
     expect((Date.parse(expiresAt) - Date.now()) / 3_600_000).toBeCloseTo(72, 1);
@@ -53,7 +53,7 @@ describe('signing in with a code', () => {
     expect((await postLogin(username, code.toLowerCase().replaceAll('-', ' '))).status).toBe(200);
   });
 
-  it('refuses an expired code', async () => {
+  it('rejects an expired code', async () => {
     const { user, code } = await createUserWithCode();
     await api.database
       .updateTable('users')
@@ -64,7 +64,7 @@ describe('signing in with a code', () => {
     expect(await getErrorCode(postLogin(user.username, code))).toBe('sign_in_code_expired');
   });
 
-  it('refuses other routes until a password is chosen', async () => {
+  it('rejects other routes until a password is chosen', async () => {
     const { client } = await signInWithNewCode();
 
     expect(await getErrorCode(client.request('/team'))).toBe('password_change_required');
@@ -80,7 +80,7 @@ describe('signing in with a code', () => {
 });
 
 describe('choosing a password', () => {
-  it('opens the other routes', async () => {
+  it('authorizes the other routes', async () => {
     const { client } = await signInWithNewCode();
 
     await client.postJson('/auth/password', { newPassword: NEW_PASSWORD });
@@ -88,7 +88,7 @@ describe('choosing a password', () => {
     expect((await client.request('/team')).status).toBe(200);
   });
 
-  it('uses up the code', async () => {
+  it('invalidates the code', async () => {
     const { username, code, client } = await signInWithNewCode();
 
     await client.postJson('/auth/password', { currentPassword: code, newPassword: NEW_PASSWORD });
@@ -96,7 +96,7 @@ describe('choosing a password', () => {
     expect(await getErrorCode(postLogin(username, code))).toBe('invalid_credentials');
   });
 
-  it('refuses the code as the password', async () => {
+  it('rejects the code as the password', async () => {
     const { code, client } = await signInWithNewCode();
 
     const response = client.postJson('/auth/password', { newPassword: code });

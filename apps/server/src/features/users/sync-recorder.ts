@@ -3,12 +3,12 @@ import { LRUCache } from 'lru-cache';
 import type { Database } from '../../database/connection';
 
 const WRITE_INTERVAL_MS = 60_000;
-const MAX_REMEMBERED_USER_COUNT = 20_000;
+const MAX_CACHED_USER_COUNT = 20_000;
 
 /** Stores a user's `lastSyncAt` at most once a minute, which is the precision that is shown. */
 export function createSyncRecorder(database: Database) {
   const recentUserIds = new LRUCache<string, true>({
-    max: MAX_REMEMBERED_USER_COUNT,
+    max: MAX_CACHED_USER_COUNT,
     ttl: WRITE_INTERVAL_MS,
   });
 
