@@ -1,20 +1,21 @@
 import type { CalendarDate, Plan } from '@field-visit/domain';
+import type { Actor } from '../../authorization/authentication';
 import type { Database } from '../../database/connection';
 import { listCaptures } from '../captures/queries';
 import { canStillBeAnswered } from '../previous-answers/access';
 import { listPreviousAnswers } from '../previous-answers/queries';
 import { listStoresByIds } from '../stores/queries';
-import { listTemplatesOfVisits } from '../templates/queries';
+import { listReadableTemplates } from '../templates/queries';
 import { selectPromoterVisits, toVisit } from '../visits/queries';
 
-/** The promoter's visits in the date range, and their open visits of any date. */
+/** The actor's own visits in the date range, and their open visits of any date. */
 export async function getPlan(
   database: Database,
-  promoterId: string,
+  actor: Actor,
   { startDate, endDate }: { startDate: CalendarDate; endDate: CalendarDate },
   today: CalendarDate,
 ): Promise<Plan> {
-  const rows = await selectPromoterVisits(database, promoterId)
+  const rows = await selectPromoterVisits(database, actor.id)
     .where((where) =>
       where.between('planDate', startDate, endDate).or('lastAttendanceType', '=', 'check_in'),
     )
@@ -23,7 +24,7 @@ export async function getPlan(
   const visitIds = visits.map((visit) => visit.id);
   const storeIds = visits.map((visit) => visit.storeId);
   const captures = await listCaptures(database, visitIds);
-  const templates = await listTemplatesOfVisits(database, visits, captures.responses);
+  const templates = await listReadableTemplates(database, actor, visits, captures.responses);
   return {
     visits,
     stores: await listStoresByIds(database, storeIds),

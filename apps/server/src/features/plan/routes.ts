@@ -14,7 +14,7 @@ export function registerPlanRoutes(server: Server, { database, config }: Depende
   server.get('/plan', { schema: { querystring: planQuerySchema } }, async (request, reply) => {
     const { user, query } = request;
     const plan = await readSnapshot(database, (transaction) =>
-      getPlan(transaction, user.id, query, getCurrentDate(config.timeZone)),
+      getPlan(transaction, user, query, getCurrentDate(config.timeZone)),
     );
     await recordSync(user.id);
     if (!query.delta) return sendSnapshot(reply, plan);

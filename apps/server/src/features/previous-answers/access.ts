@@ -4,7 +4,7 @@ import type { Actor } from '../../authorization/authentication';
 import type { Database } from '../../database/connection';
 import { listCaptures } from '../captures/queries';
 import { findMediaRow } from '../media/queries';
-import { listTemplatesOfVisits } from '../templates/queries';
+import { listReadableTemplates } from '../templates/queries';
 import { toVisit, type VisitRow } from '../visits/queries';
 import { listPreviousAnswers } from './queries';
 
@@ -23,7 +23,7 @@ export async function requirePreviousPhoto(
   const row = await requireReadableVisit(database, actor, visitId);
   const visits = canStillBeAnswered(row, today) ? [toVisit(row)] : [];
   const { responses } = await listCaptures(database, [visitId]);
-  const templates = await listTemplatesOfVisits(database, visits, responses);
+  const templates = await listReadableTemplates(database, actor, visits, responses);
   const previousAnswers = await listPreviousAnswers(database, { visits, templates, responses });
   const photoIds = previousAnswers.flatMap((previous) => Object.values(previous.photoIds));
   const item = photoIds.includes(mediaId) ? await findMediaRow(database, mediaId) : undefined;

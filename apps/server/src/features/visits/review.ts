@@ -6,7 +6,7 @@ import { listCaptures } from '../captures/queries';
 import { getFlagObservationsByVisit, listPhotoMatches } from '../flags/queries';
 import { listPreviousAnswers } from '../previous-answers/queries';
 import { getStore } from '../stores/queries';
-import { listTemplatesOfVisits } from '../templates/queries';
+import { listReadableTemplates } from '../templates/queries';
 import { getUser } from '../users/queries';
 import { toVisit, type VisitRow } from './queries';
 
@@ -28,7 +28,7 @@ export async function getVisitReview(
 ): Promise<VisitReview> {
   const visit = toVisit(row);
   const captures = await listCaptures(database, [visit.id]);
-  const templates = await listTemplatesOfVisits(database, [visit], captures.responses);
+  const templates = await listReadableTemplates(database, actor, [visit], captures.responses);
   const visitQuery = database.selectFrom('visits').where('visits.id', '=', visit.id);
   const flagObservations =
     (await getFlagObservationsByVisit(database, visitQuery)).get(visit.id) ?? [];
