@@ -6,7 +6,7 @@ const MAX_CLOCK_OFFSET_MS = 10 * 60_000;
 /** The fields that pairing depends on. */
 export type AttendanceTiming = Pick<Attendance, 'type' | 'sequenceNumber' | 'at'>;
 
-export interface AttendancePair<Item = Attendance> {
+interface AttendancePair<Item = Attendance> {
   checkIn: Item;
   checkOut: Item | null;
 }
@@ -19,10 +19,9 @@ export function sortAttendances<Item extends AttendanceTiming>(
   attendances: readonly Item[],
 ): Item[] {
   const isNumbered = attendances.every((attendance) => attendance.sequenceNumber !== null);
-  const getRank = (attendance: Item) => (isNumbered ? (attendance.sequenceNumber ?? 0) : 0);
   return [...attendances].sort(
     (first, second) =>
-      getRank(first) - getRank(second) ||
+      (isNumbered ? Number(first.sequenceNumber) - Number(second.sequenceNumber) : 0) ||
       Date.parse(first.at) - Date.parse(second.at) ||
       Number(first.type === 'check_out') - Number(second.type === 'check_out'),
   );

@@ -20,3 +20,9 @@ export function indexById<Item extends { id: string }>(items: readonly Item[]): 
 export function listDistinct<Item>(items: Iterable<Item>): Item[] {
   return [...new Set(items)];
 }
+
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, batchIndex) =>
+    items.slice(batchIndex * batchSize, (batchIndex + 1) * batchSize),
+  );
+}

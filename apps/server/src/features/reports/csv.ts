@@ -26,7 +26,5 @@ function formatRows(rows: CellValue[][], { texts }: Report): string {
 export async function* generateCsv(report: Report, table: Table): AsyncGenerator<string> {
   const headings = table.columns.map((column) => report.texts.heading[column.heading]);
   yield BYTE_ORDER_MARK + formatRows([headings], report);
-  for await (const rows of table.readBatches(report)) {
-    if (rows.length > 0) yield formatRows(rows, report);
-  }
+  for await (const rows of table.readBatches(report)) yield formatRows(rows, report);
 }

@@ -1,6 +1,4 @@
 import {
-  addCalendarDays,
-  countDaysBetween,
   type CalendarDate,
   type DateRange,
   type ReportFilter,
@@ -84,18 +82,6 @@ export function selectVisits(
   if (!chain) return query;
   const storeIds = database.selectFrom('stores').select('stores.id').where('chain', '=', chain);
   return query.where('visits.storeId', 'in', storeIds);
-}
-
-/**
- * One query for each date of the report. Tables are read a date at a time and in no transaction,
- * so memory stays bounded and no connection is held while the client reads.
- */
-export function listDayQueries(report: Report): VisitQuery[] {
-  const dayCount = countDaysBetween(report.startDate, report.endDate) + 1;
-  return Array.from({ length: dayCount }, (_, dayIndex) => {
-    const date = addCalendarDays(report.startDate, dayIndex);
-    return selectVisits(report, { startDate: date, endDate: date });
-  });
 }
 
 /** What identifies a visit in every table. */

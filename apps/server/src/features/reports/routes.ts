@@ -1,6 +1,5 @@
 import { Readable } from 'node:stream';
 import {
-  ApiError,
   REPORT_MIME_TYPES,
   reportOverviewQuerySchema,
   reportQuerySchema,
@@ -17,26 +16,16 @@ import { createPhotoReport } from './photo-report';
 import { requireReport, requireReportScope, type Report } from './report';
 import { getReportTotals, isWorkbookTooLarge } from './summary';
 import { TABLES } from './tables';
-import { createWorkbookBuilder } from './workbook';
+import { createWorkbook } from './workbook';
 
 const REPORT_OPTIONS = { schema: { querystring: reportQuerySchema }, exposeHeadRoute: false };
 
-/** The reason is an `ApiError`, so that a cancelled download is not logged as a fault. */
-function createDisconnectSignal(reply: FastifyReply): AbortSignal {
-  const controller = new AbortController();
-  reply.raw.once('close', () =>
-    controller.abort(new ApiError('unavailable', 'The client disconnected')),
-  );
-  return controller.signal;
-}
-
 export function registerReportRoutes(server: Server, dependencies: Dependencies): void {
   const { database, mediaStorage } = dependencies;
-  const buildWorkbook = createWorkbookBuilder();
 
   function registerFile(
     file: ReportFile,
-    createContent: (report: Report, reply: FastifyReply) => Readable | Promise<Readable | Buffer>,
+    createContent: (report: Report, reply: FastifyReply) => Readable | Promise<Readable>,
   ): void {
     server.get(`/reports/${file}`, REPORT_OPTIONS, async ({ user, query }, reply) => {
       const content = await createContent(await requireReport(dependencies, user, query), reply);
@@ -60,10 +49,11 @@ export function registerReportRoutes(server: Server, dependencies: Dependencies)
 
   server.get('/reports/summary', REPORT_OPTIONS, async ({ user, query }, reply) => {
     const report = await requireReport(dependencies, user, query);
-    const summary: ReportSummary = {
-      ...(await getReportTotals(report)),
-      isWorkbookTooLarge: await isWorkbookTooLarge(report),
-    };
+    const [totals, isTooLarge] = await Promise.all([
+      getReportTotals(report),
+      isWorkbookTooLarge(report),
+    ]);
+    const summary: ReportSummary = { ...totals, isWorkbookTooLarge: isTooLarge };
     return sendSnapshot(reply, summary);
   });
 
@@ -72,8 +62,6 @@ export function registerReportRoutes(server: Server, dependencies: Dependencies)
       Readable.from(generateCsv(report, table), { objectMode: false }),
     );
   }
-  registerFile('workbook.xlsx', (report, reply) =>
-    buildWorkbook(report, createDisconnectSignal(reply)),
-  );
+  registerFile('workbook.xlsx', createWorkbook);
   registerFile('photos.pdf', (report, reply) => createPhotoReport(report, mediaStorage, reply.log));
 }

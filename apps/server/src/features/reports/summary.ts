@@ -5,6 +5,8 @@ import {
   type ReportSummary,
 } from '@field-visit/domain';
 import { sql } from 'kysely';
+import type { VisitQuery } from '../visits/visit-query';
+import { getPendingFileCounts } from './pending-files';
 import { selectVisits, type Report } from './report';
 
 const IS_PLANNED = sql`NOT is_cancelled AND NOT is_unplanned`;
@@ -17,26 +19,6 @@ export const COVERAGE_COUNTS = [
     'unplannedCount',
   ),
 ];
-
-/** Of the enclosing query's visit. In a native survey, only a photo answer is an array. */
-export const PENDING_FILE_COUNT = sql<number>`(
-  SELECT count(*)
-  FROM survey_responses AS response
-  JOIN survey_template_versions AS template
-    ON template.template_id = response.template_id AND version = template_version,
-    jsonb_path_query(
-      CASE WHEN template.kind = 'native' THEN answers END,
-      'strict $.* ? (@.type() == "array")[*]'
-    ) AS media_id
-  WHERE response.visit_id = visits.id AND NOT EXISTS (
-    SELECT FROM media_items WHERE id = (media_id #>> '{}')::uuid OFFSET 0
-  )
-)`;
-
-const PHOTO_COUNT = sql<number>`(
-  SELECT count(*) FROM media_items
-  WHERE visit_id = visits.id AND kind = 'photo' AND deleted_at IS NULL
-)`;
 
 export function addPercent<Counts extends Omit<Coverage, 'percent'>>(counts: Counts) {
   return { ...counts, percent: calculateCoveragePercent(counts.visitedCount, counts.plannedCount) };
@@ -62,21 +44,35 @@ export async function isWorkbookTooLarge(report: Report): Promise<boolean> {
   return rows.length > 0;
 }
 
+async function countPhotos(visitQuery: VisitQuery): Promise<number> {
+  const { photoCount } = await visitQuery
+    .innerJoin('mediaItems', 'mediaItems.visitId', 'visits.id')
+    .select(sql<number>`count(*)`.as('photoCount'))
+    .where('mediaItems.kind', '=', 'photo')
+    .where('mediaItems.deletedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  return photoCount;
+}
+
 export type ReportTotals = Omit<ReportSummary, 'isWorkbookTooLarge'>;
 
 export async function getReportTotals(report: Report): Promise<ReportTotals> {
-  const counts = await selectVisits(report, report)
+  const visitQuery = selectVisits(report, report);
+  const visitCounts = await visitQuery
     .select(COVERAGE_COUNTS)
     .select([
       sql<number>`count(*)`.as('visitCount'),
       sql<number>`count(DISTINCT store_id) FILTER (
         WHERE last_attendance_type IS NOT NULL AND NOT is_cancelled
       )`.as('visitedStoreCount'),
-      sql<number>`coalesce(sum(${PHOTO_COUNT}), 0)::bigint`.as('photoCount'),
-      sql<number>`coalesce(sum(${PENDING_FILE_COUNT}), 0)::bigint`.as('pendingFileCount'),
     ])
     .executeTakeFirstOrThrow();
-  return addPercent(counts);
+  const pendingFileCounts = await getPendingFileCounts(report.database, visitQuery);
+  return {
+    ...addPercent(visitCounts),
+    photoCount: await countPhotos(visitQuery),
+    pendingFileCount: [...pendingFileCounts.values()].reduce((total, count) => total + count, 0),
+  };
 }
 
 export type ChainCoverage = Coverage & { chain: string | null };

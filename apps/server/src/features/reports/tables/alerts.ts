@@ -1,6 +1,7 @@
 import type { VisitQuery } from '../../visits/visit-query';
-import { listDayQueries, selectVisitIdentities, toLocalTime, type Report } from '../report';
+import { selectVisitIdentities, toLocalTime, type Report } from '../report';
 import type { ReportTexts } from '../texts/en';
+import { readDays } from './days';
 import { defineTable } from './table';
 import { createTemplateLoader } from './template-versions';
 
@@ -19,9 +20,11 @@ function listAlerts(visitQuery: VisitQuery, timeZone: string) {
 
 async function* readAlertRows(report: Report) {
   const loadTemplate = createTemplateLoader(report.database);
-  for (const dayQuery of listDayQueries(report)) {
+  for await (const alerts of readDays(report, (dayQuery) =>
+    listAlerts(dayQuery, report.timeZone),
+  )) {
     const rows = [];
-    for (const alert of await listAlerts(dayQuery, report.timeZone)) {
+    for (const alert of alerts) {
       const template = await loadTemplate(alert);
       const question = template.questions.find(({ id }) => id === alert.questionId);
       const product = question?.products?.find(({ id }) => id === alert.productId);

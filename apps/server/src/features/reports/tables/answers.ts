@@ -6,17 +6,19 @@ import {
   isBlankAnswer,
   MAX_TEXT_ANSWER_LENGTH,
   NOT_ON_SHELF,
+  splitIntoBatches,
   type Answers,
   type QuestionProduct,
   type SurveyTemplate,
 } from '@field-visit/domain';
 import { anyOf } from '../../../database/expressions';
-import { listDayQueries, selectVisitIdentities, type Report, type VisitIdentity } from '../report';
+import { selectVisitIdentities, type Report, type VisitIdentity } from '../report';
 import type { ReportTexts } from '../texts/en';
+import { readDays } from './days';
 import { defineTable, type CellValue } from './table';
 import { createTemplateLoader } from './template-versions';
 
-const VISITS_PER_BATCH = 100;
+const VISITS_PER_BATCH = 40;
 
 interface Field {
   label: string;
@@ -68,12 +70,8 @@ async function getResponsesByVisit({ database }: Report, visits: VisitIdentity[]
 }
 
 async function* readVisitBatches(report: Report): AsyncGenerator<VisitIdentity[]> {
-  for (const dayQuery of listDayQueries(report)) {
-    const visits = await selectVisitIdentities(dayQuery).execute();
-    for (let index = 0; index < visits.length; index += VISITS_PER_BATCH) {
-      yield visits.slice(index, index + VISITS_PER_BATCH);
-    }
-  }
+  const days = readDays(report, (dayQuery) => selectVisitIdentities(dayQuery).execute());
+  for await (const visits of days) yield* splitIntoBatches(visits, VISITS_PER_BATCH);
 }
 
 async function* readAnswerRows(report: Report): AsyncGenerator<AnswerRow[]> {

@@ -1,5 +1,9 @@
+import { splitIntoBatches } from '@field-visit/domain';
 import type { Report, VisitIdentity } from '../report';
 import type { ReportTexts } from '../texts/en';
+
+// Small enough that a batch's text is garbage before it reaches V8's old generation.
+const ROWS_PER_BATCH = 250;
 
 export type CellValue = string | number | null;
 
@@ -46,7 +50,9 @@ export function defineTable<Row extends { visit: VisitIdentity }>(
     columns,
     async *readBatches(report) {
       for await (const rows of readRows(report)) {
-        yield rows.map((row) => columns.map((column) => column.getValue(row, report.texts)));
+        for (const batch of splitIntoBatches(rows, ROWS_PER_BATCH)) {
+          yield batch.map((row) => columns.map((column) => column.getValue(row, report.texts)));
+        }
       }
     },
   };

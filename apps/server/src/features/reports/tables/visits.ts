@@ -9,8 +9,9 @@ import {
 import { sql } from 'kysely';
 import { getFlagObservationsByVisit } from '../../flags/queries';
 import type { VisitQuery } from '../../visits/visit-query';
-import { listDayQueries, selectVisitIdentities, toLocalTime, type Report } from '../report';
-import { PENDING_FILE_COUNT } from '../summary';
+import { getPendingFileCounts } from '../pending-files';
+import { selectVisitIdentities, toLocalTime, type Report } from '../report';
+import { readDays } from './days';
 import { defineTable } from './table';
 
 const MS_PER_TENTH_OF_MINUTE = 6000;
@@ -47,7 +48,6 @@ function listVisits(visitQuery: VisitQuery, timeZone: string) {
       attendances.as('attendances'),
       MISSED_VISIT_REPORT.as('missedReport'),
       PENDING_SURVEY_COUNT.as('pendingSurveyCount'),
-      PENDING_FILE_COUNT.as('pendingFileCount'),
     ])
     .execute();
 }
@@ -64,16 +64,20 @@ function summarizeAttendances(attendances: LocalAttendance[]) {
 }
 
 async function* readVisitRows(report: Report) {
-  for (const dayQuery of listDayQueries(report)) {
-    const [visits, observationsByVisit] = await Promise.all([
+  const days = readDays(report, (dayQuery) =>
+    Promise.all([
       listVisits(dayQuery, report.timeZone),
       getFlagObservationsByVisit(report.database, dayQuery),
-    ]);
+      getPendingFileCounts(report.database, dayQuery),
+    ]),
+  );
+  for await (const [visits, observationsByVisit, pendingFileCounts] of days) {
     yield visits.map((visit) => ({
       visit,
       status: visit.missedReport ? ('missed' as const) : deriveVisitStatus(visit),
       flags: listVisitFlags(observationsByVisit.get(visit.visitId) ?? []),
       times: summarizeAttendances(visit.attendances ?? []),
+      pendingFileCount: pendingFileCounts.get(visit.visitId) ?? 0,
     }));
   }
 }
@@ -101,5 +105,5 @@ export const visitsTable = defineTable('visits', readVisitRows, [
     getValue: ({ visit }, texts) => (visit.isUnplanned ? texts.yes : texts.no),
   },
   { heading: 'pendingSurveys', width: 21, getValue: ({ visit }) => visit.pendingSurveyCount },
-  { heading: 'pendingFiles', width: 22, getValue: ({ visit }) => visit.pendingFileCount },
+  { heading: 'pendingFiles', width: 22, getValue: (row) => row.pendingFileCount },
 ]);
