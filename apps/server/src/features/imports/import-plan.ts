@@ -1,5 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
-import type { ImportField, ImportRow, ImportValues } from '@field-visit/domain';
+import {
+  splitIntoBatches,
+  type ImportField,
+  type ImportRow,
+  type ImportValues,
+} from '@field-visit/domain';
 import type { Database } from '../../database/connection';
 import { RowError } from './cells';
 import type { SourceRow } from './file/source-table';
@@ -21,8 +26,8 @@ export async function forEachBatch<Item>(
   items: readonly Item[],
   processBatch: (batch: Item[]) => unknown,
 ): Promise<void> {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    await processBatch(items.slice(start, start + BATCH_SIZE));
+  for (const batch of splitIntoBatches(items, BATCH_SIZE)) {
+    await processBatch(batch);
     await setImmediate();
   }
 }

@@ -32,8 +32,16 @@ describe('a store import', () => {
     expect(await listStoresNamed(supervisor, name)).toEqual([]);
   });
 
-  it('saves the valid rows and names the cause of each other one', async () => {
+  it('saves a valid row although another row has a problem', async () => {
     const { supervisor, name, line } = await setUpStoreImport();
+
+    await importLines(supervisor, 'stores', [STORE_HEADER, line, 'x,Alba,Sur 1,,-99.1']);
+
+    expect(await listStoresNamed(supervisor, name)).toMatchObject([{ code: `00${name}` }]);
+  });
+
+  it('names the cause of each problem row', async () => {
+    const { supervisor, line } = await setUpStoreImport();
     const lines = [STORE_HEADER, line, 'x,Alba,Sur 1,,-99.1', line, 'y,Alba,Sur 1,19,4,-99,1'];
 
     const { rows } = await importLines(supervisor, 'stores', lines);
@@ -44,7 +52,6 @@ describe('a store import', () => {
       { code: 'duplicate', rowNumber: 2 },
       { code: 'extra_cells' },
     ]);
-    expect(await listStoresNamed(supervisor, name)).toMatchObject([{ code: `00${name}` }]);
   });
 
   it('changes nothing the second time', async () => {

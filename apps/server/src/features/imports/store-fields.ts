@@ -11,7 +11,7 @@ import { readPosition, readRadiusM } from './geofence-cells';
 import { mergeCode, type Identity } from './record-index';
 
 // The app shows, and so users copy, coordinates rounded to about a metre.
-const MIN_PIN_MOVE_M = 1;
+const MIN_POSITION_CHANGE_M = 1;
 
 export type StoreFields = Pick<
   Store,
@@ -38,8 +38,8 @@ export function mergeStore(
   fields: ReturnType<typeof readStore>,
   stored: StoreFields | undefined,
 ): StoreFields {
-  const isPinKept = stored && calculateDistanceM(fields, stored) < MIN_PIN_MOVE_M;
-  const { lat, lng } = isPinKept ? stored : fields;
+  const isPositionKept = stored && calculateDistanceM(fields, stored) < MIN_POSITION_CHANGE_M;
+  const { lat, lng } = isPositionKept ? stored : fields;
   return {
     name: fields.name,
     address: fields.address,

@@ -99,7 +99,7 @@ async function writeAccounts(transaction: Database, accounts: PlannedAccount[]) 
   return issuedCodes;
 }
 
-/** `onCodesIssued` is called before the commit: hand the codes over only after it. */
+/** `onCodesIssued` is called before the commit: deliver the codes only after it. */
 export function createUserPlanner(
   onCodesIssued: (codes: IssuedSignInCode[]) => void,
 ): ImportPlanner {
