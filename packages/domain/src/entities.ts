@@ -74,7 +74,7 @@ export interface Question {
 }
 
 export const TEMPLATE_KINDS = ['native', 'web'] as const;
-export type TemplateKind = (typeof TEMPLATE_KINDS)[number];
+type TemplateKind = (typeof TEMPLATE_KINDS)[number];
 
 /** One immutable version of a template, with the mutable `archived` state of the template. */
 export interface SurveyTemplate {

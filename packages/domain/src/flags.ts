@@ -21,7 +21,7 @@ export const VISIT_FLAGS = [
 
 export type VisitFlag = (typeof VISIT_FLAGS)[number];
 
-export interface TimedPosition extends Position {
+interface TimedPosition extends Position {
   at: Timestamp;
 }
 
@@ -30,7 +30,7 @@ export interface AttendanceEvidence extends Attendance {
   previousPosition: TimedPosition | null;
 }
 
-export interface FlagEvidence {
+interface FlagEvidence {
   isCancelled: boolean;
   attendances: readonly AttendanceEvidence[];
   /** The visit's photos whose bytes are also stored under another visit. */

@@ -10,7 +10,7 @@ export interface Position extends Coordinates {
 
 export type Geofence = Pick<Store, 'lat' | 'lng' | 'radiusM'>;
 
-export interface GeofenceResult {
+interface GeofenceResult {
   distanceM: number;
   inside: boolean;
 }

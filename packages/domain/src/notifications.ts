@@ -13,7 +13,7 @@ export interface PlanChangeData {
   cancelledCount: number;
 }
 
-export interface ZeroSalesData {
+interface ZeroSalesData {
   visitId: string;
   storeId: string;
   storeName: string;
@@ -23,7 +23,7 @@ export interface ZeroSalesData {
 }
 
 /** The visit that kept its promoter, because it had started before the reassignment arrived. */
-export interface RefusedReassignmentData {
+interface RefusedReassignmentData {
   visitId: string;
   storeName: string;
   promoterName: string;

@@ -1,6 +1,6 @@
 export type NumberProblem = 'not_a_number' | 'ambiguous_number';
 
-export type ParsedNumber = { value: number } | { problem: NumberProblem };
+type ParsedNumber = { value: number } | { problem: NumberProblem };
 
 const DECIMAL_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED_DIGITS_PATTERN = /^-?[1-9]\d{0,2}([., ]\d{3})+([.,]\d*)?$/;

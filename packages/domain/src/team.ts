@@ -13,7 +13,7 @@ export interface DayCounts extends Coverage {
   missedCount: number;
 }
 
-export interface AwaitedVisit {
+interface AwaitedVisit {
   visitId: string;
   storeName: string;
   plannedTime: string | null;

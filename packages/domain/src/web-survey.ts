@@ -12,7 +12,7 @@ export interface WebMessage {
 
 export type WebSurveyProblem = 'too_large' | 'invalid_answers';
 
-export type WebSurveyResult =
+type WebSurveyResult =
   | { type: 'ignored' }
   | { type: 'refused'; problem: WebSurveyProblem }
   | { type: 'completed'; answers: Answers };

@@ -28,7 +28,7 @@ describe('attendance flags', () => {
 
 describe('impossible travel', () => {
   /** A check-out at minute 30, then a check-in at a store 48 km away at `arrivalMinute`. */
-  async function createJourney(arrivalMinute, checkOutFields = {}) {
+  async function createTravel(arrivalMinute, checkOutFields = {}) {
     const context = await createPlannedVisit(api);
     const { lat, lng } = buildPosition(48_040);
     const { visit: secondVisit } = await assignVisit(context, { store: { lat, lng } });
@@ -42,7 +42,7 @@ describe('impossible travel', () => {
   }
 
   it('flags the arrival, with the distance and the duration', async () => {
-    const { supervisor, secondVisit } = await createJourney(35);
+    const { supervisor, secondVisit } = await createTravel(35);
 
     expect((await getReview(supervisor, secondVisit)).flagObservations).toMatchObject([
       { flag: 'impossible_travel', distanceM: expect.closeTo(48_000, 0), durationMs: 300_000 },
@@ -50,26 +50,26 @@ describe('impossible travel', () => {
   });
 
   it('does not flag the departure', async () => {
-    const { supervisor, visit } = await createJourney(35);
+    const { supervisor, visit } = await createTravel(35);
 
     expect((await getReview(supervisor, visit)).flags).toEqual([]);
   });
 
-  it('does not flag a journey that a car can make', async () => {
-    const { supervisor, secondVisit } = await createJourney(60);
+  it('does not flag travel below the speed limit', async () => {
+    const { supervisor, secondVisit } = await createTravel(60);
 
     expect((await getReview(supervisor, secondVisit)).flags).toEqual([]);
   });
 
   it('skips a backdated check-out, whose time is not that of its fix', async () => {
-    const { supervisor, secondVisit } = await createJourney(35, { isBackdated: true });
+    const { supervisor, secondVisit } = await createTravel(35, { isBackdated: true });
 
     expect((await getReview(supervisor, secondVisit)).flags).toEqual([]);
   });
 });
 
 describe('duplicate photos', () => {
-  async function uploadToEach(...contexts) {
+  async function uploadSamePhoto(...contexts) {
     const bytes = await createJpeg();
     const mediaIds = [];
     for (const { promoter, visit } of contexts) {
@@ -84,7 +84,7 @@ describe('duplicate photos', () => {
     const first = await createPlannedVisit(api, { store: { name: 'Alba Portales' } });
     const second = { ...first, ...(await assignVisit(first)) };
 
-    const [, mediaId] = await uploadToEach(first, second);
+    const [, mediaId] = await uploadSamePhoto(first, second);
 
     expect(await getReview(first.supervisor, second.visit)).toMatchObject({
       flags: ['duplicate_photo'],
@@ -95,7 +95,7 @@ describe('duplicate photos', () => {
   it("reports a match in another team's visit without naming it", async () => {
     const [first, second] = [await createPlannedVisit(api), await createPlannedVisit(api)];
 
-    const [, mediaId] = await uploadToEach(first, second);
+    const [, mediaId] = await uploadSamePhoto(first, second);
 
     const { flagObservations, photoMatches } = await getReview(second.supervisor, second.visit);
     expect(flagObservations).toEqual([{ flag: 'duplicate_photo', mediaIds: [mediaId] }]);
@@ -105,14 +105,14 @@ describe('duplicate photos', () => {
   it('does not flag one photo used twice in the same visit', async () => {
     const context = await createPlannedVisit(api);
 
-    await uploadToEach(context, context);
+    await uploadSamePhoto(context, context);
 
     expect((await getReview(context.supervisor, context.visit)).flags).toEqual([]);
   });
 
   it('does not flag a photo whose copy was removed', async () => {
     const [first, second] = [await createPlannedVisit(api), await createPlannedVisit(api)];
-    const [id] = await uploadToEach(first, second);
+    const [id] = await uploadSamePhoto(first, second);
 
     const record = { id, visitId: first.visit.id };
     await first.promoter.sendEntries([{ table: 'media_items', op: 'delete', record }]);

@@ -67,7 +67,15 @@ describe('covering an absence', () => {
     expect(await listActiveVisits(team.substitute)).toEqual([]);
   });
 
-  it('moves recurring visits beyond the horizon, and they are not generated again', async () => {
+  it('moves a recurring visit that is beyond the horizon', async () => {
+    const team = await createRecurringAssignment(api, { startDate: getDateFromToday(40) });
+
+    await team.supervisor.saveRecords('absences', [buildAbsence(team, 40, 40)]);
+
+    expect(await listActiveDates(team.substitute)).toEqual([getDateFromToday(40)]);
+  });
+
+  it('does not generate a moved visit again when the horizon reaches it', async () => {
     const team = await createRecurringAssignment(api, {
       startDate: getDateFromToday(40),
       endDate: getDateFromToday(41),
@@ -76,7 +84,6 @@ describe('covering an absence', () => {
     await team.supervisor.saveRecords('absences', [buildAbsence(team, 40, 40)]);
     await generateVisits(api.database, getDateFromToday(20));
 
-    expect(await listActiveDates(team.substitute)).toEqual([getDateFromToday(40)]);
     expect(await listActiveDates(team.promoter)).toEqual([getDateFromToday(41)]);
   });
 

@@ -32,11 +32,15 @@ function joinManagedVisits(assignmentIds: string[], today: CalendarDate) {
 }
 
 /** Deletes the occurrence too, so that a later edit can generate its date again. */
-async function cancelObsoleteVisits(transaction: Database, ids: string[], today: CalendarDate) {
+async function cancelObsoleteVisits(
+  transaction: Database,
+  assignmentIds: string[],
+  today: CalendarDate,
+) {
   const { rows } = await sql<ChangedVisit>`
     WITH cancelled AS (
       UPDATE visits SET is_cancelled = true
-      ${joinManagedVisits(ids, today)}
+      ${joinManagedVisits(assignmentIds, today)}
         AND NOT (
           is_occurrence_date(assignments, occurrences.occurrence_date)
           AND visits.promoter_id = assignments.promoter_id
@@ -50,13 +54,17 @@ async function cancelObsoleteVisits(transaction: Database, ids: string[], today:
   return rows;
 }
 
-async function updateOutdatedVisits(transaction: Database, ids: string[], today: CalendarDate) {
+async function updateOutdatedVisits(
+  transaction: Database,
+  assignmentIds: string[],
+  today: CalendarDate,
+) {
   const assignedValues = sql`
     (assignments.planned_time, assignments.template_ids, assignments.required_template_ids)`;
   const { rows } = await sql<ChangedVisit>`
     WITH updated AS (
       UPDATE visits SET (planned_time, template_ids, required_template_ids) = ${assignedValues}
-      ${joinManagedVisits(ids, today)}
+      ${joinManagedVisits(assignmentIds, today)}
         AND (visits.planned_time, visits.template_ids, visits.required_template_ids)
           IS DISTINCT FROM ${assignedValues}
       RETURNING ${CHANGED_VISIT_COLUMNS}, visits.updated_at, occurrences.assignment_id

@@ -1,8 +1,6 @@
 import {
   calculateCoveragePercent,
-  listVisitFlags,
   type CalendarDate,
-  type FlaggedVisit,
   type MissedVisit,
   type PromoterCoverage,
   type TeamCoverage,
@@ -12,7 +10,7 @@ import { selectTeamMemberIds } from '../../authorization/access-rules';
 import type { Actor } from '../../authorization/authentication';
 import type { Database } from '../../database/connection';
 import { anyOf } from '../../database/expressions';
-import { getFlagObservationsByVisit } from '../flags/queries';
+import { listFlaggedVisits } from '../flags/flagged-visits';
 import { selectTeamVisits, selectVisitNames, type VisitQuery } from '../visits/visit-query';
 
 type PromoterRow = Omit<PromoterCoverage, 'percent'>;
@@ -84,22 +82,6 @@ function listMissedVisits(visitQuery: VisitQuery): Promise<MissedVisit[]> {
     .orderBy('report.at', 'desc')
     .orderBy('visits.id')
     .execute();
-}
-
-export async function listFlaggedVisits(
-  database: Database,
-  visitQuery: VisitQuery,
-): Promise<FlaggedVisit[]> {
-  const observationsByVisit = await getFlagObservationsByVisit(database, visitQuery);
-  const visits = await selectVisitNames(database.selectFrom('visits'))
-    .where('visits.id', '=', anyOf([...observationsByVisit.keys()]))
-    .orderBy('plannedTime')
-    .orderBy('visits.id')
-    .execute();
-  return visits.map((visit) => {
-    const flagObservations = observationsByVisit.get(visit.visitId) ?? [];
-    return { ...visit, flags: listVisitFlags(flagObservations), flagObservations };
-  });
 }
 
 export async function getTeamCoverage(

@@ -3,10 +3,10 @@ import type { Database } from '../../database/connection';
 import { anyOf } from '../../database/expressions';
 import { listAlerts } from '../alerts/queries';
 import { listCaptures } from '../captures/queries';
+import { listFlaggedVisits } from '../flags/flagged-visits';
 import { listStoresByIds } from '../stores/queries';
 import { USER_COLUMNS } from '../users/queries';
 import { selectPromoterVisits, toVisit } from '../visits/queries';
-import { listFlaggedVisits } from './coverage';
 
 export async function getPromoterDay(
   database: Database,

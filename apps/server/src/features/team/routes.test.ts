@@ -46,15 +46,24 @@ describe('GET /team/coverage', () => {
     ]);
   });
 
-  it('lists a missed visit with its reason, and does not count it as visited', async () => {
+  it('lists a missed visit with its reason', async () => {
     const { supervisor, promoter, visit } = await createPlannedVisit(api);
     const report = buildMissedVisitReport({ visit, reason: 'no_time', note: 'Flat tyre' });
     await promoter.saveRecords('missed_visit_reports', [report]);
 
-    expect(await getCoverage(supervisor, visit.planDate)).toMatchObject({
-      promoters: [{ visitedCount: 0, missedCount: 1, awaitedVisit: null }],
-      missedVisits: [{ visitId: visit.id, reason: 'no_time', note: 'Flat tyre' }],
-    });
+    expect((await getCoverage(supervisor, visit.planDate)).missedVisits).toMatchObject([
+      { visitId: visit.id, reason: 'no_time', note: 'Flat tyre' },
+    ]);
+  });
+
+  it('counts a missed visit as neither visited nor awaited', async () => {
+    const { supervisor, promoter, visit } = await createPlannedVisit(api);
+
+    await promoter.saveRecords('missed_visit_reports', [buildMissedVisitReport({ visit })]);
+
+    expect((await getCoverage(supervisor, visit.planDate)).promoters).toMatchObject([
+      { visitedCount: 0, missedCount: 1, awaitedVisit: null },
+    ]);
   });
 
   it('drops a missed visit after a check-in', async () => {
