@@ -1,75 +1,84 @@
-// The mapping between `LocalState` and stored documents. An item of a collection is named
-// `<collection>/<key>`, and a change `<outbox or acknowledged>/<partition key>/<key>`.
+// The mapping between `LocalData` and stored documents:
+//   <collection>/<key>            one item of a collection
+//   changes/<visit id>            the changes to one visit's captures
+//   changes/<table>/<record id>   the changes to one other record
 import { groupBy } from '@field-visit/domain';
 import {
+  findVisitId,
   getRecordKey,
   type AcknowledgedChange,
   type CollectionName,
+  type Collections,
   type LocalChanges,
   type LocalData,
   type OutboxEntry,
+  type RecordChange,
 } from './local-state';
-import { getPartitionKey, NO_CHANGES } from './partitions';
+import { getPartitionKey } from './partitions';
 
 /** By name. An undefined document is a removal. */
 export type Documents = ReadonlyMap<string, unknown>;
 
-const CHANGE_NAME_PATTERN = /^(?:outbox|acknowledged)\/([^/]+)/;
+type StoredChange = OutboxEntry | AcknowledgedChange;
+
+const CHANGES_PREFIX = 'changes/';
 
 export function getItemName(collectionName: CollectionName, key: string): string {
   return `${collectionName}/${key}`;
 }
 
-export function getEntryName(entry: OutboxEntry): string {
-  return `outbox/${getPartitionKey(entry)}/${entry.id}`;
+export function getVisitChangesName(visitId: string): string {
+  return CHANGES_PREFIX + visitId;
 }
 
-export function getAcknowledgedChangeName(change: AcknowledgedChange): string {
-  return `acknowledged/${getPartitionKey(change)}/${getRecordKey(change)}`;
+export function getChangesName(change: RecordChange): string {
+  return CHANGES_PREFIX + (findVisitId(change) ?? getRecordKey(change));
 }
 
-/** Undefined for a document that is not a change. */
-export function findPartitionKey(documentName: string): string | undefined {
-  return CHANGE_NAME_PATTERN.exec(documentName)?.[1];
+export function isChangesName(documentName: string): boolean {
+  return documentName.startsWith(CHANGES_PREFIX);
 }
 
-/** Copies only the maps that change. `getKey` extracts an item's key from its document's name. */
-function updateMaps<Maps extends object>(
-  maps: Maps,
-  documents: [string, unknown][],
-  getKey: (documentName: string) => string,
-): Maps {
-  const changedMaps: Record<string, Map<string, unknown>> = {};
+/** Copies only the collections that change. */
+export function applyItemDocuments<Data extends Collections>(
+  data: Data,
+  documents: Documents,
+): Data {
+  const changedCollections: Partial<Record<CollectionName, Map<string, unknown>>> = {};
   for (const [documentName, item] of documents) {
-    const mapName = documentName.slice(0, documentName.indexOf('/')) as keyof Maps & string;
-    const map = (changedMaps[mapName] ??= new Map(maps[mapName] as Map<string, unknown>));
-    if (item === undefined) map.delete(getKey(documentName));
-    else map.set(getKey(documentName), item);
+    const separatorIndex = documentName.indexOf('/');
+    const name = documentName.slice(0, separatorIndex) as CollectionName;
+    const key = documentName.slice(separatorIndex + 1);
+    const collection = (changedCollections[name] ??= new Map<string, unknown>(data[name]));
+    if (item === undefined) collection.delete(key);
+    else collection.set(key, item);
   }
-  return { ...maps, ...changedMaps };
+  return { ...data, ...changedCollections };
 }
 
-function removeFirstSegment(name: string): string {
-  return name.slice(name.indexOf('/') + 1);
+/** The documents `names`, with the changes that `partitions` holds for them. */
+export function buildChangesDocuments(partitions: LocalChanges[], names: string[]): Documents {
+  const changes = partitions.flatMap<StoredChange>(({ outbox, acknowledged }) => [
+    ...outbox.values(),
+    ...acknowledged.values(),
+  ]);
+  const changesByName = groupBy(changes, getChangesName);
+  return new Map(names.map((name) => [name, changesByName.get(name)]));
 }
 
-function getChangeKey(documentName: string): string {
-  return removeFirstSegment(removeFirstSegment(documentName));
-}
-
-/** A collection or partition that `documents` does not touch keeps its identity. */
-export function applyDocuments<Data extends LocalData>(data: Data, documents: Documents): Data {
-  const groups = groupBy(documents, ([name]) => findPartitionKey(name));
-  let partitions: Map<string, LocalChanges> | undefined;
-  for (const [partitionKey, group] of groups) {
-    if (partitionKey === undefined) continue;
-    partitions ??= new Map(data.partitions);
-    const changes = updateMaps(partitions.get(partitionKey) ?? NO_CHANGES, group, getChangeKey);
-    if (changes.outbox.size + changes.acknowledged.size === 0) partitions.delete(partitionKey);
-    else partitions.set(partitionKey, changes);
+function buildPartition(changes: StoredChange[]): LocalChanges {
+  const outbox = new Map<string, OutboxEntry>();
+  const acknowledged = new Map<string, AcknowledgedChange>();
+  for (const change of changes) {
+    if ('delivery' in change) outbox.set(change.id, change);
+    else acknowledged.set(getRecordKey(change), change);
   }
-  return {
-    ...updateMaps(data, groups.get(undefined) ?? [], removeFirstSegment),
-    partitions: partitions ?? data.partitions,
-  };
+  return { outbox, acknowledged };
+}
+
+export function buildPartitions(changesDocuments: Documents): LocalData['partitions'] {
+  const changes = [...changesDocuments.values()].flat() as StoredChange[];
+  return new Map(
+    [...groupBy(changes, getPartitionKey)].map(([key, group]) => [key, buildPartition(group)]),
+  );
 }

@@ -68,7 +68,7 @@ export interface CollectionItems {
 
 export type CollectionName = keyof CollectionItems;
 
-type Collections = { [Name in CollectionName]: ReadonlyMap<string, CollectionItems[Name]> };
+export type Collections = { [Name in CollectionName]: ReadonlyMap<string, CollectionItems[Name]> };
 
 /** One partition: the changes to one visit's captures, or to one other table. */
 export interface LocalChanges {

@@ -1,11 +1,17 @@
-import { groupBy, toCalendarDate, type CalendarDate } from '@field-visit/domain';
+import { toCalendarDate, type CalendarDate } from '@field-visit/domain';
 import { createStore } from 'zustand/vanilla';
 import type { Services } from '@/services/services';
 import { openDocumentStore, type DocumentStore } from './document-store';
-import { applyDocuments, findPartitionKey } from './local-documents';
-import type { Counters, LocalData, LocalState } from './local-state';
+import {
+  applyItemDocuments,
+  buildPartitions,
+  getVisitChangesName,
+  isChangesName,
+} from './local-documents';
+import type { Collections, Counters, LocalState } from './local-state';
+import { replacePartitions } from './partitions';
 import { createTaskQueue } from './task-queue';
-import { collectWrites, type Transaction } from './transaction';
+import { prepareTransaction, type Transaction } from './transaction';
 
 const FORMAT_VERSION = 1;
 const METADATA_NAME = 'metadata';
@@ -23,8 +29,7 @@ const INITIAL_COUNTERS: Counters = {
   failedCount: 0,
 };
 
-const EMPTY_DATA: LocalData = {
-  partitions: new Map(),
+const EMPTY_COLLECTIONS: Collections = {
   drafts: new Map(),
   visitCopies: new Map(),
   templateCopies: new Map(),
@@ -34,21 +39,25 @@ export type LocalStore = Awaited<ReturnType<typeof openLocalStore>>;
 
 /** Reads everything except the captures of checked-out visits whose date is not `today`. */
 async function readStartupData(documentStore: DocumentStore, today: CalendarDate) {
-  const namesByPartition = groupBy(documentStore.initialNames, findPartitionKey);
-  const documents = await documentStore.read(namesByPartition.get(undefined) ?? []);
-  namesByPartition.delete(undefined);
+  const { initialNames } = documentStore;
+  const documents = await documentStore.read(initialNames.filter((name) => !isChangesName(name)));
   const metadata = documents.get(METADATA_NAME) as Metadata | undefined;
   documents.delete(METADATA_NAME);
-  const collections = applyDocuments(EMPTY_DATA, documents);
+  const collections = applyItemDocuments(EMPTY_COLLECTIONS, documents);
 
-  const unloadedNamesByVisit = new Map<string, string[]>();
-  for (const [visitId, { visit, isCheckedOut }] of collections.visitCopies) {
-    if (!isCheckedOut || visit.planDate === today) continue;
-    unloadedNamesByVisit.set(visitId, namesByPartition.get(visitId) ?? []);
-    namesByPartition.delete(visitId);
-  }
-  const changes = await documentStore.read([...namesByPartition.values()].flat());
-  return { metadata, data: applyDocuments(collections, changes), unloadedNamesByVisit };
+  const unloadedIds = [...collections.visitCopies.values()]
+    .filter(({ visit, isCheckedOut }) => isCheckedOut && visit.planDate !== today)
+    .map(({ visit }) => visit.id);
+  const unloadedNames = new Set(unloadedIds.map(getVisitChangesName));
+  const changesDocuments = await documentStore.read(
+    initialNames.filter((name) => isChangesName(name) && !unloadedNames.has(name)),
+  );
+  return {
+    metadata,
+    ...collections,
+    partitions: buildPartitions(changesDocuments),
+    unloadedVisitIds: new Set(unloadedIds),
+  };
 }
 
 /** One user's durable local data. Memory changes only after the disk has. */
@@ -58,37 +67,42 @@ export async function openLocalStore(
 ) {
   const documentStore = await openDocumentStore(services.storage, `users/${userId}/local/`);
   const today = toCalendarDate(services.clock.getNow());
-  const { metadata, data, unloadedNamesByVisit } = await readStartupData(documentStore, today);
+  const { metadata, ...data } = await readStartupData(documentStore, today);
   const deviceId = metadata?.deviceId ?? services.createId();
   const state = createStore<LocalState>(() => ({
     ...data,
     ...(metadata?.counters ?? INITIAL_COUNTERS),
     deviceId,
-    unloadedVisitIds: new Set(unloadedNamesByVisit.keys()),
   }));
   const enqueueTask = createTaskQueue();
 
   async function readUnloadedVisits(): Promise<void> {
-    const documents = await documentStore.read([...unloadedNamesByVisit.values()].flat());
-    unloadedNamesByVisit.clear();
-    state.setState({ ...applyDocuments(state.getState(), documents), unloadedVisitIds: new Set() });
+    const { partitions, unloadedVisitIds } = state.getState();
+    const documents = await documentStore.read([...unloadedVisitIds].map(getVisitChangesName));
+    state.setState({
+      partitions: replacePartitions(partitions, buildPartitions(documents)),
+      unloadedVisitIds: new Set(),
+    });
   }
 
   /** Runs `task` after all earlier tasks, and only once every visit is loaded. */
   function enqueueWithAllVisits<Result>(task: () => Promise<Result>): Promise<Result> {
     return enqueueTask(async () => {
-      if (unloadedNamesByVisit.size > 0) await readUnloadedVisits();
+      if (state.getState().unloadedVisitIds.size > 0) await readUnloadedVisits();
       return task();
     });
   }
 
   async function runTransaction<Result>(update: (transaction: Transaction) => Result) {
-    const previousState = state.getState();
-    const { result, documents, counters } = collectWrites(services, previousState, update);
+    const { result, documents, counters, nextState } = prepareTransaction(
+      services,
+      state.getState(),
+      update,
+    );
     if (documents.size === 0) return result;
     const nextMetadata: Metadata = { formatVersion: FORMAT_VERSION, deviceId, counters };
     await documentStore.write(new Map(documents).set(METADATA_NAME, nextMetadata));
-    state.setState({ ...applyDocuments(previousState, documents), ...counters });
+    state.setState(nextState);
     return result;
   }
 

@@ -7,9 +7,10 @@ import {
   type RecordChange,
 } from './local-state';
 
+type Partitions = LocalState['partitions'];
 type PartitionedState = Pick<LocalState, 'partitions'>;
 
-export const NO_CHANGES: LocalChanges = { outbox: new Map(), acknowledged: new Map() };
+const NO_CHANGES: LocalChanges = { outbox: new Map(), acknowledged: new Map() };
 
 /** A capture belongs to its visit's partition, and any other change to its table's. */
 export function getPartitionKey(change: RecordChange): string {
@@ -28,6 +29,17 @@ export function getTableChanges({ partitions }: PartitionedState, table: SyncTab
 /** The partition that holds every change to the record of `change`. */
 export function getPartition({ partitions }: PartitionedState, change: RecordChange): LocalChanges {
   return partitions.get(getPartitionKey(change)) ?? NO_CHANGES;
+}
+
+/** `partitions` with those of `replacements`. A partition that is left empty is removed. */
+export function replacePartitions(partitions: Partitions, replacements: Partitions): Partitions {
+  if (replacements.size === 0) return partitions;
+  const nextPartitions = new Map(partitions);
+  for (const [key, changes] of replacements) {
+    if (changes.outbox.size + changes.acknowledged.size === 0) nextPartitions.delete(key);
+    else nextPartitions.set(key, changes);
+  }
+  return nextPartitions;
 }
 
 /** `entry` with its current delivery, or undefined if it has left the outbox. */

@@ -48,6 +48,11 @@ export function pruneLocalData(transaction: Transaction, plan: Snapshot<Plan>): 
     transaction.removeAcknowledgedChange(change);
     if (change.table === 'media_items') prunedMediaItems.push(change.record);
   }
+  // The plan omits a template that was removed from a visit, even if it has been answered.
+  for (const change of [...listEntries(state), ...listAcknowledgedChanges(state)]) {
+    if (change.table !== 'survey_responses' || !visitIdsInUse.has(change.record.visitId)) continue;
+    templateIdsInUse.add(change.record.templateId);
+  }
   for (const [key, template] of state.templateCopies) {
     if (!templateIdsInUse.has(template.id)) transaction.remove('templateCopies', key);
   }

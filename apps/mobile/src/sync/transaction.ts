@@ -1,11 +1,13 @@
 import type { Services } from '@/services/services';
 import {
-  getAcknowledgedChangeName,
-  getEntryName,
+  applyItemDocuments,
+  buildChangesDocuments,
+  getChangesName,
   getItemName,
   type Documents,
 } from './local-documents';
 import {
+  getRecordKey,
   isFailedEntry,
   type AcknowledgedChange,
   type CollectionItems,
@@ -13,8 +15,9 @@ import {
   type Counters,
   type LocalState,
   type OutboxEntry,
+  type RecordChange,
 } from './local-state';
-import { findCurrentEntry } from './partitions';
+import { getPartition, getPartitionKey, replacePartitions } from './partitions';
 
 export interface Transaction {
   /** The state when the transaction began. It does not reflect this transaction's own writes. */
@@ -30,31 +33,60 @@ export interface Transaction {
   removeAcknowledgedChange: (change: AcknowledgedChange) => void;
 }
 
-/** Runs `update`, and returns the documents and counters that it asks to write. */
-export function collectWrites<Result>(
+interface PreparedTransaction<Result> {
+  result: Result;
+  /** What to store. Empty if the transaction wrote nothing. */
+  documents: Documents;
+  counters: Counters;
+  /** The state once `documents` and `counters` are stored. */
+  nextState: LocalState;
+}
+
+interface MutablePartition {
+  outbox: Map<string, OutboxEntry>;
+  acknowledged: Map<string, AcknowledgedChange>;
+}
+
+/** Runs `update` without changing `state` or the disk. */
+export function prepareTransaction<Result>(
   { clock, createId }: Pick<Services, 'clock' | 'createId'>,
   state: LocalState,
   update: (transaction: Transaction) => Result,
-): { result: Result; documents: Documents; counters: Counters } {
+): PreparedTransaction<Result> {
   const { counter, lastSequenceNumber, unsentCount, failedCount } = state;
   const counters = { counter, lastSequenceNumber, unsentCount, failedCount };
-  const documents = new Map<string, unknown>();
+  const itemDocuments = new Map<string, unknown>();
+  const changedPartitions = new Map<string, MutablePartition>();
+  const changedNames = new Set<string>();
 
-  function countEntry(entry: OutboxEntry | undefined, increment: 1 | -1): void {
-    if (!entry) return;
-    counters.unsentCount += increment;
-    if (isFailedEntry(entry)) counters.failedCount += increment;
+  /** Copies the partition of `change` on its first use, and marks its document as changed. */
+  function editPartition(change: RecordChange): MutablePartition {
+    const key = getPartitionKey(change);
+    const { outbox, acknowledged } = getPartition(state, change);
+    const partition = changedPartitions.get(key) ?? {
+      outbox: new Map(outbox),
+      acknowledged: new Map(acknowledged),
+    };
+    changedPartitions.set(key, partition);
+    changedNames.add(getChangesName(change));
+    return partition;
   }
 
-  function replaceEntry(entry: OutboxEntry, replacement: OutboxEntry | undefined): void {
-    const name = getEntryName(entry);
-    const replacedEntry = documents.has(name)
-      ? (documents.get(name) as OutboxEntry | undefined)
-      : findCurrentEntry(state, entry);
-    countEntry(replacedEntry, -1);
-    countEntry(replacement, 1);
+  function removeEntry(entry: OutboxEntry): void {
+    const { outbox } = editPartition(entry);
+    const currentEntry = outbox.get(entry.id);
+    if (!currentEntry) return;
+    outbox.delete(entry.id);
+    counters.unsentCount -= 1;
+    if (isFailedEntry(currentEntry)) counters.failedCount -= 1;
+  }
+
+  function putEntry(entry: OutboxEntry): void {
+    removeEntry(entry);
+    editPartition(entry).outbox.set(entry.id, entry);
+    counters.unsentCount += 1;
+    if (isFailedEntry(entry)) counters.failedCount += 1;
     counters.lastSequenceNumber = Math.max(counters.lastSequenceNumber, entry.sequenceNumber);
-    documents.set(name, replacement);
   }
 
   const result = update({
@@ -62,13 +94,28 @@ export function collectWrites<Result>(
     now: clock.getNow(),
     createId,
     incrementCounter: () => ++counters.counter,
-    put: (name, key, item) => documents.set(getItemName(name, key), item),
-    remove: (name, key) => documents.set(getItemName(name, key), undefined),
-    putEntry: (entry) => replaceEntry(entry, entry),
-    removeEntry: (entry) => replaceEntry(entry, undefined),
-    putAcknowledgedChange: (change) => documents.set(getAcknowledgedChangeName(change), change),
+    put: (name, key, item) => itemDocuments.set(getItemName(name, key), item),
+    remove: (name, key) => itemDocuments.set(getItemName(name, key), undefined),
+    putEntry,
+    removeEntry,
+    putAcknowledgedChange: (change) =>
+      editPartition(change).acknowledged.set(getRecordKey(change), change),
     removeAcknowledgedChange: (change) =>
-      documents.set(getAcknowledgedChangeName(change), undefined),
+      editPartition(change).acknowledged.delete(getRecordKey(change)),
   });
-  return { result, documents, counters };
+
+  const changesDocuments = buildChangesDocuments(
+    [...changedPartitions.values()],
+    [...changedNames],
+  );
+  return {
+    result,
+    documents: new Map([...itemDocuments, ...changesDocuments]),
+    counters,
+    nextState: {
+      ...applyItemDocuments(state, itemDocuments),
+      ...counters,
+      partitions: replacePartitions(state.partitions, changedPartitions),
+    },
+  };
 }
