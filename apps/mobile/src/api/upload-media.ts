@@ -3,7 +3,8 @@ import type { MediaUpload, MediaUploader } from '@/services/network';
 import { buildAuthorizationHeader, type ApiClient } from './api-client';
 import { parseResponseBody, toConnectionError } from './http';
 
-const STALL_TIMEOUT_MS = 30_000;
+export const STALL_TIMEOUT_MS = 30_000;
+const MAX_TIMER_DELAY_MS = 5000;
 const MIME_TYPES = { photo: 'image/jpeg', video: 'video/mp4' } as const;
 
 /** An upload may take any time, as long as it keeps making progress. */
@@ -12,15 +13,26 @@ export async function uploadWithStallTimeout(
   upload: Omit<MediaUpload, 'signal'>,
 ) {
   const controller = new AbortController();
-  const startTimer = () => setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
-  let timer = startTimer();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function restartTimer(): void {
+    clearTimeout(timer);
+    const dueAtMs = Date.now() + STALL_TIMEOUT_MS;
+    timer = setTimeout(() => {
+      // iOS continues an upload while the app is suspended, and reports no progress meanwhile.
+      const wasSuspended = Date.now() - dueAtMs > MAX_TIMER_DELAY_MS;
+      if (wasSuspended) restartTimer();
+      else controller.abort();
+    }, STALL_TIMEOUT_MS);
+  }
+
+  restartTimer();
   try {
     return await uploader.uploadFile({
       ...upload,
       signal: controller.signal,
       onProgress: (fraction) => {
-        clearTimeout(timer);
-        timer = startTimer();
+        restartTimer();
         upload.onProgress(fraction);
       },
     });
