@@ -18,7 +18,7 @@ export type RecordChange<Table extends SyncTable = SyncTable> = {
 }[Table];
 
 export interface Failure extends Omit<ErrorBody, 'code'> {
-  code: ErrorCode | ConnectionProblem | 'file_missing';
+  code: ErrorCode | ConnectionProblem | 'file_missing' | 'visit_rejected';
 }
 
 /** `exhausted` has used its automatic attempts. `rejected` was refused, and waits for the user. */

@@ -1,10 +1,14 @@
 import { ApiError } from '@field-visit/domain';
 import { ConnectionError } from '@/api/errors';
 import type { Delivery, Failure } from './local-state';
-import type { Outcome } from './outbox';
 
 const BACKOFF_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
 const RETRYABLE_CLIENT_STATUSES = [408, 429];
+
+export interface FailedOutcome {
+  type: 'retryable' | 'rejected';
+  failure: Failure;
+}
 
 export const INITIAL_DELIVERY: Delivery = {
   state: 'queued',
@@ -29,7 +33,7 @@ export function calculateWaitMs(delivery: Delivery, now: Date): number {
 }
 
 /** Only the API's own 4xx rejects an entry. Anything else may succeed later. */
-export function classifyError(error: unknown): Exclude<Outcome, { type: 'acknowledged' }> {
+export function classifyError(error: unknown): FailedOutcome {
   if (error instanceof ApiError) {
     const isRetryable =
       error.status >= 500 ||

@@ -2,7 +2,8 @@ import type { ApiClient } from '@/api/api-client';
 import { uploadMediaItem } from '@/api/upload-media';
 import type { Services } from '@/services/services';
 import type { OutboxEntry } from './local-state';
-import { getMediaFileName, type Outcome } from './outbox';
+import { getMediaFileName } from './outbox';
+import type { Outcome } from './outcomes';
 
 type FileEntry = OutboxEntry<'media_items'>;
 

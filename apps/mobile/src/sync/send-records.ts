@@ -9,7 +9,7 @@ import {
 import type { ApiClient } from '@/api/api-client';
 import { ConnectionError } from '@/api/errors';
 import type { OutboxEntry } from './local-state';
-import type { Outcome, Outcomes } from './outbox';
+import type { Outcome, Outcomes } from './outcomes';
 import { classifyError } from './retry-schedule';
 
 // Small enough for a slow link to finish within the request timeout.

@@ -5,14 +5,8 @@ import { ConnectionError, SessionError } from '@/api/errors';
 import type { Services } from '@/services/services';
 import type { OutboxEntry } from './local-state';
 import type { LocalStore } from './local-store';
-import {
-  applyOutcomes,
-  isDeferredEntry,
-  isFileEntry,
-  requeueEntries,
-  type Outcome,
-  type Outcomes,
-} from './outbox';
+import { isDeferredEntry, isFileEntry, requeueEntries } from './outbox';
+import { applyOutcomes, type Outcome, type Outcomes } from './outcomes';
 import { listEntries } from './partitions';
 import { calculateWaitMs, classifyError } from './retry-schedule';
 import { selectFile, sendFile } from './send-file';

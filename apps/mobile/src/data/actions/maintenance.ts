@@ -1,7 +1,7 @@
 import type { Plan } from '@field-visit/domain';
-import type { OutboxEntry } from '@/sync/local-state';
+import type { LocalState, OutboxEntry } from '@/sync/local-state';
 import { getMediaFileName, isFileEntry } from '@/sync/outbox';
-import { findCurrentEntry } from '@/sync/partitions';
+import { findCurrentEntry, getVisitChanges } from '@/sync/partitions';
 import { pruneLocalData } from '@/sync/prune';
 import type { Snapshot } from '@/sync/snapshot-store';
 import type { UserRuntime } from '../user-runtime';
@@ -16,17 +16,26 @@ export async function pruneOldVisits(
   for (const item of mediaItems) await services.files.deleteFile(getMediaFileName(item));
 }
 
-/** Permanently drops an entry and its file, if the entry is still rejected. */
+/** The captures that were rejected because the visit that `entry` creates was. */
+export function listDependentEntries(state: LocalState, entry: OutboxEntry): OutboxEntry[] {
+  if (entry.table !== 'visits') return [];
+  return [...getVisitChanges(state, entry.record.id).outbox.values()].filter(
+    ({ delivery }) => delivery.failure?.code === 'visit_rejected',
+  );
+}
+
+/** Permanently drops an entry, its dependent entries and their files, if it is still rejected. */
 export async function discardRejectedEntry(
   { services, localStore }: MaintenanceRuntime,
   entry: OutboxEntry,
 ): Promise<void> {
-  const isDiscarded = await localStore.transact((transaction) => {
-    const isRejected = findCurrentEntry(transaction.state, entry)?.delivery.state === 'rejected';
-    if (isRejected) transaction.removeEntry(entry);
-    return isRejected;
+  const discardedEntries = await localStore.transact((transaction) => {
+    if (findCurrentEntry(transaction.state, entry)?.delivery.state !== 'rejected') return [];
+    const entries = [entry, ...listDependentEntries(transaction.state, entry)];
+    entries.forEach(transaction.removeEntry);
+    return entries;
   });
-  if (isDiscarded && isFileEntry(entry)) {
-    await services.files.deleteFile(getMediaFileName(entry.record));
+  for (const { record } of discardedEntries.filter(isFileEntry)) {
+    await services.files.deleteFile(getMediaFileName(record));
   }
 }

@@ -20,6 +20,7 @@ export const failure = {
   incorrect_password: 'That is not your current password.',
   not_found: 'It no longer exists, or is not in your team.',
   missing_parent: 'Its visit, store or survey has not reached the server yet.',
+  visit_rejected: 'The server did not accept the visit that this belongs to.',
   record_conflict: 'The server already has a different version of this.',
   edit_conflict: 'Someone else changed this first. Their version was kept.',
   store_code_taken: 'Another store already has this code.',

@@ -46,6 +46,8 @@ export const syncQueue = {
   },
   discardHint: 'Tap to discard',
   discardTitle: 'Discard “{{title}}”?',
+  discardVisitMessage:
+    'The server refused this visit. If you discard it, everything you recorded there is deleted from this phone too, and your supervisor will never receive it.',
   discardCaptureMessage:
     'The server refused it. If you discard it, it is deleted from this phone and your supervisor will never receive it.',
   discardEditMessage: 'The server refused it. If you discard it, the change you made is lost.',

@@ -20,6 +20,7 @@ export const failure = {
   incorrect_password: 'Esa no es tu contraseña actual.',
   not_found: 'Ya no existe o no es de tu equipo.',
   missing_parent: 'Su visita, punto de venta o encuesta aún no llega al servidor.',
+  visit_rejected: 'El servidor no aceptó la visita a la que pertenece.',
   record_conflict: 'El servidor ya tiene otra versión de este registro.',
   edit_conflict: 'Otra persona lo cambió antes. Se conservó su versión.',
   store_code_taken: 'Otro punto de venta ya tiene este código.',

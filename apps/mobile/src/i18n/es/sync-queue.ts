@@ -46,6 +46,8 @@ export const syncQueue = {
   },
   discardHint: 'Toca para descartar',
   discardTitle: '¿Descartar “{{title}}”?',
+  discardVisitMessage:
+    'El servidor rechazó esta visita. Si la descartas, todo lo que registraste en ella también se borra de este teléfono y tu supervisor nunca lo recibirá.',
   discardCaptureMessage:
     'El servidor rechazó este registro. Si lo descartas, se borra de este teléfono y tu supervisor nunca lo recibirá.',
   discardEditMessage: 'El servidor rechazó este cambio. Si lo descartas, se pierde.',

@@ -20,6 +20,7 @@ export const failure = {
   incorrect_password: 'Essa não é a sua senha atual.',
   not_found: 'Não existe mais ou não é da sua equipe.',
   missing_parent: 'A visita, o ponto de venda ou a pesquisa ainda não chegou ao servidor.',
+  visit_rejected: 'O servidor não aceitou a visita à qual este item pertence.',
   record_conflict: 'O servidor já tem outra versão deste registro.',
   edit_conflict: 'Outra pessoa alterou antes. A versão dela foi mantida.',
   store_code_taken: 'Outro ponto de venda já tem este código.',

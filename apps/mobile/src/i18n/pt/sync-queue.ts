@@ -46,6 +46,8 @@ export const syncQueue = {
   },
   discardHint: 'Toque para descartar',
   discardTitle: 'Descartar “{{title}}”?',
+  discardVisitMessage:
+    'O servidor recusou esta visita. Se você a descartar, tudo o que registrou nela também é apagado deste celular e seu supervisor nunca o receberá.',
   discardCaptureMessage:
     'O servidor recusou este item. Se você o descartar, ele é apagado deste celular e seu supervisor nunca o receberá.',
   discardEditMessage: 'O servidor recusou esta alteração. Se você a descartar, ela será perdida.',
