@@ -143,7 +143,7 @@ export function createSessionManager({
     getAccessToken,
     renewAccessToken,
 
-    /** For image and video components, which cannot retry a refused request themselves. */
+    /** For image and video components, which cannot retry a refusal, and for opening a socket. */
     async getUnexpiredAccessToken(userId: string, now: Date): Promise<string> {
       const accessToken = await getAccessToken(userId);
       const { exp: expiresAtS = 0 } = jwtDecode(accessToken);

@@ -8,7 +8,7 @@ import type {
 import { useQuery } from '@tanstack/react-query';
 import { useUserRuntime } from './contexts';
 import { useLiveSnapshot } from './use-live-snapshot';
-import { SNAPSHOT_QUERY_KEY } from './user-runtime';
+import { SNAPSHOT_QUERY_KEY } from './snapshot-refresher';
 
 export function buildReportPath(name: string, parameters: object): string {
   const entries = Object.entries(parameters).filter(([, value]) => value !== undefined);

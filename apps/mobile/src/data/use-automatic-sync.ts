@@ -1,32 +1,27 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useUserRuntime } from './contexts';
 import { usePlanQuery } from './plan-provider';
-import { useOnForeground } from './use-app-state';
+import { useIsAppInForeground } from './use-app-state';
 import { useToday } from './use-clock';
 import { useIsSessionExpired } from './use-sync-status';
 
 /** Keeps the outbox moving and the snapshots current while the user is signed in. */
 export function useAutomaticSync(): void {
-  const { services, api, syncEngine, refreshSnapshots } = useUserRuntime();
+  const { services, api, syncEngine, refreshSnapshots, scheduleRefresh } = useUserRuntime();
   const isSessionExpired = useIsSessionExpired();
   const { isRestoring } = usePlanQuery();
+  const isInForeground = useIsAppInForeground();
   const today = useToday();
-
-  function synchronizeData(): void {
-    void syncEngine.resume();
-    void refreshSnapshots();
-  }
-
-  const handleTrigger = useEffectEvent(synchronizeData);
 
   useEffect(() => syncEngine.start(), [syncEngine]);
 
-  // Runs on sign-in, when a session is renewed, and when midnight moves the plan's date range.
+  // Runs on sign-in, on foregrounding, when a session is renewed, and when midnight moves the
+  // plan's date range. In the first three cases the socket connects, and its catch-up refreshes.
   useEffect(() => {
-    if (!isSessionExpired && !isRestoring) handleTrigger();
-  }, [isSessionExpired, isRestoring, today]);
-
-  useOnForeground(synchronizeData);
+    if (!isInForeground || isSessionExpired || isRestoring) return;
+    void syncEngine.resume();
+    return scheduleRefresh();
+  }, [syncEngine, scheduleRefresh, isInForeground, isSessionExpired, isRestoring, today]);
 
   useEffect(() => {
     // A flush loads every visit, which would delay Today's first render.

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import type { SnapshotResource } from '@/sync/snapshot-store';
 import { useUserRuntime } from './contexts';
 import { useSnapshot, type SnapshotQuery } from './use-snapshot';
-import { SNAPSHOT_QUERY_KEY } from './user-runtime';
+import { SNAPSHOT_QUERY_KEY } from './snapshot-refresher';
 
 const REFRESH_INTERVAL_MS = 60_000;
 

@@ -19,7 +19,7 @@ export function useNotificationChannel(
     const { userId, services, localStore, refreshSnapshots } = userRuntime;
     const subscription = services.notificationChannel.subscribe({
       deviceId: localStore.state.getState().deviceId,
-      getAccessToken: () => sessions.getAccessToken(userId),
+      getAccessToken: () => sessions.getUnexpiredAccessToken(userId, services.clock.getNow()),
       renewAccessToken: (refusedToken) => sessions.renewAccessToken(userId, refusedToken),
       onCatchUp: () => void refreshSnapshots(),
       onNotification(notification) {

@@ -5,7 +5,7 @@ import { mergeRecords, NO_SNAPSHOT_COUNTER } from '@/sync/merge';
 import { getTableChanges } from '@/sync/partitions';
 import type { Snapshot, SnapshotResource } from '@/sync/snapshot-store';
 import { useLocalState, useUserRuntime } from './contexts';
-import { SNAPSHOT_QUERY_KEY } from './user-runtime';
+import { SNAPSHOT_QUERY_KEY } from './snapshot-refresher';
 
 export interface SnapshotQuery<Body> {
   /** The latest download, or else the copy on the device. Null if there is neither yet. */

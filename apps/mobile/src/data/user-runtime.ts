@@ -8,8 +8,7 @@ import { openSnapshotStore } from '@/sync/snapshot-store';
 import { createSyncEngine } from '@/sync/sync-engine';
 import { listDeferredKinds } from './data-saver';
 import type { SettingsStore } from './settings';
-
-export const SNAPSHOT_QUERY_KEY = 'snapshot';
+import { createSnapshotRefresher } from './snapshot-refresher';
 
 const SNAPSHOT_STALE_TIME_MS = 30_000;
 
@@ -33,18 +32,7 @@ export async function openUserRuntime(
     },
   });
 
-  /** Downloads the snapshots that screens are showing, and marks the others as stale. */
-  async function refreshSnapshots(): Promise<void> {
-    const queryKey = [SNAPSHOT_QUERY_KEY];
-    // An invalidation does not restart a query's first download, which may predate the change.
-    const firstDownloads = queryClient
-      .getQueryCache()
-      .findAll({ queryKey, fetchStatus: 'fetching', predicate: ({ state }) => !state.data });
-    await queryClient.invalidateQueries({ queryKey });
-    await queryClient.invalidateQueries({
-      predicate: (query) => firstDownloads.includes(query) && query.state.status === 'success',
-    });
-  }
+  const { refreshSnapshots, scheduleRefresh } = createSnapshotRefresher(queryClient);
 
   const syncEngine = createSyncEngine({
     services,
@@ -67,5 +55,6 @@ export async function openUserRuntime(
     queryClient,
     syncEngine,
     refreshSnapshots,
+    scheduleRefresh,
   };
 }
