@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SnapshotQuery } from '@/data/use-snapshot';
 import { SectionHeader } from '@/ui/headers';
@@ -16,6 +15,7 @@ const SECTION_ITEM = 'archived-section';
 interface ArchivableListProps<Item> {
   records: readonly Item[];
   renderRow: (record: Item, hasDivider: boolean) => ReactElement;
+  archivedTitle: string;
   describeCount: (count: number) => string;
   emptyState: ReactElement;
   query: SnapshotQuery<unknown>;
@@ -25,11 +25,11 @@ interface ArchivableListProps<Item> {
 export function ArchivableList<Item extends Archivable>({
   records,
   renderRow,
+  archivedTitle,
   describeCount,
   emptyState,
   query,
 }: ArchivableListProps<Item>) {
-  const { t } = useTranslation();
   const { items, archivedCount } = useMemo(() => {
     const archivedRecords = records.filter((record) => record.archived);
     const listItems: (Item | typeof SECTION_ITEM)[] = records.filter((record) => !record.archived);
@@ -46,7 +46,7 @@ export function ArchivableList<Item extends Archivable>({
       renderItem={({ item, index }) =>
         item === SECTION_ITEM ? (
           <View style={index > 0 && styles.section}>
-            <SectionHeader title={t('archive.section')} trailing={describeCount(archivedCount)} />
+            <SectionHeader title={archivedTitle} trailing={describeCount(archivedCount)} />
           </View>
         ) : (
           renderRow(item, index > 0 && items[index - 1] !== SECTION_ITEM)

@@ -4,19 +4,28 @@ import { Row } from '@/ui/stack';
 import { useHasLargeText } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 
-const PAIR_WIDTHS = { equal: [160, 160], wideFirst: [186, 152] };
+/** Below these widths, in dp, the pair stacks. */
+const MIN_FIELD_WIDTHS = {
+  equal: [156, 156],
+  wideFirst: [186, 152],
+  wideLast: [124, 196],
+  narrowLast: [196, 124],
+};
 
 /** Fields side by side, stacked when the screen is narrow or the text is large. */
 export function FieldPair({
   widths = 'equal',
   children,
-}: PropsWithChildren<{ widths?: keyof typeof PAIR_WIDTHS }>) {
+}: PropsWithChildren<{ widths?: keyof typeof MIN_FIELD_WIDTHS }>) {
   const hasLargeText = useHasLargeText();
   return (
     <Row align="flex-start" style={styles.pair}>
       {Children.map(children, (field, index) => (
         <View
-          style={{ flexGrow: 1, flexBasis: hasLargeText ? '100%' : PAIR_WIDTHS[widths][index] }}
+          style={{
+            flexGrow: 1,
+            flexBasis: hasLargeText ? '100%' : MIN_FIELD_WIDTHS[widths][index],
+          }}
         >
           {field}
         </View>

@@ -2,11 +2,11 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSearch } from '@/components/use-search';
 import { LIST_CONTENT_STYLE } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
 import { Text } from '@/ui/text';
 import { GUTTER, spacing } from '@/ui/tokens';
+import { useSearch } from './use-search';
 
 interface SearchListProps<Item> {
   label: string;

@@ -10,7 +10,7 @@ export async function renderPlan({ supervisor, promoter }) {
 
 export async function addStore(store) {
   await tapControl('Add store');
-  await typeInto('Search name, chain or address', store.name);
+  await typeInto('Name, chain or address', store.name);
   await tapControl(new RegExp(`^${store.name}`), 'checkbox');
   await tapControl(/^Done/);
 }

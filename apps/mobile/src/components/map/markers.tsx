@@ -5,9 +5,17 @@ import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
+import type { Insets } from './fit-region';
 
 const PIN_WIDTH = 40;
 const PIN_HEIGHT = 52;
+
+export const STORE_PIN_INSETS: Insets = {
+  top: PIN_HEIGHT + spacing.sm,
+  right: PIN_WIDTH,
+  bottom: 0,
+  left: PIN_WIDTH,
+};
 
 /** Twice as tall as the pin, so that the tip is at the marker's centre. */
 export function StorePin() {

@@ -21,7 +21,8 @@ import { AppBar, SectionHeader } from '@/ui/headers';
 import { ListRow } from '@/ui/list-row';
 import { Skeleton, SkeletonRows } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
-import { FormScreen } from './form-parts';
+import { FormScreen } from './form-screen';
+import { FieldAnchor } from './form-scroll-view';
 import { PlanningDataLoader, type PlanningData } from './planning-data';
 import { PromoterField } from './promoter-picker';
 import { usePlanForm } from './use-plan-form';
@@ -124,13 +125,15 @@ function AbsenceForm({ promoter, users, storesById, date, today }: PlanningData)
           onSelect={(nextDate) => form.updateDraft({ endDate: nextDate })}
         />
       </FieldPair>
-      <PromoterField
-        label={t('assignments.absence.substitute')}
-        users={users.filter(({ id }) => id !== promoter.id)}
-        value={substitute}
-        error={form.errors.get('substitute')}
-        onSelect={(user) => form.updateDraft({ substitute: user })}
-      />
+      <FieldAnchor fieldName="substitute">
+        <PromoterField
+          label={t('assignments.absence.substitute')}
+          users={users.filter(({ id }) => id !== promoter.id)}
+          value={substitute}
+          error={form.errors.get('substitute')}
+          onSelect={(user) => form.updateDraft({ substitute: user })}
+        />
+      </FieldAnchor>
       <View>
         <SectionHeader title={t('assignments.absence.visitsTitle')} />
         {query.snapshot && <VisitsByDay visits={plannedVisits} storesById={storesById} />}

@@ -8,7 +8,12 @@ import {
 import type { TFunction } from 'i18next';
 import type { PlanEdit } from '@/data/actions/plan-edits';
 import type { Services } from '@/services/services';
-import { listRecurrenceErrors, listTemplateErrors, listTimeErrors } from './draft-errors';
+import {
+  listPromoterErrors,
+  listRecurrenceErrors,
+  listStoreErrors,
+  listTemplateErrors,
+} from './draft-errors';
 import type { SelectedStore } from './store-fields';
 import type { TemplateSelection } from './template-fields';
 import { normalizeTimeText } from './time-text';
@@ -55,14 +60,12 @@ export function countDraftVisits({ recurrence, selectedStores }: AssignmentDraft
 
 export function listAssignmentErrors(t: TFunction, draft: AssignmentDraft): FormErrors {
   const { promoter, recurrence, selectedStores } = draft;
-  const errors = new Map([
-    ...selectedStores.flatMap(({ store, timeText }) => listTimeErrors(t, store.id, timeText)),
-    ...listTemplateErrors(t, draft),
+  return new Map([
+    ...listPromoterErrors(t, promoter),
     ...(recurrence ? listRecurrenceErrors(t, recurrence) : []),
+    ...listStoreErrors(t, selectedStores),
+    ...listTemplateErrors(t, draft),
   ]);
-  if (!promoter.active) errors.set('promoter', t('assignments.disabledAccount'));
-  if (selectedStores.length === 0) errors.set('stores', t('assignments.storesError'));
-  return errors;
 }
 
 /** One visit, or one recurring assignment, per selected store. */

@@ -6,19 +6,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FieldPair } from '@/components/field-pair';
 import { MissingRecordScreen } from '@/components/snapshot-placeholder';
+import { useFirstDefined } from '@/components/use-first-defined';
 import type { PlanEdit } from '@/data/actions/plan-edits';
 import { useRecurringAssignments } from '@/data/assignments';
 import { BottomSheet, SheetHeading } from '@/ui/bottom-sheet';
 import { Button, ButtonRow } from '@/ui/button';
 import { AppBar } from '@/ui/headers';
 import { listRecurrenceErrors, listTemplateErrors, listTimeErrors } from './draft-errors';
-import { FormScreen, TimeField } from './form-parts';
+import { FormScreen } from './form-screen';
 import { PlanningDataLoader, type PlanningData } from './planning-data';
 import { PromoterField } from './promoter-picker';
 import { RecurrenceFields } from './recurrence-fields';
 import { TemplateFields } from './template-fields';
+import { PlannedTimeField } from './time-fields';
 import { normalizeTimeText } from './time-text';
-import { useFirstDefined } from './use-first-defined';
 import { usePlanForm } from './use-plan-form';
 
 function buildEdits(record: RecurringAssignment): PlanEdit[] {
@@ -69,7 +70,7 @@ function EditForm({ assignment, ...data }: PlanningData & { assignment: Recurrin
     { ...assignment, timeText: assignment.plannedTime ?? '' },
     (draft) =>
       new Map([
-        ...listTimeErrors(t, 'time', draft.timeText),
+        ...listTimeErrors(t, 'timeText', draft.timeText),
         ...listRecurrenceErrors(t, draft),
         ...listTemplateErrors(t, draft),
       ]),
@@ -98,20 +99,10 @@ function EditForm({ assignment, ...data }: PlanningData & { assignment: Recurrin
           value={data.users.find(({ id }) => id === draft.promoterId)}
           onSelect={({ id }) => updateDraft({ promoterId: id })}
         />
-        <TimeField
-          label={t('assignments.time')}
-          value={draft.timeText}
-          error={errors.get('time')}
-          onChangeText={(timeText) => updateDraft({ timeText })}
-        />
+        <PlannedTimeField form={form} />
       </FieldPair>
       <RecurrenceFields value={draft} today={data.today} errors={errors} onChange={updateDraft} />
-      <TemplateFields
-        templates={data.templates}
-        value={draft}
-        error={errors.get('templateIds')}
-        onChange={updateDraft}
-      />
+      <TemplateFields form={form} templates={data.templates} />
       <EndButton
         storeName={storeName}
         onConfirm={() => form.saveEdits(buildEdits({ ...assignment, isEnded: true }))}

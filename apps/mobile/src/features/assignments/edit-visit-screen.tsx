@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/date-field';
 import { FieldPair } from '@/components/field-pair';
 import { MissingRecordScreen } from '@/components/snapshot-placeholder';
+import { useFirstDefined } from '@/components/use-first-defined';
 import type { PlanEdit } from '@/data/actions/plan-edits';
 import { useWeekVisits } from '@/data/assignments';
 import { useUserRuntime } from '@/data/contexts';
 import { AppBar } from '@/ui/headers';
 import { listTemplateErrors, listTimeErrors } from './draft-errors';
-import { FormScreen, TimeField } from './form-parts';
+import { FormScreen } from './form-screen';
 import { PlanningDataLoader, type PlanningData } from './planning-data';
 import { PromoterField } from './promoter-picker';
 import { TemplateFields } from './template-fields';
+import { PlannedTimeField } from './time-fields';
 import { normalizeTimeText } from './time-text';
-import { useFirstDefined } from './use-first-defined';
 import { useNotificationNote } from './use-notification-note';
 import { usePlanForm } from './use-plan-form';
 
@@ -30,9 +31,9 @@ function EditVisitForm({ visit, ...data }: PlanningData & { visit: Visit }) {
       requiredTemplateIds: visit.requiredTemplateIds,
     },
     (draft) =>
-      new Map([...listTimeErrors(t, 'time', draft.timeText), ...listTemplateErrors(t, draft)]),
+      new Map([...listTimeErrors(t, 'timeText', draft.timeText), ...listTemplateErrors(t, draft)]),
   );
-  const { draft, errors, updateDraft } = form;
+  const { draft, updateDraft } = form;
   const isReassignment = draft.promoter.id !== visit.promoterId;
   const note = useNotificationNote(
     isReassignment ? [data.promoter, draft.promoter] : [data.promoter],
@@ -80,19 +81,9 @@ function EditVisitForm({ visit, ...data }: PlanningData & { visit: Visit }) {
           minDate={data.today}
           onSelect={(planDate) => updateDraft({ planDate })}
         />
-        <TimeField
-          label={t('assignments.time')}
-          value={draft.timeText}
-          error={errors.get('time')}
-          onChangeText={(timeText) => updateDraft({ timeText })}
-        />
+        <PlannedTimeField form={form} />
       </FieldPair>
-      <TemplateFields
-        templates={data.templates}
-        value={draft}
-        error={errors.get('templateIds')}
-        onChange={updateDraft}
-      />
+      <TemplateFields form={form} templates={data.templates} />
     </FormScreen>
   );
 }

@@ -23,7 +23,8 @@ import {
   type AssignmentDraft,
   type RepeatPreset,
 } from './assignment-draft';
-import { FormScreen } from './form-parts';
+import { FormScreen } from './form-screen';
+import { FieldAnchor } from './form-scroll-view';
 import { PlanningDataLoader, type PlanningData } from './planning-data';
 import { PromoterField } from './promoter-picker';
 import { RecurrenceFields } from './recurrence-fields';
@@ -99,13 +100,15 @@ function NewAssignmentForm({ users, stores, templates, today, ...selection }: Pl
       }}
     >
       <FieldPair widths="wideFirst">
-        <PromoterField
-          label={t('assignments.promoter')}
-          users={users}
-          value={promoter}
-          error={errors.get('promoter')}
-          onSelect={(user) => updateDraft({ promoter: user })}
-        />
+        <FieldAnchor fieldName="promoter">
+          <PromoterField
+            label={t('assignments.promoter')}
+            users={users}
+            value={promoter}
+            error={errors.get('promoter')}
+            onSelect={(user) => updateDraft({ promoter: user })}
+          />
+        </FieldAnchor>
         <DateField
           label={t(recurrence ? 'assignments.repeat.startDate' : 'assignments.date')}
           value={date}
@@ -139,12 +142,7 @@ function NewAssignmentForm({ users, stores, templates, today, ...selection }: Pl
         errors={errors}
         onChange={(selectedStores) => updateDraft({ selectedStores })}
       />
-      <TemplateFields
-        templates={templates}
-        value={draft}
-        error={errors.get('templateIds')}
-        onChange={updateDraft}
-      />
+      <TemplateFields form={form} templates={templates} />
     </FormScreen>
   );
 }

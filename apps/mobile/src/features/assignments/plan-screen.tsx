@@ -19,6 +19,7 @@ import { Icon } from '@/ui/icon';
 import { Screen } from '@/ui/screen';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useIsShort } from '@/ui/theme';
 import { GUTTER, radii, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { WeekStrip } from '@/ui/week-strip';
@@ -76,13 +77,13 @@ function PromoterSwitcher({ promoter, users, visitCount }: PromoterSwitcherProps
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const subtitle =
-    visitCount === undefined
-      ? t('format.noValue')
-      : t('assignments.weekVisitCount', { count: visitCount });
+    visitCount !== undefined && t('assignments.weekVisitCount', { count: visitCount });
   return (
     <>
       <Touchable
-        aria-label={[t('assignments.promoter'), promoter.fullName, subtitle].join(', ')}
+        aria-label={[t('assignments.promoter'), promoter.fullName, subtitle]
+          .filter(Boolean)
+          .join(', ')}
         fill="surface"
         pressedFill="border"
         onPress={() => setIsOpen(true)}
@@ -93,9 +94,11 @@ function PromoterSwitcher({ promoter, users, visitCount }: PromoterSwitcherProps
           <Text variant="bodyStrong" numberOfLines={1}>
             {promoter.fullName}
           </Text>
-          <Text variant="bodySmall" color="textSecondary">
-            {subtitle}
-          </Text>
+          {subtitle && (
+            <Text variant="bodySmall" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
         </Column>
         <Icon source={ChevronsUpDown} color="textSecondary" />
       </Touchable>
@@ -115,9 +118,10 @@ function PromoterWeek(data: PlanningData) {
   const { t } = useTranslation();
   const { query, visits } = useWeekVisits(promoter.id, date);
   const params = { promoterId: promoter.id, date };
-  return (
-    <Screen>
-      <PlanHeader date={date} />
+  // Pinned on a short screen, the selectors would leave the list about two rows.
+  const isShort = useIsShort();
+  const selectors = (
+    <>
       <PromoterSwitcher
         promoter={promoter}
         users={users}
@@ -129,7 +133,13 @@ function PromoterWeek(data: PlanningData) {
         countVisits={(day) => countActiveVisits(visits.filter(({ planDate }) => planDate === day))}
         onSelect={selectDate}
       />
-      <WeekList {...data} query={query} visits={visits} />
+    </>
+  );
+  return (
+    <Screen>
+      <PlanHeader date={date} />
+      {!isShort && selectors}
+      <WeekList {...data} query={query} visits={visits} header={isShort && selectors} />
       <ActionBar>
         <Button
           icon={Plus}

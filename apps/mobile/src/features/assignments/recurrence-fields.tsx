@@ -9,7 +9,6 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DateField } from '@/components/date-field';
-import { FieldPair } from '@/components/field-pair';
 import { useFormat } from '@/i18n/use-format';
 import { TextButton } from '@/ui/button';
 import { Field } from '@/ui/field';
@@ -20,6 +19,7 @@ import { Text } from '@/ui/text';
 import { useIsNarrow, useTheme } from '@/ui/theme';
 import { CAPPED_FONT_SCALE, MIN_TARGET_SIZE, radii } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { FieldAnchor } from './form-scroll-view';
 import type { FormErrors } from './use-plan-form';
 
 interface RecurrenceFieldsProps {
@@ -85,35 +85,35 @@ export function RecurrenceFields(props: RecurrenceFieldsProps) {
   const { t } = useTranslation();
   return (
     <>
-      <WeekdayField {...props} />
-      <FieldPair>
-        <Select
-          label={t('assignments.repeat.intervalLabel')}
-          options={INTERVAL_WEEK_COUNTS.map((count) => ({
-            value: count,
-            label: t('assignments.repeat.interval', { count }),
-          }))}
-          value={value.intervalWeeks}
-          onSelect={(intervalWeeks) => onChange({ ...value, intervalWeeks })}
+      <FieldAnchor fieldName="weekdays">
+        <WeekdayField {...props} />
+      </FieldAnchor>
+      <Select
+        label={t('assignments.repeat.intervalLabel')}
+        options={INTERVAL_WEEK_COUNTS.map((count) => ({
+          value: count,
+          label: t('assignments.repeat.interval', { count }),
+        }))}
+        value={value.intervalWeeks}
+        onSelect={(intervalWeeks) => onChange({ ...value, intervalWeeks })}
+      />
+      <FieldAnchor fieldName="endDate">
+        <DateField
+          label={t('assignments.repeat.endDate')}
+          value={value.endDate}
+          placeholder={t('assignments.repeat.noEndDate')}
+          minDate={value.startDate > today ? value.startDate : today}
+          error={errors.get('endDate')}
+          onSelect={(endDate) => onChange({ ...value, endDate })}
         />
-        <View>
-          <DateField
-            label={t('assignments.repeat.endDate')}
-            value={value.endDate}
-            placeholder={t('assignments.repeat.noEndDate')}
-            minDate={value.startDate > today ? value.startDate : today}
-            error={errors.get('endDate')}
-            onSelect={(endDate) => onChange({ ...value, endDate })}
+        {value.endDate !== null && (
+          <TextButton
+            icon={X}
+            label={t('assignments.repeat.removeEndDate')}
+            onPress={() => onChange({ ...value, endDate: null })}
           />
-          {value.endDate !== null && (
-            <TextButton
-              icon={X}
-              label={t('assignments.repeat.removeEndDate')}
-              onPress={() => onChange({ ...value, endDate: null })}
-            />
-          )}
-        </View>
-      </FieldPair>
+        )}
+      </FieldAnchor>
     </>
   );
 }

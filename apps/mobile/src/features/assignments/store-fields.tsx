@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SearchList } from '@/components/search-list';
+import { getStoreSearchText } from '@/components/store-texts';
 import { BottomSheet, SheetHeading } from '@/ui/bottom-sheet';
 import { Button, IconButton, TextButton } from '@/ui/button';
 import { CheckboxRow } from '@/ui/choice-rows';
@@ -14,7 +15,8 @@ import { Divider } from '@/ui/list-row';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
-import { TimeField } from './form-parts';
+import { FieldAnchor } from './form-scroll-view';
+import { TimeField } from './time-fields';
 import type { FormErrors } from './use-plan-form';
 
 const TIME_FIELD_WIDTH = 82;
@@ -68,10 +70,6 @@ function SelectedStoreRow(props: SelectedStoreRowProps) {
   );
 }
 
-function getSearchText({ name, chain, address }: Store): string {
-  return `${name} ${chain ?? ''} ${address}`;
-}
-
 interface StoreFieldsProps {
   stores: Store[];
   value: SelectedStore[];
@@ -103,7 +101,7 @@ export function StoreFields({
   }
 
   return (
-    <View>
+    <FieldAnchor fieldName="stores">
       <SectionHeader
         title={t('assignments.stores')}
         trailing={
@@ -117,7 +115,7 @@ export function StoreFields({
         }
       />
       {value.map(({ store, timeText }, index) => (
-        <View key={store.id}>
+        <FieldAnchor key={store.id} fieldName={store.id}>
           {index > 0 && <Divider />}
           <SelectedStoreRow
             store={store}
@@ -127,7 +125,7 @@ export function StoreFields({
             onChangeTime={(text) => setTimeText(store, text)}
             onRemove={() => toggleStore(store)}
           />
-        </View>
+        </FieldAnchor>
       ))}
       {value.length === 0 && (
         <Text variant="bodySmall" color="textSecondary" style={styles.row}>
@@ -138,9 +136,9 @@ export function StoreFields({
       <BottomSheet isOpen={isPickerOpen} onClose={closePicker} layout="list">
         <SheetHeading title={t('assignments.chooseStores')} />
         <SearchList
-          label={t('assignments.searchStores')}
+          label={t('stores.search')}
           items={stores}
-          getText={getSearchText}
+          getText={getStoreSearchText}
           renderItem={({ item: store, index }) => (
             <CheckboxRow
               title={store.name}
@@ -160,7 +158,7 @@ export function StoreFields({
           onPress={closePicker}
         />
       </BottomSheet>
-    </View>
+    </FieldAnchor>
   );
 }
 

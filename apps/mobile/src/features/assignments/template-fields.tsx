@@ -3,7 +3,7 @@ import Asterisk from 'lucide-react-native/icons/asterisk';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { describeTemplateContent } from '@/components/template-texts';
 import { CheckboxRow } from '@/ui/choice-rows';
 import { FieldError } from '@/ui/field';
@@ -12,14 +12,14 @@ import { Pill } from '@/ui/pill';
 import { Text } from '@/ui/text';
 import { MIN_TARGET_SIZE, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { FieldAnchor } from './form-scroll-view';
+import type { FieldGroupForm } from './use-plan-form';
 
 export type TemplateSelection = Pick<Visit, 'templateIds' | 'requiredTemplateIds'>;
 
 interface TemplateFieldsProps {
   templates: SurveyTemplate[];
-  value: TemplateSelection;
-  error: string | undefined;
-  onChange: (selection: TemplateSelection) => void;
+  form: FieldGroupForm<TemplateSelection>;
 }
 
 function setMembership(ids: string[], id: string, isMember: boolean): string[] {
@@ -52,9 +52,9 @@ function RequiredSwitch({ title, isRequired, onPress }: RequiredSwitchProps) {
 }
 
 /** A selected template starts as required. An archived one is listed only if already assigned. */
-export function TemplateFields({ templates, value, error, onChange }: TemplateFieldsProps) {
+export function TemplateFields({ templates, form }: TemplateFieldsProps) {
   const { t } = useTranslation();
-  const { templateIds, requiredTemplateIds } = value;
+  const { templateIds, requiredTemplateIds } = form.draft;
   const [initialIds] = useState(templateIds);
   const listedTemplates = templates
     .filter(({ id, archived }) => !archived || initialIds.includes(id))
@@ -65,7 +65,7 @@ export function TemplateFields({ templates, value, error, onChange }: TemplateFi
     const isSelected = templateIds.includes(id);
     const isRequired = requiredTemplateIds.includes(id);
     const toggleRequired = () =>
-      onChange({
+      form.updateDraft({
         templateIds,
         requiredTemplateIds: setMembership(requiredTemplateIds, id, !isRequired),
       });
@@ -82,7 +82,7 @@ export function TemplateFields({ templates, value, error, onChange }: TemplateFi
           )
         }
         onPress={() =>
-          onChange({
+          form.updateDraft({
             templateIds: setMembership(templateIds, id, !isSelected),
             requiredTemplateIds: setMembership(requiredTemplateIds, id, !isSelected),
           })
@@ -92,19 +92,19 @@ export function TemplateFields({ templates, value, error, onChange }: TemplateFi
   }
 
   return (
-    <View>
+    <FieldAnchor fieldName="templateIds">
       <SectionHeader
         title={t('assignments.surveys')}
         trailing={t('assignments.selectedCount', { count: templateIds.length })}
       />
-      <FieldError message={error} />
+      <FieldError message={form.errors.get('templateIds')} />
       {listedTemplates.map(renderTemplate)}
       {listedTemplates.length === 0 && (
         <Text variant="bodySmall" color="textSecondary">
           {t('assignments.noTemplates')}
         </Text>
       )}
-    </View>
+    </FieldAnchor>
   );
 }
 

@@ -4,19 +4,27 @@ import { useUserRuntime } from '@/data/contexts';
 import { useAction } from '@/data/use-action';
 import { playHaptic } from '@/ui/haptics';
 
-/** The message of each invalid field, by field name. */
+/** The message of each invalid field, by field name, in screen order. */
 export type FormErrors = ReadonlyMap<string, string>;
 
 const NO_ERRORS: FormErrors = new Map();
 
-export interface PlanForm<Draft> {
-  draft: Draft;
-  /** Empty until the first attempt to submit. */
+export interface PlanFormState {
+  /** Empty until the first failed attempt to submit. */
   errors: FormErrors;
+  /** Names the first invalid field. A new object for each failed attempt to submit. */
+  scrollRequest: { fieldName: string } | null;
   hasChanges: boolean;
   isSaving: boolean;
   isSaved: boolean;
   saveError: Error | null;
+}
+
+/** What a group of fields needs from any form whose draft includes `Fields`. */
+export interface FieldGroupForm<Fields> {
+  draft: Fields;
+  errors: FormErrors;
+  updateDraft: (changes: Fields) => void;
 }
 
 /** The state of a form that validates a draft and queues plan edits. */
@@ -27,7 +35,7 @@ export function usePlanForm<Draft extends object>(
   const { localStore } = useUserRuntime();
   const [draft, setDraft] = useState(initialDraft);
   const [initialJson] = useState(JSON.stringify(initialDraft));
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [scrollRequest, setScrollRequest] = useState<PlanFormState['scrollRequest']>(null);
   const [isSaved, setIsSaved] = useState(false);
   const save = useAction(async (edits: PlanEdit[]) => {
     await savePlanEdits(localStore, edits);
@@ -35,9 +43,9 @@ export function usePlanForm<Draft extends object>(
     setIsSaved(true);
   });
 
-  const form: PlanForm<Draft> = {
-    draft,
-    errors: hasSubmitted ? listErrors(draft) : NO_ERRORS,
+  const state: PlanFormState = {
+    errors: scrollRequest ? listErrors(draft) : NO_ERRORS,
+    scrollRequest,
     hasChanges: JSON.stringify(draft) !== initialJson,
     // The screen stays visible while it closes, and a second tap must not save again.
     isSaving: save.isRunning || isSaved,
@@ -45,14 +53,19 @@ export function usePlanForm<Draft extends object>(
     saveError: save.error,
   };
   return {
-    ...form,
+    ...state,
+    draft,
     updateDraft: (changes: Partial<Draft>) => setDraft((current) => ({ ...current, ...changes })),
     /** Queues `edits` whether or not the draft is valid. */
     saveEdits: save.run,
     submitDraft(buildEdits: (draft: Draft) => PlanEdit[]): void {
-      setHasSubmitted(true);
-      if (listErrors(draft).size > 0) playHaptic('error');
-      else save.run(buildEdits(draft));
+      const [fieldName] = listErrors(draft).keys();
+      if (fieldName === undefined) {
+        save.run(buildEdits(draft));
+        return;
+      }
+      playHaptic('error');
+      setScrollRequest({ fieldName });
     },
   };
 }

@@ -7,15 +7,15 @@ import {
   type CalendarDate,
   type Visit,
 } from '@field-visit/domain';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ServerOff from 'lucide-react-native/icons/server-off';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import { useState } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { describeRequestError } from '@/components/describe-failure';
 import type { useWeekVisits } from '@/data/assignments';
 import { useUserRuntime } from '@/data/contexts';
@@ -28,14 +28,19 @@ import { LIST_CONTENT_STYLE } from '@/ui/screen';
 import { Skeleton, SkeletonRows } from '@/ui/skeleton';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { spacing } from '@/ui/tokens';
+import { GUTTER, spacing } from '@/ui/tokens';
 import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
 import { PlanSyncBanner } from './plan-sync-banner';
 import { PlanVisitRow } from './plan-visit-row';
 import type { PlanningData } from './planning-data';
 import { VisitActionsSheet, type VisitSelection } from './visit-actions-sheet';
 
-type WeekListProps = PlanningData & ReturnType<typeof useWeekVisits>;
+type WeekData = PlanningData & ReturnType<typeof useWeekVisits>;
+
+interface WeekListProps extends WeekData {
+  /** Full-bleed, and scrolls with the list. */
+  header: ReactNode;
+}
 
 type WeekItem =
   | { type: 'day'; key: string; date: CalendarDate; visits: Visit[] }
@@ -81,7 +86,7 @@ function DayHeader({ date, visits }: { date: CalendarDate; visits: Visit[] }) {
   );
 }
 
-function WeekHeader({ promoter, date, today, query }: WeekListProps) {
+function WeekHeader({ promoter, date, today, query }: WeekData) {
   const { t } = useTranslation();
   const params = { promoterId: promoter.id, date };
   const isBeyondHorizon = listWeekDates(date).some(
@@ -123,7 +128,7 @@ function WeekHeader({ promoter, date, today, query }: WeekListProps) {
   );
 }
 
-function EmptyWeek({ promoter, query }: WeekListProps) {
+function EmptyWeek({ promoter, query }: WeekData) {
   const { t } = useTranslation();
   if (query.snapshot) {
     return (
@@ -143,7 +148,7 @@ function EmptyWeek({ promoter, query }: WeekListProps) {
 }
 
 export function WeekList(props: WeekListProps) {
-  const { promoter, date, visits, query, storesById, templates } = props;
+  const { promoter, date, visits, query, storesById, templates, header } = props;
   const { t } = useTranslation();
   const { syncEngine, refreshSnapshots } = useUserRuntime();
   const [selection, setSelection] = useState<VisitSelection | null>(null);
@@ -151,6 +156,8 @@ export function WeekList(props: WeekListProps) {
     void syncEngine.resume();
     return refreshSnapshots();
   });
+  const listRef = useRef<FlashListRef<WeekItem>>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [promoter.id, date]);
   // Unlike `storesById`, these include deleted stores.
   const weekStoresById = indexById(query.snapshot?.body.stores ?? []);
 
@@ -174,12 +181,17 @@ export function WeekList(props: WeekListProps) {
   return (
     <>
       <FlashList
-        key={`${promoter.id}/${date}`}
+        ref={listRef}
         data={buildItems(visits, date)}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         renderItem={renderItem}
-        ListHeaderComponent={<WeekHeader {...props} />}
+        ListHeaderComponent={
+          <>
+            <View style={styles.fullBleed}>{header}</View>
+            <WeekHeader {...props} />
+          </>
+        }
         ListEmptyComponent={<EmptyWeek {...props} />}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={LIST_CONTENT_STYLE}
@@ -195,6 +207,7 @@ export function WeekList(props: WeekListProps) {
 }
 
 const styles = StyleSheet.create({
+  fullBleed: { marginHorizontal: -GUTTER },
   links: { flexWrap: 'wrap', columnGap: spacing.lg },
   dayHeader: { paddingTop: spacing.xs },
 });

@@ -18,10 +18,10 @@ export function ImportResult({ kind, result }: { kind: AppImportKind; result: Im
       ? t(`imports.${kind}.done`, { count: savedCount })
       : t('imports.unchangedSection');
   const sentences = [
+    routeCount > 0 && t('imports.doneRoutes', { count: routeCount }),
     counts.problem > 0
       ? t('imports.doneSkipped', { count: counts.problem })
       : t('imports.doneMessage'),
-    routeCount > 0 && t('imports.doneRoutes', { count: routeCount }),
   ];
   useAnnouncement(title);
   return (

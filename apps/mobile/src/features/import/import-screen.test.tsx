@@ -59,7 +59,7 @@ it('imports under a corrected column mapping, and shows the store in the list', 
   const name = `Alba ${createSuffix()}`;
   const lines = [HEADER.replace('Name', 'Unit'), `${name},Sur 1,19.4,-99.1`];
   await renderImport(supervisor, lines, '/library');
-  await typeInto('Search name, chain or address', name);
+  await typeInto('Name, chain or address', name);
   await tapControl('Import');
   await tapControl('Choose a file');
 

@@ -14,13 +14,14 @@ import { describeRequestError } from '@/components/describe-failure';
 import { RetryBar } from '@/components/error-states';
 import { useFormat } from '@/i18n/use-format';
 import { ActionBar } from '@/ui/action-bar';
-import { Button, TextButton } from '@/ui/button';
+import { Button, IconButton, TextButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { FieldError } from '@/ui/field';
 import { AppBar } from '@/ui/headers';
 import { Screen, ScreenScrollView } from '@/ui/screen';
 import { Skeleton, SkeletonRows } from '@/ui/skeleton';
 import { Column } from '@/ui/stack';
+import { useIsNarrow } from '@/ui/theme';
 import { GUTTER } from '@/ui/tokens';
 import { ApplyBar } from './apply-bar';
 import { ColumnForm } from './column-form';
@@ -50,7 +51,7 @@ function PreviewError({ error, onRetry, onPickFile }: PreviewErrorProps) {
       <ScreenScrollView>
         <EmptyState
           icon={problem ? FileX : ServerOff}
-          title={t('imports.fileErrorTitle')}
+          title={t(problem ? 'imports.fileErrorTitle' : 'imports.uploadErrorTitle')}
           message={message}
         />
       </ScreenScrollView>
@@ -86,6 +87,7 @@ function PreviewSkeleton({ sentFraction }: { sentFraction: number }) {
 
 export function ImportScreen() {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const params = useLocalSearchParams<{ kind?: string }>();
   const kind: AppImportKind = params.kind === 'products' ? 'products' : 'stores';
   const { source, preview, result, sentFraction, pickAction, previewAction, applyAction } =
@@ -131,15 +133,15 @@ export function ImportScreen() {
   const name = source?.file.name;
   const rowCountText = preview && t('imports.rowCount', { count: preview.rowCount });
   const canChangeFile = source && !result && !previewAction.isRunning && !applyAction.isRunning;
+  const changeFileProps = { label: t('imports.changeFile'), onPress: pickFile };
   return (
     <Screen>
       <AppBar
         navigation="close"
         title={t(`imports.${kind}.title`)}
         subtitle={rowCountText ? t('imports.fileSummary', { name, rows: rowCountText }) : name}
-        trailing={
-          canChangeFile && <TextButton label={t('imports.changeFile')} onPress={pickFile} />
-        }
+        trailing={canChangeFile && !isNarrow && <TextButton {...changeFileProps} />}
+        actions={canChangeFile && isNarrow && <IconButton {...changeFileProps} icon={FileUp} />}
       />
       {pickAction.error && (
         <Column style={{ paddingHorizontal: GUTTER }}>

@@ -10,7 +10,7 @@ import { Divider, ListRow } from '@/ui/list-row';
 import { Column, Row } from '@/ui/stack';
 import type { Status } from '@/ui/status-chip';
 import { Text } from '@/ui/text';
-import { useTheme } from '@/ui/theme';
+import { useIsNarrow, useTheme } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
 
 // Longer figures would not fit a third of a small screen in the display style.
@@ -26,13 +26,15 @@ function CountTile({
   isCompact: boolean;
 }) {
   const { colors } = useTheme();
+  // A third of a narrow screen is too small for the longest label.
+  const isNarrow = useIsNarrow();
   const { formatNumber } = useFormat();
   const { foreground, background } = TONE_COLORS[count > 0 ? status.tone : 'neutral'];
   return (
     <Column
       accessible
       aria-label={`${status.label}, ${formatNumber(count)}`}
-      style={[styles.tile, { backgroundColor: colors[background] }]}
+      style={[styles.tile, !isNarrow && styles.equalTile, { backgroundColor: colors[background] }]}
     >
       <Text variant={isCompact ? 'heading' : 'display'} color={foreground}>
         {formatNumber(count)}
@@ -103,4 +105,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.button,
   },
+  equalTile: { flexBasis: 0 },
 });

@@ -119,5 +119,5 @@ export function ProductEditor({ product }: { product?: Product }) {
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.md, paddingTop: spacing.xs },
+  fields: { gap: spacing.lg, paddingTop: spacing.xs },
 });

@@ -2,21 +2,17 @@ import type { Product } from '@field-visit/domain';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import FileUp from 'lucide-react-native/icons/file-up';
 import Package from 'lucide-react-native/icons/package';
-import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArchivableList } from '@/components/archivable-list';
+import { LibraryActionBar } from '@/components/library-action-bar';
 import { LibraryLayout } from '@/components/library-layout';
-import { openImport } from '@/components/navigation';
 import { describeProduct, getProductSearchText } from '@/components/product-texts';
 import { useSearch } from '@/components/use-search';
 import { useUnsentStatus } from '@/components/use-unsent-status';
 import { useProducts } from '@/data/products';
-import { ActionBar } from '@/ui/action-bar';
-import { Button, ButtonRow } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Icon } from '@/ui/icon';
 import { IconTile } from '@/ui/icon-tile';
@@ -59,6 +55,7 @@ export function ProductsScreen() {
         renderRow={(product, hasDivider) => (
           <ProductRow product={product} hasDivider={hasDivider} />
         )}
+        archivedTitle={t('products.archivedSection')}
         describeCount={describeCount}
         emptyState={
           <EmptyState
@@ -69,21 +66,7 @@ export function ProductsScreen() {
         }
         query={query}
       />
-      <ActionBar>
-        <ButtonRow emphasis="last">
-          <Button
-            variant="tonal"
-            icon={FileUp}
-            label={t('library.import')}
-            onPress={() => openImport('products')}
-          />
-          <Button
-            icon={Plus}
-            label={t('products.newProduct')}
-            onPress={() => router.navigate('/products/new')}
-          />
-        </ButtonRow>
-      </ActionBar>
+      <LibraryActionBar kind="products" createLabel={t('products.newProduct')} />
     </LibraryLayout>
   );
 }

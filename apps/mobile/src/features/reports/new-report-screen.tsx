@@ -92,4 +92,4 @@ export function NewReportScreen() {
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: spacing.md, paddingTop: spacing.xs } });
+const styles = StyleSheet.create({ form: { gap: spacing.lg, paddingTop: spacing.xs } });

@@ -54,7 +54,7 @@ export function ReportsScreen() {
     return (
       <Screen>
         <AppBar title={t('reports.title')} />
-        <View style={styles.gutters}>{filterFields}</View>
+        <View style={styles.filters}>{filterFields}</View>
         <LoadError title={t('reports.errorTitle')} query={query} />
       </Screen>
     );
@@ -86,6 +86,6 @@ export function ReportsScreen() {
 }
 
 const styles = StyleSheet.create({
-  gutters: { paddingHorizontal: GUTTER },
-  content: { gap: spacing.lg },
+  filters: { paddingHorizontal: GUTTER, paddingTop: spacing.xs },
+  content: { gap: spacing.lg, paddingTop: spacing.xs },
 });

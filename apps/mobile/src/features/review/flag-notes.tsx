@@ -13,7 +13,7 @@ import { TextButton } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { findUtcOffsetMinutes } from './review-loader';
+import { findUtcOffsetMinutes } from './utc-offset';
 
 const MINUTE_MS = 60_000;
 

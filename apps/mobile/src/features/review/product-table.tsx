@@ -12,8 +12,9 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
 import { TextButton } from '@/ui/button';
 import { Divider } from '@/ui/list-row';
-import { Row } from '@/ui/stack';
+import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useIsNarrow } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 import { AnswerValue } from './answer-row';
 import { useAnswerFormat } from './answer-texts';
@@ -36,6 +37,7 @@ interface ProductRowProps {
 function ProductRow({ question, line, hasChangeColumn }: ProductRowProps) {
   const { t } = useTranslation();
   const formatAnswer = useAnswerFormat();
+  const isNarrow = useIsNarrow();
   const { product, answer, previousAnswer, isZeroSales } = line;
 
   function describeChange(): string | undefined {
@@ -51,6 +53,19 @@ function ProductRow({ question, line, hasChangeColumn }: ProductRowProps) {
   const text = formatAnswer(answer, question);
   const change = describeChange();
   const accessibleTexts = [product.name, text, change, isZeroSales && t('flag.zeroSales')];
+  const value = (
+    <AnswerValue text={text} isBlank={answer === undefined} isZeroSales={isZeroSales} />
+  );
+  const changeText = (
+    <Text
+      variant="bodySmall"
+      color={change && answer !== previousAnswer ? 'text' : 'textSecondary'}
+      isTabular
+      style={styles.changeText}
+    >
+      {change ?? t('format.noValue')}
+    </Text>
+  );
   return (
     <>
       <Divider />
@@ -63,16 +78,16 @@ function ProductRow({ question, line, hasChangeColumn }: ProductRowProps) {
         <Text variant="bodySmall" style={styles.nameColumn}>
           {product.name}
         </Text>
-        <AnswerValue text={text} isBlank={answer === undefined} isZeroSales={isZeroSales} />
-        {hasChangeColumn && (
-          <Text
-            variant="bodySmall"
-            color={change && answer !== previousAnswer ? 'text' : 'textSecondary'}
-            isTabular
-            style={styles.changeColumn}
-          >
-            {change ?? t('format.noValue')}
-          </Text>
+        {isNarrow ? (
+          <Column align="flex-end" style={styles.stackedColumn}>
+            {value}
+            {change !== undefined && changeText}
+          </Column>
+        ) : (
+          <>
+            {value}
+            {hasChangeColumn && <View style={styles.changeColumn}>{changeText}</View>}
+          </>
         )}
       </Row>
     </>
@@ -136,5 +151,7 @@ const styles = StyleSheet.create({
   table: { paddingBottom: spacing.sm },
   row: { paddingVertical: spacing.sm },
   nameColumn: { flex: 1 },
-  changeColumn: { width: '24%', textAlign: 'right' },
+  changeColumn: { width: '24%' },
+  changeText: { textAlign: 'right' },
+  stackedColumn: { maxWidth: '50%' },
 });

@@ -10,7 +10,7 @@ import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { radii } from '@/ui/tokens';
-import { findUtcOffsetMinutes } from './review-loader';
+import { findUtcOffsetMinutes } from './utc-offset';
 
 function AbsentFileTile({ isRemoved }: { isRemoved: boolean }) {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { ApiError, sortAttendances, type VisitReview } from '@field-visit/domain';
+import { ApiError, type VisitReview } from '@field-visit/domain';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
@@ -11,11 +11,6 @@ import { AppBar } from '@/ui/headers';
 import { Screen, ScreenScrollView } from '@/ui/screen';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '@/ui/skeleton';
 import { MAP_HEIGHT } from './review-map';
-
-/** The promoter's clock, for the records that do not carry their own. */
-export function findUtcOffsetMinutes({ attendances }: VisitReview): number | null | undefined {
-  return sortAttendances(attendances)[0]?.utcOffsetMinutes;
-}
 
 interface ReviewLoaderProps {
   children: (review: VisitReview, query: SnapshotQuery<VisitReview>) => ReactNode;

@@ -2,9 +2,10 @@ import { sortAttendances, type Attendance, type VisitReview } from '@field-visit
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { GeofenceMap } from '@/components/map/geofence-map';
-import { MapLabel } from '@/components/map/markers';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { fitRegion, type Insets } from '@/components/map/fit-region';
+import { GeofenceMap, isFramed } from '@/components/map/geofence-map';
+import { MapLabel, STORE_PIN_INSETS } from '@/components/map/markers';
 import { useFormat } from '@/i18n/use-format';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/stack';
@@ -12,6 +13,14 @@ import { useTheme } from '@/ui/theme';
 import { GUTTER, radii } from '@/ui/tokens';
 
 export const MAP_HEIGHT = 200;
+
+const DOT_INSET = 24;
+const LABEL_INSET = 124;
+const DOT_INSETS: Insets = { top: DOT_INSET, right: DOT_INSET, bottom: DOT_INSET, left: DOT_INSET };
+const MARKER_INSETS: Record<Attendance['type'], Insets> = {
+  check_in: { ...DOT_INSETS, left: LABEL_INSET },
+  check_out: { ...DOT_INSETS, right: LABEL_INSET },
+};
 
 interface AttendanceMarkerProps {
   attendance: Attendance;
@@ -40,6 +49,7 @@ export function ReviewMap({ review: { store, attendances } }: { review: VisitRev
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const { scheme } = useTheme();
+  const { width } = useWindowDimensions();
   const points = sortAttendances(attendances).flatMap((attendance) => {
     const { lat, lng } = attendance;
     return lat === null || lng === null ? [] : [{ attendance, lat, lng }];
@@ -53,12 +63,18 @@ export function ReviewMap({ review: { store, attendances } }: { review: VisitRev
     return {
       key: `${id}/${label}/${scheme}`,
       coordinates: { lat, lng },
+      insets: MARKER_INSETS[type],
       content: <AttendanceMarker attendance={attendance} label={label} />,
     };
   });
+  const fittedMarkers = [
+    { coordinates: store, insets: STORE_PIN_INSETS },
+    ...markers.filter(({ coordinates }) => isFramed(coordinates, store)),
+  ];
+  const region = fitRegion(store, fittedMarkers, { width, height: MAP_HEIGHT });
   return (
     <View style={styles.map}>
-      <GeofenceMap geofence={store} markers={markers} points={points} />
+      <GeofenceMap geofence={store} markers={markers} points={points} region={region} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { MediaViewer } from '@/components/media/media-viewer';
-import { findUtcOffsetMinutes, ReviewLoader } from './review-loader';
+import { ReviewLoader } from './review-loader';
+import { findUtcOffsetMinutes } from './utc-offset';
 
 export function ReviewMediaScreen() {
   const { mediaId } = useLocalSearchParams<{ mediaId: string }>();

@@ -22,6 +22,7 @@ import { useFormat } from '@/i18n/use-format';
 import { ActionBar } from '@/ui/action-bar';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { playHaptic } from '@/ui/haptics';
 import { AppBar } from '@/ui/headers';
 import { Screen, ScreenScrollView } from '@/ui/screen';
 import { Column } from '@/ui/stack';
@@ -61,7 +62,10 @@ function MissedVisitBanner({ review }: { review: VisitReview }) {
 function AcknowledgeBar({ openAlerts }: { openAlerts: Alert[] }) {
   const { t } = useTranslation();
   const { localStore, userId } = useUserRuntime();
-  const acknowledge = useAction(() => acknowledgeAlerts(localStore, openAlerts, userId));
+  const acknowledge = useAction(async () => {
+    await acknowledgeAlerts(localStore, openAlerts, userId);
+    playHaptic('success');
+  });
   return (
     <ActionBar>
       <SaveError error={acknowledge.error} />

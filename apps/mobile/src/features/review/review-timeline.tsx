@@ -17,7 +17,7 @@ import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
 import { listSubmissions } from './answer-texts';
-import { findUtcOffsetMinutes } from './review-loader';
+import { findUtcOffsetMinutes } from './utc-offset';
 
 const PERMANENCE_TICK_MS = 60_000;
 

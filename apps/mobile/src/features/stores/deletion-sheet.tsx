@@ -94,7 +94,6 @@ export function DeletionSheet({ store, isOpen, onClose, onDeleted }: DeletionShe
           />
           <DeletionNotice isUnsent={isUnsent} error={deletion.error} />
           <ButtonRow>
-            <Button variant="tonal" label={t('stores.deletion.keep')} onPress={closeSheet} />
             <Button
               variant="destructive"
               label={t('stores.deletion.confirm')}
@@ -102,6 +101,7 @@ export function DeletionSheet({ store, isOpen, onClose, onDeleted }: DeletionShe
               isLoading={deletion.isRunning}
               onPress={() => deletion.run()}
             />
+            <Button label={t('stores.deletion.keep')} onPress={closeSheet} />
           </ButtonRow>
         </>
       )}

@@ -114,7 +114,7 @@ export function PinMap(props: PinMapProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { marginTop: spacing.xs, borderWidth: 1, borderRadius: radii.card, overflow: 'hidden' },
+  frame: { borderWidth: 1, borderRadius: radii.card, overflow: 'hidden' },
   pinOverlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   hint: {
     alignSelf: 'flex-start',

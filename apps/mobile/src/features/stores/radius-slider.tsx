@@ -7,7 +7,7 @@ import { useFormat } from '@/i18n/use-format';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
-import { MIN_TARGET_SIZE, spacing } from '@/ui/tokens';
+import { MIN_TARGET_SIZE } from '@/ui/tokens';
 
 const RADIUS_STEP_M = 10;
 
@@ -24,7 +24,7 @@ export function RadiusSlider({ radiusM, onChange, onChangeEnd }: RadiusSliderPro
   // The native slider holds its own value. Writing it back during a drag makes the thumb jump.
   const [initialRadiusM] = useState(radiusM);
   return (
-    <Column style={styles.field}>
+    <Column>
       <Row aria-hidden gap="md" justify="space-between">
         <Text variant="bodyStrong" style={styles.label}>
           {t('stores.radius')}
@@ -58,7 +58,6 @@ export function RadiusSlider({ radiusM, onChange, onChangeEnd }: RadiusSliderPro
 }
 
 const styles = StyleSheet.create({
-  field: { marginTop: spacing.xs },
   label: { flexShrink: 1 },
   slider: { height: MIN_TARGET_SIZE },
 });

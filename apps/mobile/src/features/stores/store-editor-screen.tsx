@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MissingRecordScreen } from '@/components/snapshot-placeholder';
+import { useFirstDefined } from '@/components/use-first-defined';
 import { useStores } from '@/data/stores';
 import { StoreEditor } from './store-editor';
 
@@ -13,10 +13,7 @@ export function EditStoreScreen() {
   const { t } = useTranslation();
   const { storeId } = useLocalSearchParams<{ storeId: string }>();
   const { query, stores } = useStores();
-  const currentStore = stores.find(({ id }) => id === storeId);
-  // The editor keeps the version that it opened, which is the edit's `baseUpdatedAt`.
-  const [openedStore, setOpenedStore] = useState(currentStore);
-  if (currentStore && !openedStore) setOpenedStore(currentStore);
+  const openedStore = useFirstDefined(stores.find(({ id }) => id === storeId));
 
   if (openedStore) {
     const otherStores = stores.filter(({ id }) => id !== storeId);

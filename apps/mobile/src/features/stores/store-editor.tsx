@@ -7,15 +7,14 @@ import { StyleSheet } from 'react-native';
 import { describeFailure } from '@/components/describe-failure';
 import { DiscardGuard } from '@/components/discard-guard';
 import { SaveError } from '@/components/error-states';
+import { FieldPair } from '@/components/field-pair';
 import { useUnsentEntry } from '@/data/use-sync-status';
 import { ActionBar } from '@/ui/action-bar';
 import { Banner } from '@/ui/banner';
 import { Button, IconButton } from '@/ui/button';
 import { AppBar } from '@/ui/headers';
 import { Screen, ScreenScrollView } from '@/ui/screen';
-import { Column, Row } from '@/ui/stack';
 import { TextField } from '@/ui/text-field';
-import { useIsNarrow } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 import { DeletionSheet } from './deletion-sheet';
 import { GeofenceFields } from './geofence-fields';
@@ -47,8 +46,6 @@ export function StoreEditor({ store, otherStores }: StoreEditorProps) {
   const [isDeletionOpen, setIsDeletionOpen] = useState(false);
   const finishEditing = () => setIsFinished(true);
   const form = useStoreForm(store, otherStores, finishEditing);
-  const isNarrow = useIsNarrow();
-  const FieldPair = isNarrow ? Column : Row;
 
   const getTextProps = (name: 'name' | 'chain' | 'code' | 'address') => ({
     ...form.getInputProps(name),
@@ -76,17 +73,13 @@ export function StoreEditor({ store, otherStores }: StoreEditorProps) {
       <ScreenScrollView contentContainerStyle={styles.content}>
         {store && <RejectionBanner storeId={store.id} />}
         <TextField {...getTextProps('name')} autoCapitalize="words" />
-        <FieldPair gap={isNarrow ? 'md' : 'sm'} align="stretch">
-          <Column isFlexible={!isNarrow}>
-            <TextField
-              {...getTextProps('chain')}
-              placeholder={t('stores.optional')}
-              autoCapitalize="words"
-            />
-          </Column>
-          <Column style={!isNarrow && styles.address}>
-            <TextField {...getTextProps('address')} autoCapitalize="words" />
-          </Column>
+        <FieldPair widths="wideLast">
+          <TextField
+            {...getTextProps('chain')}
+            placeholder={t('stores.optional')}
+            autoCapitalize="words"
+          />
+          <TextField {...getTextProps('address')} autoCapitalize="words" />
         </FieldPair>
         <GeofenceFields form={form} otherStores={otherStores} />
         <TextField
@@ -112,7 +105,4 @@ export function StoreEditor({ store, otherStores }: StoreEditorProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { gap: spacing.md },
-  address: { flex: 1.5 },
-});
+const styles = StyleSheet.create({ content: { gap: spacing.lg, paddingTop: spacing.xs } });

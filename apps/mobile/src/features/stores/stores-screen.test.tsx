@@ -12,7 +12,7 @@ import {
 } from '../../../test/render-app';
 import { api, createPlannedVisit, createTeam } from '../../../test/server';
 
-const SEARCH_LABEL = 'Search name, chain or address';
+const SEARCH_LABEL = 'Name, chain or address';
 
 async function findStoredStore(supervisor, name) {
   return (await supervisor.getJson('/stores')).stores.find((store) => store.name === name);

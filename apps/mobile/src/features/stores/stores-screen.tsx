@@ -1,25 +1,17 @@
 import type { Store } from '@field-visit/domain';
-import { router } from 'expo-router';
-import FileUp from 'lucide-react-native/icons/file-up';
-import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import StoreIcon from 'lucide-react-native/icons/store';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LibraryActionBar } from '@/components/library-action-bar';
 import { LibraryLayout } from '@/components/library-layout';
 import { LibraryList } from '@/components/library-list';
-import { openImport } from '@/components/navigation';
+import { getStoreSearchText } from '@/components/store-texts';
 import { useSearch } from '@/components/use-search';
 import { useStores } from '@/data/stores';
-import { ActionBar } from '@/ui/action-bar';
-import { Button, ButtonRow } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { sortStoresByName } from './sort-stores';
 import { StoreRow } from './store-row';
-
-function getSearchText({ name, chain, address, code }: Store): string {
-  return [name, chain, address, code].join(' ');
-}
 
 function countChains(stores: Store[]): number {
   return new Set(stores.flatMap(({ chain }) => chain?.toLowerCase() ?? [])).size;
@@ -31,7 +23,7 @@ export function StoresScreen() {
   const [searchText, setSearchText] = useState('');
   const chainCount = useMemo(() => countChains(stores), [stores]);
   const sortedStores = useMemo(() => sortStoresByName(stores), [stores]);
-  const matches = useSearch(sortedStores, getSearchText, searchText);
+  const matches = useSearch(sortedStores, getStoreSearchText, searchText);
 
   const isEmpty = stores.length === 0;
   const storeCountText = t('stores.storeCount', { count: stores.length });
@@ -40,13 +32,14 @@ export function StoresScreen() {
     chainCount === 0
       ? storeCountText
       : t('stores.counts', { stores: storeCountText, chains: chainCountText });
+  const search = { label: t('stores.search'), value: searchText, onChange: setSearchText };
   return (
     <LibraryLayout
       section="stores"
       query={query}
       errorTitle={t('stores.errorTitle')}
       overline={countsText}
-      search={{ label: t('stores.search'), value: searchText, onChange: setSearchText }}
+      search={isEmpty ? undefined : search}
     >
       <LibraryList
         query={query}
@@ -61,21 +54,7 @@ export function StoresScreen() {
           />
         }
       />
-      <ActionBar>
-        <ButtonRow emphasis="last">
-          <Button
-            variant="tonal"
-            icon={FileUp}
-            label={t('library.import')}
-            onPress={() => openImport('stores')}
-          />
-          <Button
-            icon={Plus}
-            label={t('stores.newStore')}
-            onPress={() => router.navigate('/stores/new')}
-          />
-        </ButtonRow>
-      </ActionBar>
+      <LibraryActionBar kind="stores" createLabel={t('stores.newStore')} />
     </LibraryLayout>
   );
 }

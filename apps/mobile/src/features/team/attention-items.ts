@@ -19,6 +19,7 @@ import { openPromoterDay, openReview } from '@/components/navigation';
 import { getStatus } from '@/components/statuses';
 import type { Formatters } from '@/i18n/use-format';
 import type { Status } from '@/ui/status-chip';
+import { describeLastSync } from './last-sync-text';
 
 export interface AttentionItem extends Status {
   key: string;
@@ -93,16 +94,6 @@ function describeMissedVisit(
     note: visit.note ?? undefined,
     time: formatters.formatTime(visit.at),
   };
-}
-
-export function describeLastSync(
-  t: TFunction,
-  { formatDateTime }: Formatters,
-  lastSyncAt: string | null,
-  today: CalendarDate,
-): string {
-  if (lastSyncAt === null) return t('team.neverSynced');
-  return t('team.lastSync', { time: formatDateTime(lastSyncAt, today) });
 }
 
 function describeOverdueCheckIn(

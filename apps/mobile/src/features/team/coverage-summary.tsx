@@ -9,7 +9,7 @@ import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { GUTTER, radii, spacing } from '@/ui/tokens';
 
-function listPortions({ plannedCount, visitedCount, inProgressCount, missedCount }: DayCounts) {
+function listSegments({ plannedCount, visitedCount, inProgressCount, missedCount }: DayCounts) {
   return [
     { name: 'done', color: 'success', count: visitedCount - inProgressCount },
     { name: 'inProgress', color: 'primary', count: inProgressCount },
@@ -24,9 +24,9 @@ export function CoverageSummary({ counts }: { counts: DayCounts }) {
   const { formatPercent } = useFormat();
   const { colors } = useTheme();
   const { visitedCount, plannedCount, unplannedCount, percent } = counts;
-  const portions = listPortions(counts).filter(({ count }) => count > 0);
+  const segments = listSegments(counts).filter(({ count }) => count > 0);
   const legend = [
-    ...portions,
+    ...segments,
     { name: 'unplanned', color: 'info', count: unplannedCount } as const,
   ].filter(({ count }) => count > 0);
 
@@ -44,12 +44,12 @@ export function CoverageSummary({ counts }: { counts: DayCounts }) {
         </Text>
       </Row>
       <View aria-hidden style={styles.bar}>
-        {portions.length === 0 && (
-          <View style={[styles.portion, { backgroundColor: colors.border }]} />
+        {segments.length === 0 && (
+          <View style={[styles.segment, { backgroundColor: colors.border }]} />
         )}
-        {portions.map(({ name, color, count }) => {
+        {segments.map(({ name, color, count }) => {
           const backgroundColor = colors[name === 'planned' ? 'border' : color];
-          return <View key={name} style={[styles.portion, { flexGrow: count, backgroundColor }]} />;
+          return <View key={name} style={[styles.segment, { flexGrow: count, backgroundColor }]} />;
         })}
       </View>
       {legend.length > 0 && (
@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   summary: { paddingHorizontal: GUTTER, paddingTop: spacing.xs },
   wrapping: { flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
   bar: { flexDirection: 'row', gap: spacing.xs },
-  portion: { flexGrow: 1, flexBasis: 8, height: 8, borderRadius: radii.pill },
+  segment: { flexGrow: 1, flexBasis: 8, height: 8, borderRadius: radii.pill },
 });

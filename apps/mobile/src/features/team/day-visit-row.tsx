@@ -58,7 +58,7 @@ export function DayVisitRow({ day, visit, now, hasDivider }: DayVisitRowProps) {
   const store = day.stores.find(({ id }) => id === visit.storeId);
   const status = getVisitStatus(t, { ...day, visit, responses: day.responses.filter(isOfVisit) });
   const hasZeroSales = day.alerts.some((alert) => isOfVisit(alert) && alert.resolvedAt === null);
-  const marks = [
+  const extraStatuses = [
     ...(visit.isUnplanned ? [getStatus(t, 'unplanned')] : []),
     ...(hasZeroSales ? [getZeroSalesStatus(t)] : []),
     ...(day.flaggedVisits.find(isOfVisit)?.flags ?? []).map((flag) => getFlagStatus(t, flag)),
@@ -67,7 +67,7 @@ export function DayVisitRow({ day, visit, now, hasDivider }: DayVisitRowProps) {
     describeAttendances(t, formatters, day.attendances.filter(isOfVisit), now) ??
     describeMissedVisit(t, day, visit) ??
     store?.address;
-  const labels = [status, ...marks].map(({ label }) => label);
+  const labels = [status, ...extraStatuses].map(({ label }) => label);
   const isCancelled = visit.status === 'cancelled';
   return (
     <ListRow
@@ -83,13 +83,13 @@ export function DayVisitRow({ day, visit, now, hasDivider }: DayVisitRowProps) {
         .join(', ')}
       onPress={() => openReview(visit.id)}
     >
-      {marks.length > 0 && (
-        <View style={styles.marks}>
-          <StatusChips statuses={marks} />
+      {extraStatuses.length > 0 && (
+        <View style={styles.extraStatuses}>
+          <StatusChips statuses={extraStatuses} />
         </View>
       )}
     </ListRow>
   );
 }
 
-const styles = StyleSheet.create({ marks: { marginLeft: TIME_COLUMN_WIDTH } });
+const styles = StyleSheet.create({ extraStatuses: { marginLeft: TIME_COLUMN_WIDTH } });

@@ -37,10 +37,10 @@ import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { GUTTER, spacing } from '@/ui/tokens';
 import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
-import { describeLastSync } from './attention-items';
 import { CoverageSummary } from './coverage-summary';
 import { DatePill } from './date-pill';
 import { DayVisitRow } from './day-visit-row';
+import { describeLastSync } from './last-sync-text';
 import { SummarySkeleton } from './summary-skeleton';
 
 const PERMANENCE_TICK_MS = 60_000;

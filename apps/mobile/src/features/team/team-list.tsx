@@ -14,7 +14,7 @@ import { GUTTER, spacing } from '@/ui/tokens';
 import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
 import type { AttentionItem } from './attention-items';
 import { OrderButton, sortPromoters, type PromoterOrder } from './promoter-order';
-import { AttentionRow, PromoterRow, ReportsRow } from './team-rows';
+import { AttentionRow, PromoterRow, ReportsLink } from './team-rows';
 
 const COLLAPSED_ITEM_COUNT = 4;
 const MIN_SEARCHABLE_COUNT = 13;
@@ -22,7 +22,7 @@ const MIN_SEARCHABLE_COUNT = 13;
 type ListItem =
   | { type: 'attention'; key: string; item: AttentionItem; index: number }
   | { type: 'promoter'; key: string; promoter: PromoterCoverage; index: number }
-  | { type: 'promoters-header'; key: string };
+  | { type: 'reports' | 'promoters-header'; key: string };
 
 interface TeamListProps {
   /** Full-bleed, and scrolls with the list. */
@@ -50,6 +50,7 @@ export function TeamList({ summary, banner, attentionItems, promoters, ...dates 
     ...attentionItems
       .slice(0, isExpanded ? count : COLLAPSED_ITEM_COUNT)
       .map((item, index) => ({ type: 'attention', key: item.key, item, index }) as const),
+    { type: 'reports', key: 'reports' },
     { type: 'promoters-header', key: 'promoters-header' },
     ...sortPromoters(matches, order).map(
       (promoter, index) =>
@@ -61,6 +62,8 @@ export function TeamList({ summary, banner, attentionItems, promoters, ...dates 
     switch (item.type) {
       case 'attention':
         return <AttentionRow item={item.item} hasDivider={item.index > 0} />;
+      case 'reports':
+        return <ReportsLink />;
       case 'promoter':
         return <PromoterRow promoter={item.promoter} hasDivider={item.index > 0} {...dates} />;
       case 'promoters-header':
@@ -103,7 +106,6 @@ export function TeamList({ summary, banner, attentionItems, promoters, ...dates 
           {summary}
           <View style={[styles.gutters, styles.section]}>
             {banner}
-            <ReportsRow />
             <SectionHeader title={t('team.attention')} trailing={attentionControl} />
             {count === 0 && (
               <Text variant="bodySmall" color="textSecondary">

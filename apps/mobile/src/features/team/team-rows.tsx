@@ -13,20 +13,32 @@ import { ListRow } from '@/ui/list-row';
 import { buildSegments, SegmentedProgress } from '@/ui/progress';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { describeLastSync, type AttentionItem } from './attention-items';
+import { radii, spacing } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import type { AttentionItem } from './attention-items';
+import { describeLastSync } from './last-sync-text';
 
 const LEADING_COLUMN_WIDTH = 52;
 
-export function ReportsRow() {
+export function ReportsLink() {
   const { t } = useTranslation();
   return (
-    <ListRow
-      leading={<IconTile icon={ChartColumn} />}
-      title={t('reports.title')}
-      subtitle={t('reports.entrySubtitle')}
-      trailing={<Icon source={ChevronRight} color="textSecondary" />}
+    <Touchable
+      aria-label={[t('reports.title'), t('reports.entrySubtitle')].join(', ')}
+      fill="surface"
+      pressedFill="border"
       onPress={() => router.navigate('/reports')}
-    />
+      style={styles.reportsLink}
+    >
+      <Icon source={ChartColumn} />
+      <Column isFlexible>
+        <Text variant="bodyStrong">{t('reports.title')}</Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {t('reports.entrySubtitle')}
+        </Text>
+      </Column>
+      <Icon source={ChevronRight} color="textSecondary" />
+    </Touchable>
   );
 }
 
@@ -98,4 +110,15 @@ export function PromoterRow({ promoter, date, today, hasDivider }: PromoterRowPr
   );
 }
 
-const styles = StyleSheet.create({ note: { marginTop: -4, marginLeft: LEADING_COLUMN_WIDTH } });
+const styles = StyleSheet.create({
+  reportsLink: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    marginTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+  },
+  note: { marginTop: -spacing.xs, marginLeft: LEADING_COLUMN_WIDTH },
+});

@@ -14,7 +14,7 @@ interface EditorState {
   draft: TemplateDraft;
   hasChanges: boolean;
   expandedId: string | null;
-  /** The questions that the last validation refused. Null until a validation fails. */
+  /** The questions that failed the last validation. Null until a validation fails. */
   invalidIds: ReadonlySet<string> | null;
   /** A new object for each request. A null `questionId` means the template's own fields. */
   scrollRequest: { questionId: string | null } | null;

@@ -7,6 +7,7 @@ import { useServices } from '@/services/context';
 import { IconButton, TextButton } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { TextField } from '@/ui/text-field';
+import { useInputOrder } from '@/ui/use-input-order';
 import { MIN_OPTION_COUNT, type OptionDraft } from './template-draft';
 import type { FieldErrors } from './use-question-errors';
 
@@ -20,6 +21,7 @@ export function OptionFields({ options, errors, onChange }: OptionFieldsProps) {
   const { t } = useTranslation();
   const { createId } = useServices();
   const [addedKey, setAddedKey] = useState<string | null>(null);
+  const { getOrderProps } = useInputOrder(options.map(({ key }) => key));
 
   function addOption(): void {
     const key = createId();
@@ -40,7 +42,7 @@ export function OptionFields({ options, errors, onChange }: OptionFieldsProps) {
             value={option.text}
             error={errors.get(`options[${index}]`)}
             autoFocus={option.key === addedKey}
-            returnKeyType="done"
+            {...getOrderProps(option.key)}
             onChangeText={(text) =>
               onChange(options.map((other) => (other === option ? { ...option, text } : other)))
             }

@@ -38,7 +38,7 @@ export function ProductFields({ question, error, onChange }: ProductFieldsProps)
       {isPerProduct && (
         <View style={styles.field}>
           <PickerField
-            label={t('products.overline')}
+            label={t('products.title')}
             isLabelHidden
             icon={Package}
             trailingIcon={ChevronRight}

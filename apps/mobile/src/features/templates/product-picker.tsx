@@ -18,7 +18,7 @@ import { FieldError } from '@/ui/field';
 import { SearchField } from '@/ui/search-field';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { GUTTER, spacing } from '@/ui/tokens';
+import { GUTTER, MIN_TARGET_SIZE, spacing } from '@/ui/tokens';
 import { BrandFilter } from './brand-filter';
 import { PickerEmptyState } from './picker-empty-state';
 
@@ -70,7 +70,7 @@ export function ProductPicker({ selection, onChange, onDone }: ProductPickerProp
   return (
     <Column isFlexible gap="sm">
       <Row gap="md" justify="space-between" style={styles.heading}>
-        <SheetHeading title={t('products.overline')} />
+        <SheetHeading title={t('products.title')} />
         {unselectedMatches.length > 0 && (
           <TextButton
             label={t('templates.products.selectAll', { count: matches.length })}
@@ -135,7 +135,7 @@ export function ProductPicker({ selection, onChange, onDone }: ProductPickerProp
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: 48, flexWrap: 'wrap', marginTop: -spacing.md },
+  heading: { minHeight: MIN_TARGET_SIZE, flexWrap: 'wrap', marginTop: -spacing.md },
   list: { marginHorizontal: -GUTTER },
   listContent: { paddingHorizontal: GUTTER },
   noMatch: { paddingVertical: spacing.xxl },

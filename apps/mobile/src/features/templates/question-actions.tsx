@@ -75,12 +75,12 @@ export function QuestionActions({ editor, question, index }: QuestionActionsProp
           }
         />
         <ButtonRow>
-          <Button variant="tonal" label={t('common.cancel')} onPress={closeSheet} />
           <Button
             variant="destructive"
             label={t('templates.question.deleteConfirm')}
             onPress={deleteQuestion}
           />
+          <Button label={t('templates.question.keep')} onPress={closeSheet} />
         </ButtonRow>
       </BottomSheet>
     </>

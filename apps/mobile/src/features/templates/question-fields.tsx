@@ -8,6 +8,7 @@ import { Column, Row } from '@/ui/stack';
 import { TextField } from '@/ui/text-field';
 import { useHasLargeText } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
+import { useInputOrder } from '@/ui/use-input-order';
 import { ConditionFields } from './condition-fields';
 import type { EditorStore } from './editor-store';
 import { OptionFields } from './option-fields';
@@ -27,6 +28,7 @@ interface QuestionFieldsProps {
 export function QuestionFields({ editor, question, errors }: QuestionFieldsProps) {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
+  const { getOrderProps } = useInputOrder(BOUNDS);
   const { type } = question;
   const updateQuestion = (changes: Partial<QuestionDraft>) =>
     editor.updateQuestion(question.id, changes);
@@ -65,7 +67,7 @@ export function QuestionFields({ editor, question, errors }: QuestionFieldsProps
                     isInvalid={errors.has(bound)}
                     // Unlike the decimal keypads, this one has a minus key on iOS.
                     keyboardType="numbers-and-punctuation"
-                    returnKeyType="done"
+                    {...getOrderProps(bound)}
                     onChangeText={(text) => updateQuestion({ [bound]: text })}
                   />
                 </Column>

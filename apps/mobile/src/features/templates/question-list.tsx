@@ -2,14 +2,14 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ScrollViewProps } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { EmptyState } from '@/ui/empty-state';
 import { ScreenScrollView } from '@/ui/screen';
 import { useTheme } from '@/ui/theme';
-import { MAP_SHADOW, radii, spacing } from '@/ui/tokens';
+import { GUTTER, MAP_SHADOW, radii, spacing } from '@/ui/tokens';
 import { GripIcon } from './drag-handle';
 import type { EditorStore } from './editor-store';
 import { QuestionItem } from './question-item';
@@ -73,11 +73,13 @@ export function QuestionList({ editor }: { editor: EditorStore }) {
         ListHeaderComponent={header}
         ListEmptyComponent={
           isWeb ? null : (
-            <EmptyState
-              icon={ListPlus}
-              title={t('templates.noQuestionsTitle')}
-              message={t('templates.noQuestionsMessage')}
-            />
+            <View style={styles.emptyState}>
+              <EmptyState
+                icon={ListPlus}
+                title={t('templates.noQuestionsTitle')}
+                message={t('templates.noQuestionsMessage')}
+              />
+            </View>
           )
         }
         maintainVisibleContentPosition={{ disabled: true }}
@@ -99,6 +101,7 @@ const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
   // The expanded question reaches into the gutters, so each row sets its own margins.
   content: { paddingHorizontal: 0 },
+  emptyState: { paddingHorizontal: GUTTER },
   draggedRow: {
     position: 'absolute',
     top: 0,

@@ -9,6 +9,7 @@ import {
   type QuestionType,
   type SurveyTemplate,
 } from '@field-visit/domain';
+import type { Formatters } from '@/i18n/use-format';
 
 export const MIN_OPTION_COUNT = 2;
 
@@ -50,7 +51,7 @@ export function isAskedPerProduct({ isPerProduct, type }: QuestionDraft): boolea
   return isPerProduct && canAskPerProduct(type);
 }
 
-function toQuestionDraft(question: Question): QuestionDraft {
+function toQuestionDraft(question: Question, formatBound = formatTypedNumber): QuestionDraft {
   const { options, min, max, products } = question;
   const blankOptions = Array.from({ length: MIN_OPTION_COUNT }, (_, index) => ({
     key: String(index),
@@ -60,8 +61,8 @@ function toQuestionDraft(question: Question): QuestionDraft {
     ...question,
     // A stored option is its own key, so a stored condition needs no conversion.
     options: options?.map((text) => ({ key: text, text })) ?? blankOptions,
-    min: min === null ? '' : formatTypedNumber(min),
-    max: max === null ? '' : formatTypedNumber(max),
+    min: min === null ? '' : formatBound(min),
+    max: max === null ? '' : formatBound(max),
     isPerProduct: Boolean(products),
     products: products ?? [],
   };
@@ -82,13 +83,17 @@ export function buildBlankQuestion(id: string): QuestionDraft {
   });
 }
 
-export function toTemplateDraft({
-  title,
-  kind,
-  webUrl,
-  questions,
-}: TemplateContent): TemplateDraft {
-  return { title, kind, webUrl: webUrl ?? '', questions: questions.map(toQuestionDraft) };
+export function toTemplateDraft(
+  { title, kind, webUrl, questions }: TemplateContent,
+  { formatNumberInput }: Formatters,
+): TemplateDraft {
+  const formatBound = (bound: number) => formatNumberInput(formatTypedNumber(bound));
+  return {
+    title,
+    kind,
+    webUrl: webUrl ?? '',
+    questions: questions.map((question) => toQuestionDraft(question, formatBound)),
+  };
 }
 
 /** The values that a later question's condition may hold. Empty if it cannot name `question`. */
@@ -104,7 +109,7 @@ export function findOptionText(question: QuestionDraft | undefined, key: string)
   return question?.options.find((option) => option.key === key)?.text.trim();
 }
 
-/** Unreadable text becomes NaN, which the schema refuses. */
+/** Unreadable text becomes NaN, which the schema rejects. */
 function parseBound(text: string): number | null {
   if (text.trim() === '') return null;
   const parsedNumber = parseTypedNumber(text);

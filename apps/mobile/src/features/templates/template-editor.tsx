@@ -13,6 +13,7 @@ import { saveTemplate } from '@/data/actions/catalog';
 import { useUserRuntime } from '@/data/contexts';
 import { useProducts } from '@/data/products';
 import { useAction } from '@/data/use-action';
+import { useFormat } from '@/i18n/use-format';
 import { useServices } from '@/services/context';
 import { ActionBar } from '@/ui/action-bar';
 import { BottomSheet } from '@/ui/bottom-sheet';
@@ -40,11 +41,12 @@ interface TemplateEditorProps {
 
 export function TemplateEditor({ template, initialContent = BLANK_CONTENT }: TemplateEditorProps) {
   const { t } = useTranslation();
+  const formatters = useFormat();
   const { clock, createId } = useServices();
   const { localStore } = useUserRuntime();
   const { products } = useProducts();
   const [baseTemplate] = useState(template);
-  const [editor] = useState(() => createEditorStore(toTemplateDraft(initialContent)));
+  const [editor] = useState(() => createEditorStore(toTemplateDraft(initialContent, formatters)));
   const [previewContent, setPreviewContent] = useState<TemplateContent | null>(null);
   const [isSaved, setIsSaved] = useState(false);
   const hasChanges = useStore(editor.state, (state) => state.hasChanges);

@@ -75,6 +75,7 @@ export function TemplatesScreen() {
         renderRow={(template, hasDivider) => (
           <TemplateRow template={template} hasDivider={hasDivider} onOpenMenu={setMenuTemplate} />
         )}
+        archivedTitle={t('templates.archivedSection')}
         describeCount={(count) => t('common.surveyCount', { count })}
         emptyState={
           <EmptyState

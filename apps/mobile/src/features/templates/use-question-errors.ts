@@ -31,18 +31,18 @@ function findConditionProblem(questions: QuestionDraft[], { id, condition }: Que
 }
 
 /**
- * Field errors appear after a refused save, and follow each keystroke from then on.
+ * Field errors appear after a failed validation, and follow each keystroke from then on.
  * A broken condition appears at once, because an edit of another question caused it.
  */
 export function useQuestionErrors(editor: EditorStore, question: QuestionDraft): FieldErrors {
   const { t } = useTranslation();
-  const wasRefused = useStore(editor.state, (state) => state.invalidIds?.has(question.id));
+  const hasFailedValidation = useStore(editor.state, (state) => state.invalidIds?.has(question.id));
   const conditionProblem = useStore(editor.state, (state) =>
     findConditionProblem(state.draft.questions, question),
   );
   return useMemo(() => {
-    const errors = wasRefused ? listSchemaErrors(t, question) : new Map<string, string>();
+    const errors = hasFailedValidation ? listSchemaErrors(t, question) : new Map<string, string>();
     if (conditionProblem) errors.set('condition', t(`templates.condition.${conditionProblem}`));
     return errors;
-  }, [t, question, wasRefused, conditionProblem]);
+  }, [t, question, hasFailedValidation, conditionProblem]);
 }

@@ -1,5 +1,4 @@
 export const archive = {
-  section: 'Archived',
   archive: 'Archive',
   restore: 'Restore',
   title: 'Archive “{{name}}”?',

@@ -37,7 +37,7 @@ export const imports = {
   sending: 'Sending the file… {{percent}}',
   reading: 'Reading the file…',
   importing: 'Importing…',
-  fileSummary: '{{name}} · {{rows}}',
+  fileSummary: '{{rows}} · {{name}}',
   rowCount_one: '{{count, number}} row',
   rowCount_other: '{{count, number}} rows',
   rowNumber: 'Row {{rowNumber}}',
@@ -80,6 +80,7 @@ export const imports = {
     several_columns: 'More than one column has this name. Choose one.',
     confirm: 'Show preview',
   },
+  uploadErrorTitle: 'Couldn’t send the file',
   fileErrorTitle: 'Couldn’t read this file',
   fileError: {
     empty: 'It needs a row of column names, with at least one row below it.',

@@ -1,9 +1,10 @@
 export const products = {
-  overline: 'Products',
+  title: 'Products',
   count_one: '{{count}} product',
   count_other: '{{count}} products',
   search: 'Search name or barcode',
   archived: 'Archived',
+  archivedSection: 'Archived',
   loadFailed: 'Couldn’t load the products',
   notFound: 'This product is not in the library',
   emptyTitle: 'No products yet',

@@ -1,9 +1,9 @@
 export const reports = {
   title: 'Reports',
-  entrySubtitle: 'Trend, Excel and photo report',
+  entrySubtitle: 'Trend, Excel and photos',
   errorTitle: 'Couldn’t load the reports',
   promoter: 'Promoter',
-  allPromoters: 'All promoters',
+  allPromoters: 'Everyone',
   chain: 'Chain',
   allChains: 'All chains',
   search: 'Search',

@@ -4,7 +4,7 @@ export const stores = {
   chainCount_one: '{{count, number}} chain',
   chainCount_other: '{{count, number}} chains',
   counts: '{{stores}}, {{chains}}',
-  search: 'Search name, chain or address',
+  search: 'Name, chain or address',
   newStore: 'New store',
   editStore: 'Edit store',
   errorTitle: 'Couldn’t load the stores',

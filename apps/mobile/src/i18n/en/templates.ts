@@ -4,6 +4,7 @@ export const templates = {
   search: 'Search surveys',
   summary: '{{content}} · version {{version}}',
   webSurvey: 'Web survey',
+  archivedSection: 'Archived',
   loadFailed: 'Couldn’t load the surveys',
   notFound: 'This survey is not in the library',
   emptyTitle: 'No surveys yet',
@@ -25,7 +26,7 @@ export const templates = {
   kindLabel: 'Kind',
   kind: { native: 'In app', web: 'Web' },
   webUrl: 'Web address',
-  webUrlExample: 'https://forms.example.com/promo',
+  webUrlExample: 'https://example.com/form',
   webTitle: 'Promoters need a connection',
   webMessage:
     'The page opens inside the app and can use the camera. It must tell the app when it is complete.',
@@ -111,5 +112,6 @@ export const templates = {
     deleteTitle: 'Delete “{{label}}”?',
     deleteMessage: 'Answers that promoters have already sent stay in their visits.',
     deleteConfirm: 'Delete question',
+    keep: 'Keep it',
   },
 };

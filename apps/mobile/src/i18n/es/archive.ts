@@ -1,5 +1,4 @@
 export const archive = {
-  section: 'Archivados',
   archive: 'Archivar',
   restore: 'Restaurar',
   title: '¿Archivar “{{name}}”?',

@@ -1,9 +1,10 @@
 export const products = {
-  overline: 'Productos',
+  title: 'Productos',
   count_one: '{{count}} producto',
   count_other: '{{count}} productos',
   search: 'Nombre o código de barras',
   archived: 'Archivado',
+  archivedSection: 'Archivados',
   loadFailed: 'No se pudieron cargar los productos',
   notFound: 'Este producto no está en el catálogo',
   emptyTitle: 'Aún no hay productos',

@@ -4,6 +4,7 @@ export const templates = {
   search: 'Buscar encuestas',
   summary: '{{content}} · versión {{version}}',
   webSurvey: 'Encuesta web',
+  archivedSection: 'Archivadas',
   loadFailed: 'No se pudieron cargar las encuestas',
   notFound: 'Esta encuesta no está en el catálogo',
   emptyTitle: 'Aún no hay encuestas',
@@ -28,7 +29,7 @@ export const templates = {
     web: 'Web',
   },
   webUrl: 'Dirección web',
-  webUrlExample: 'https://forms.example.com/promo',
+  webUrlExample: 'https://example.com/form',
   webTitle: 'Los promotores necesitan conexión',
   webMessage:
     'La página se abre dentro de la app y puede usar la cámara. Debe avisar a la app cuando se complete.',
@@ -77,7 +78,7 @@ export const templates = {
   question: {
     number: 'Pregunta {{number}}',
     untitled: 'Pregunta sin título',
-    label: 'Texto',
+    label: 'Enunciado',
     typeLabel: 'Tipo',
     type: {
       number: 'Número',
@@ -112,6 +113,7 @@ export const templates = {
     delete: 'Eliminar pregunta {{number}}',
     deleteTitle: '¿Eliminar “{{label}}”?',
     deleteMessage: 'Las respuestas que los promotores ya enviaron se quedan en sus visitas.',
-    deleteConfirm: 'Eliminar pregunta',
+    deleteConfirm: 'Eliminar',
+    keep: 'Conservar',
   },
 };

@@ -1,5 +1,4 @@
 export const archive = {
-  section: 'Arquivados',
   archive: 'Arquivar',
   restore: 'Restaurar',
   title: 'Arquivar “{{name}}”?',

@@ -37,7 +37,7 @@ export const imports = {
   sending: 'Enviando o arquivo… {{percent}}',
   reading: 'Lendo o arquivo…',
   importing: 'Importando…',
-  fileSummary: '{{name}} · {{rows}}',
+  fileSummary: '{{rows}} · {{name}}',
   rowCount_one: '{{count, number}} linha',
   rowCount_other: '{{count, number}} linhas',
   rowNumber: 'Linha {{rowNumber}}',
@@ -81,6 +81,7 @@ export const imports = {
     several_columns: 'Mais de uma coluna tem este nome. Escolha uma.',
     confirm: 'Ver prévia',
   },
+  uploadErrorTitle: 'Não foi possível enviar o arquivo',
   fileErrorTitle: 'Não foi possível ler o arquivo',
   fileError: {
     empty: 'Ele precisa de uma linha com os nomes das colunas e de pelo menos outra abaixo.',

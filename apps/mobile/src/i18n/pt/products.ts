@@ -1,9 +1,10 @@
 export const products = {
-  overline: 'Produtos',
+  title: 'Produtos',
   count_one: '{{count}} produto',
   count_other: '{{count}} produtos',
   search: 'Nome ou código de barras',
   archived: 'Arquivado',
+  archivedSection: 'Arquivados',
   loadFailed: 'Não foi possível carregar os produtos',
   notFound: 'Este produto não está no catálogo',
   emptyTitle: 'Ainda não há produtos',

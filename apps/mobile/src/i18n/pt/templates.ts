@@ -4,6 +4,7 @@ export const templates = {
   search: 'Buscar pesquisas',
   summary: '{{content}} · versão {{version}}',
   webSurvey: 'Pesquisa web',
+  archivedSection: 'Arquivadas',
   loadFailed: 'Não foi possível carregar as pesquisas',
   notFound: 'Esta pesquisa não está no catálogo',
   emptyTitle: 'Ainda não há pesquisas',
@@ -28,7 +29,7 @@ export const templates = {
     web: 'Web',
   },
   webUrl: 'Endereço web',
-  webUrlExample: 'https://forms.example.com/promo',
+  webUrlExample: 'https://example.com/form',
   webTitle: 'Os promotores precisam de conexão',
   webMessage:
     'A página abre dentro do app e pode usar a câmera. Ela deve avisar o app quando for concluída.',
@@ -78,7 +79,7 @@ export const templates = {
   question: {
     number: 'Pergunta {{number}}',
     untitled: 'Pergunta sem título',
-    label: 'Texto',
+    label: 'Enunciado',
     typeLabel: 'Tipo',
     type: {
       number: 'Número',
@@ -113,6 +114,7 @@ export const templates = {
     delete: 'Excluir pergunta {{number}}',
     deleteTitle: 'Excluir “{{label}}”?',
     deleteMessage: 'As respostas que os promotores já enviaram ficam nas visitas.',
-    deleteConfirm: 'Excluir pergunta',
+    deleteConfirm: 'Excluir',
+    keep: 'Manter',
   },
 };

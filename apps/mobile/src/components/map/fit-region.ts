@@ -1,0 +1,80 @@
+import { offsetCoordinates, type Coordinates, type Geofence } from '@field-visit/domain';
+import type { MapRegion } from '@/services/map';
+import type { Size } from './map-diagram';
+
+/** The space that a marker needs on each side of its coordinates, in dp. */
+export interface Insets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export interface FittedMarker {
+  coordinates: Coordinates;
+  insets: Insets;
+}
+
+/** One shape on one axis: where it is, and the dp that it needs before and after that. */
+interface AxisExtent {
+  offsetM: number;
+  before: number;
+  after: number;
+}
+
+const CIRCLE_MARGIN = 24;
+
+function listCircleExtents({ radiusM }: Geofence): AxisExtent[] {
+  return [-radiusM, radiusM].map((offsetM) => ({
+    offsetM,
+    before: CIRCLE_MARGIN,
+    after: CIRCLE_MARGIN,
+  }));
+}
+
+/** The largest scale, in dp per metre, at which every pair of extents fits in `length`. */
+function calculateMaxScale(extents: AxisExtent[], length: number): number {
+  const scales = extents.flatMap((first) =>
+    extents
+      .filter((last) => last.offsetM > first.offsetM)
+      .map((last) => (length - first.before - last.after) / (last.offsetM - first.offsetM)),
+  );
+  return Math.min(...scales);
+}
+
+function calculateCenterM(extents: AxisExtent[], scale: number): number {
+  const startM = Math.min(...extents.map(({ offsetM, before }) => offsetM - before / scale));
+  const endM = Math.max(...extents.map(({ offsetM, after }) => offsetM + after / scale));
+  return (startM + endM) / 2;
+}
+
+/** The closest region in which a map of `size` shows the whole geofence and every marker. */
+export function fitRegion(geofence: Geofence, markers: FittedMarker[], size: Size): MapRegion {
+  const oneMetreAway = offsetCoordinates(geofence, 1, 1);
+  const eastExtents = listCircleExtents(geofence).concat(
+    markers.map(({ coordinates, insets }) => ({
+      offsetM: (coordinates.lng - geofence.lng) / (oneMetreAway.lng - geofence.lng),
+      before: insets.left,
+      after: insets.right,
+    })),
+  );
+  const northExtents = listCircleExtents(geofence).concat(
+    markers.map(({ coordinates, insets }) => ({
+      offsetM: (coordinates.lat - geofence.lat) / (oneMetreAway.lat - geofence.lat),
+      before: insets.bottom,
+      after: insets.top,
+    })),
+  );
+  const scale = Math.min(
+    calculateMaxScale(eastExtents, size.width),
+    calculateMaxScale(northExtents, size.height),
+  );
+  return {
+    center: offsetCoordinates(
+      geofence,
+      calculateCenterM(northExtents, scale),
+      calculateCenterM(eastExtents, scale),
+    ),
+    spanM: Math.min(size.width, size.height) / scale,
+  };
+}
