@@ -1,5 +1,15 @@
+import { buildVisit } from '@field-visit/domain/test';
 import { screen, waitFor } from '@testing-library/react-native';
+import { createPlanningTeam } from '../../../server/test/recurring-assignments';
 import { renderSignedInApp, tapControl, typeInto } from '../render-app';
+import { api } from '../server';
+
+export async function createTeamWithVisit(fields = {}) {
+  const team = await createPlanningTeam(api);
+  const visit = buildVisit({ promoterId: team.promoter.id, storeId: team.store.id, ...fields });
+  await team.supervisor.saveRecords('visits', [visit]);
+  return { ...team, visit };
+}
 
 /** Opens the Plan tab on `promoter`'s week, once that week has been downloaded. */
 export async function renderPlan({ supervisor, promoter }) {
@@ -15,7 +25,7 @@ export async function addStore(store) {
   await tapControl(/^Done/);
 }
 
-/** Waits until `read` resolves to a value that matches `expected`. */
-export function waitForServer(read, expected) {
-  return waitFor(async () => expect(await read()).toMatchObject(expected));
+/** Waits until `readValue` resolves to a value that matches `expected`. */
+export function waitForServer(readValue, expected) {
+  return waitFor(async () => expect(await readValue()).toMatchObject(expected));
 }

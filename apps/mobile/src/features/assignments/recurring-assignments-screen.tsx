@@ -10,6 +10,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { SnapshotPlaceholder } from '@/components/snapshot-placeholder';
 import { useUnsentStatus } from '@/components/use-unsent-status';
 import { useRecurringAssignments } from '@/data/assignments';
@@ -112,7 +113,7 @@ function AssignmentList({ promoter, date, today, storesById }: PlanningData) {
           />
         }
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={LIST_CONTENT_STYLE}
+        contentContainerStyle={styles.content}
         refreshControl={refreshControl}
       />
       <ActionBar>
@@ -131,3 +132,5 @@ export function RecurringAssignmentsScreen() {
   const header = <AppBar title={t('assignments.routes.title')} />;
   return <PlanningDataLoader header={header} Content={AssignmentList} />;
 }
+
+const styles = StyleSheet.create({ content: { ...LIST_CONTENT_STYLE, flexGrow: 1 } });

@@ -14,6 +14,7 @@ import { SectionHeader } from '@/ui/headers';
 import { Divider } from '@/ui/list-row';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useHasLargeText } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 import { FieldAnchor } from './form-scroll-view';
 import { TimeField } from './time-fields';
@@ -37,19 +38,23 @@ function SelectedStoreRow(props: SelectedStoreRowProps) {
   const { store, timeText, isAlreadyPlanned, error, onChangeTime, onRemove } = props;
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
+  const timeField = (
+    <View style={{ width: TIME_FIELD_WIDTH * Math.max(1, fontScale) }}>
+      <TimeField
+        label={t('assignments.timeAt', { store: store.name })}
+        isLabelHidden
+        isInvalid={error !== undefined}
+        value={timeText}
+        onChangeText={onChangeTime}
+        style={styles.timeInput}
+      />
+    </View>
+  );
   return (
     <Column gap="xs" style={styles.row}>
       <Row gap="md">
-        <View style={{ width: TIME_FIELD_WIDTH * Math.max(1, fontScale) }}>
-          <TimeField
-            label={t('assignments.timeAt', { store: store.name })}
-            isLabelHidden
-            isInvalid={error !== undefined}
-            value={timeText}
-            onChangeText={onChangeTime}
-            style={styles.timeInput}
-          />
-        </View>
+        {!hasLargeText && timeField}
         <Column isFlexible>
           <Text variant="bodyStrong">{store.name}</Text>
           <Text variant="bodySmall" color={isAlreadyPlanned ? 'warning' : 'textSecondary'}>
@@ -65,6 +70,7 @@ function SelectedStoreRow(props: SelectedStoreRowProps) {
           />
         </View>
       </Row>
+      {hasLargeText && timeField}
       <FieldError message={error} />
     </Column>
   );

@@ -1,7 +1,7 @@
 import type { SurveyTemplate, Visit } from '@field-visit/domain';
 import Asterisk from 'lucide-react-native/icons/asterisk';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { describeTemplateContent } from '@/components/template-texts';
@@ -9,7 +9,9 @@ import { CheckboxRow } from '@/ui/choice-rows';
 import { FieldError } from '@/ui/field';
 import { SectionHeader } from '@/ui/headers';
 import { Pill } from '@/ui/pill';
+import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useHasLargeText } from '@/ui/theme';
 import { MIN_TARGET_SIZE, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { FieldAnchor } from './form-scroll-view';
@@ -55,6 +57,7 @@ function RequiredSwitch({ title, isRequired, onPress }: RequiredSwitchProps) {
 export function TemplateFields({ templates, form }: TemplateFieldsProps) {
   const { t } = useTranslation();
   const { templateIds, requiredTemplateIds } = form.draft;
+  const hasLargeText = useHasLargeText();
   const [initialIds] = useState(templateIds);
   const listedTemplates = templates
     .filter(({ id, archived }) => !archived || initialIds.includes(id))
@@ -69,25 +72,26 @@ export function TemplateFields({ templates, form }: TemplateFieldsProps) {
         templateIds,
         requiredTemplateIds: setMembership(requiredTemplateIds, id, !isRequired),
       });
+    const requiredSwitch = isSelected && (
+      <RequiredSwitch title={title} isRequired={isRequired} onPress={toggleRequired} />
+    );
     return (
-      <CheckboxRow
-        key={id}
-        title={title}
-        value={isSelected ? undefined : describeTemplateContent(t, template)}
-        isChecked={isSelected}
-        hasDivider={index > 0}
-        action={
-          isSelected && (
-            <RequiredSwitch title={title} isRequired={isRequired} onPress={toggleRequired} />
-          )
-        }
-        onPress={() =>
-          form.updateDraft({
-            templateIds: setMembership(templateIds, id, !isSelected),
-            requiredTemplateIds: setMembership(requiredTemplateIds, id, !isSelected),
-          })
-        }
-      />
+      <Fragment key={id}>
+        <CheckboxRow
+          title={title}
+          value={isSelected ? undefined : describeTemplateContent(t, template)}
+          isChecked={isSelected}
+          hasDivider={index > 0}
+          action={!hasLargeText && requiredSwitch}
+          onPress={() =>
+            form.updateDraft({
+              templateIds: setMembership(templateIds, id, !isSelected),
+              requiredTemplateIds: setMembership(requiredTemplateIds, id, !isSelected),
+            })
+          }
+        />
+        {hasLargeText && <Row justify="flex-end">{requiredSwitch}</Row>}
+      </Fragment>
     );
   }
 

@@ -14,7 +14,7 @@ describe('normalizeTimeText', () => {
 });
 
 describe('isValidTimeText', () => {
-  it.each(['24', '960', '9:3', 'noon'])('refuses %j', (text) => {
+  it.each(['24', '960', '9:3', 'noon'])('rejects %j', (text) => {
     expect(isValidTimeText(text)).toBe(false);
   });
 });

@@ -15,7 +15,7 @@ async function renderImport(supervisor, lines, path = '/import?kind=stores') {
   return renderSignedInApp(supervisor, path, createDevice({}, { chooseFile }));
 }
 
-it('takes a file of 600 stores with routes to a promoter’s Today', async () => {
+it('shows a promoter the visit from the last of 600 imported routes', async () => {
   const { supervisor, promoter } = await createTeam(api);
   const colleague = await createSignedInUser(api, { supervisor: supervisor.username });
   const suffix = createSuffix();
@@ -42,19 +42,28 @@ it('takes a file of 600 stores with routes to a promoter’s Today', async () =>
   expect(await screen.findByText(`Zona 599 ${suffix}`)).toBeOnTheScreen();
 });
 
-it('lists each problem with its row and cause', async () => {
+it.each([
+  ['Alba,Sur 1,,-99.1', 'Latitude is missing'],
+  ['Alba,Sur 1,19.4,-99.1,20', 'Radius must be 50 to 1,000 m'],
+])('explains the row %j with %j', async (line, cause) => {
   const { supervisor } = await createTeam(api);
-  await renderImport(supervisor, [HEADER, 'Colibrí Tacubaya,Sur 1,,-99.1']);
+  await renderImport(supervisor, [`${HEADER},Radius`, line]);
 
   await tapControl('Choose a file');
 
-  expect(
-    await screen.findByLabelText('Row 2, Colibrí Tacubaya, Latitude is missing, Problem'),
-  ).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Nothing to import' })).toBeDisabled();
+  expect(await screen.findByLabelText(`Row 2, Alba, ${cause}, Problem`)).toBeOnTheScreen();
 });
 
-it('imports under a corrected column mapping, and shows the store in the list', async () => {
+it('disables the import when every row has a problem', async () => {
+  const { supervisor } = await createTeam(api);
+  await renderImport(supervisor, [HEADER, 'Alba,Sur 1,,-99.1']);
+
+  await tapControl('Choose a file');
+
+  expect(await screen.findByRole('button', { name: 'Nothing to import' })).toBeDisabled();
+});
+
+it('lists a store that is imported under a corrected column mapping', async () => {
   const { supervisor } = await createTeam(api);
   const name = `Alba ${createSuffix()}`;
   const lines = [HEADER.replace('Name', 'Unit'), `${name},Sur 1,19.4,-99.1`];
@@ -85,7 +94,7 @@ it('imports products', async () => {
   expect(products).toContainEqual(expect.objectContaining({ name }));
 });
 
-it('explains why a file is refused', async () => {
+it('explains why a file is rejected', async () => {
   const { supervisor } = await createTeam(api);
   await renderImport(supervisor, [HEADER, '"Alba,Sur 1,19.4,-99.1']);
 

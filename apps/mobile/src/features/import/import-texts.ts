@@ -27,6 +27,9 @@ function describeProblem(t: TFunction, kind: AppImportKind, problem: ImportProbl
   }
   const { code, field } = problem;
   const replace = { ...problem, field: getFieldLabel(t, field) };
+  if (code === 'out_of_range' && field === 'radiusM') {
+    return t('imports.problem.radiusOutOfRange', { replace });
+  }
   if (code !== 'invalid' && code !== 'unknown_reference') {
     return t(`imports.problem.${code}`, { replace });
   }

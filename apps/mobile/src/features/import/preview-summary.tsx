@@ -8,7 +8,6 @@ import { TONE_COLORS } from '@/ui/colors';
 import { Icon } from '@/ui/icon';
 import { Divider, ListRow } from '@/ui/list-row';
 import { Column, Row } from '@/ui/stack';
-import type { Status } from '@/ui/status-chip';
 import { Text } from '@/ui/text';
 import { useIsNarrow, useTheme } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
@@ -16,33 +15,41 @@ import { radii, spacing } from '@/ui/tokens';
 // Longer figures would not fit a third of a small screen in the display style.
 const MAX_DISPLAY_STYLE_COUNT = 999;
 
-function CountTile({
-  count,
-  status,
-  isCompact,
-}: {
+const TILE_STATUSES = ['new', 'updated', 'problem'] as const;
+
+interface CountTileProps {
+  status: (typeof TILE_STATUSES)[number];
   count: number;
-  status: Status;
   isCompact: boolean;
-}) {
+}
+
+function CountTile({ status, count, isCompact }: CountTileProps) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
-  // A third of a narrow screen is too small for the longest label.
-  const isNarrow = useIsNarrow();
   const { formatNumber } = useFormat();
-  const { foreground, background } = TONE_COLORS[count > 0 ? status.tone : 'neutral'];
+  // A third of a narrow screen has no room for the icon beside the label.
+  const isNarrow = useIsNarrow();
+  const { icon, tone } = getStatus(t, status);
+  const label = t(`imports.countLabel.${status}`);
+  const { foreground, background } = TONE_COLORS[count > 0 ? tone : 'neutral'];
   return (
     <Column
       accessible
-      aria-label={`${status.label}, ${formatNumber(count)}`}
-      style={[styles.tile, !isNarrow && styles.equalTile, { backgroundColor: colors[background] }]}
+      aria-label={`${label}, ${formatNumber(count)}`}
+      style={[styles.tile, { backgroundColor: colors[background] }]}
     >
-      <Text variant={isCompact ? 'heading' : 'display'} color={foreground}>
+      <Text
+        variant={isCompact ? 'heading' : 'display'}
+        color={foreground}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {formatNumber(count)}
       </Text>
       <Row gap="xs">
-        <Icon source={status.icon} size={14} color={foreground} />
-        <Text variant="chip" color={foreground}>
-          {status.label}
+        {!isNarrow && <Icon source={icon} size={14} color={foreground} />}
+        <Text variant="chip" color={foreground} numberOfLines={1} adjustsFontSizeToFit>
+          {label}
         </Text>
       </Row>
     </Column>
@@ -57,15 +64,7 @@ interface PreviewSummaryProps {
 export function PreviewSummary({ preview, onEditColumns }: PreviewSummaryProps) {
   const { t } = useTranslation();
   const { counts, columns, mapping, sheetName, sheetNames, routeCount } = preview;
-  const tiles = [
-    { count: counts.new, status: getStatus(t, 'new') },
-    { count: counts.updated, status: getStatus(t, 'updated') },
-    {
-      count: counts.problem,
-      status: { ...getStatus(t, 'problem'), label: t('imports.problemCountLabel') },
-    },
-  ];
-  const isCompact = tiles.some(({ count }) => count > MAX_DISPLAY_STYLE_COUNT);
+  const isCompact = TILE_STATUSES.some((status) => counts[status] > MAX_DISPLAY_STYLE_COUNT);
   const columnSummary = t(`imports.columns.${sheetNames.length > 1 ? 'sheetSummary' : 'summary'}`, {
     sheet: sheetName,
     used: listDistinct(Object.values(mapping).filter((index) => index !== null)).length,
@@ -74,8 +73,8 @@ export function PreviewSummary({ preview, onEditColumns }: PreviewSummaryProps) 
   return (
     <>
       <Row gap="sm" align="stretch" style={styles.tiles}>
-        {tiles.map((tile) => (
-          <CountTile key={tile.status.label} {...tile} isCompact={isCompact} />
+        {TILE_STATUSES.map((status) => (
+          <CountTile key={status} status={status} count={counts[status]} isCompact={isCompact} />
         ))}
       </Row>
       <ListRow
@@ -97,13 +96,11 @@ export function PreviewSummary({ preview, onEditColumns }: PreviewSummaryProps) 
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexWrap: 'wrap', paddingVertical: spacing.sm },
+  tiles: { paddingVertical: spacing.sm },
   tile: {
-    flexGrow: 1,
-    minWidth: '22%',
+    flex: 1,
     paddingHorizontal: 10,
     paddingVertical: spacing.md,
     borderRadius: radii.button,
   },
-  equalTile: { flexBasis: 0 },
 });

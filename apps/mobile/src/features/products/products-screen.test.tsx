@@ -58,7 +58,7 @@ describe('Library: Products', () => {
     await expectStoredProduct(supervisor, { id: product.id, brand: 'Tamora' });
   });
 
-  it('refuses a product without a name', async () => {
+  it('rejects a product without a name', async () => {
     await renderProductList();
     await tapControl('New product');
 

@@ -35,11 +35,11 @@ function WeekBar({ week, isCurrent }: { week: WeekCoverage; isCurrent: boolean }
         <View style={{ height: `${week.percent ?? 0}%`, backgroundColor: fill }} />
       </View>
       <View>
-        <Text variant="caption" color="onBrand" {...LABEL_PROPS}>
-          {isCurrent ? t('reports.thisWeek') : date}
-        </Text>
         <Text variant="caption" color="onBrandSecondary" isTabular {...LABEL_PROPS}>
           {t('reports.weekCount', counts)}
+        </Text>
+        <Text variant="caption" color="onBrand" {...LABEL_PROPS}>
+          {isCurrent ? t('reports.thisWeek') : date}
         </Text>
       </View>
     </Column>

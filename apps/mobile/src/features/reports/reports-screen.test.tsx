@@ -18,15 +18,34 @@ async function waitForSharedFile(device) {
   return device.sharedFiles[0];
 }
 
-it('opens the trend and the unvisited stores from the Team tab', async () => {
+async function openReportsAfterVisit() {
   const { supervisor, promoter, visit } = await createPlannedVisit(api, { visit: LAST_WEEK_VISIT });
   await promoter.saveRecords('attendances', [buildAttendance({ visitId: visit.id })]);
   await renderSignedInApp(supervisor, '/team');
-
   await tapControl(/^Reports/);
+}
+
+/** Starts a download that reports 2 MB and then waits until it is aborted. */
+async function startStalledDownload() {
+  const device = await renderNewReport();
+  device.services.fileSharer.downloadFile = ({ signal, onProgress }) => {
+    onProgress({ receivedBytes: 2 * 1024 * 1024, totalBytes: null });
+    return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+  };
+  await tapControl('Share report');
+  return device;
+}
+
+it("shows last week's coverage in the trend", async () => {
+  await openReportsAfterVisit();
 
   expect(await screen.findByLabelText(/100%, 1 of 1 visited/)).toBeOnTheScreen();
-  expect(screen.getByText('7 days')).toBeOnTheScreen();
+});
+
+it("shows the days since a store's last visit", async () => {
+  await openReportsAfterVisit();
+
+  expect(await screen.findByText('7 days')).toBeOnTheScreen();
 });
 
 it("shares last week's workbook by default", async () => {
@@ -58,13 +77,14 @@ it('says how many files have not arrived', async () => {
   expect(await screen.findByText('1 file has not arrived yet')).toBeOnTheScreen();
 });
 
-it('shows progress, and shares nothing after a cancellation', async () => {
-  const device = await renderNewReport();
-  device.services.fileSharer.downloadFile = ({ signal, onProgress }) => {
-    onProgress({ receivedBytes: 2 * 1024 * 1024, totalBytes: null });
-    return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
-  };
-  await tapControl('Share report');
+it('shows the progress of a download', async () => {
+  await startStalledDownload();
+
+  expect(await screen.findByText('Downloading, 2 MB')).toBeOnTheScreen();
+});
+
+it('returns to the form after a cancellation', async () => {
+  const device = await startStalledDownload();
   await screen.findByText('Downloading, 2 MB');
 
   await tapControl('Cancel');

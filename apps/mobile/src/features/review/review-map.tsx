@@ -17,30 +17,32 @@ export const MAP_HEIGHT = 200;
 const DOT_INSET = 24;
 const LABEL_INSET = 124;
 const DOT_INSETS: Insets = { top: DOT_INSET, right: DOT_INSET, bottom: DOT_INSET, left: DOT_INSET };
-const MARKER_INSETS: Record<Attendance['type'], Insets> = {
-  check_in: { ...DOT_INSETS, left: LABEL_INSET },
-  check_out: { ...DOT_INSETS, right: LABEL_INSET },
-};
+
+type LabelSide = 'left' | 'right';
 
 interface AttendanceMarkerProps {
   attendance: Attendance;
   label: string | undefined;
+  labelSide: LabelSide;
 }
 
-/** A check-in is labelled on the left and a check-out on the right, so that both stay legible. */
-function AttendanceMarker({ attendance: { type, inside }, label }: AttendanceMarkerProps) {
+function AttendanceMarker({
+  attendance: { type, inside },
+  label,
+  labelSide,
+}: AttendanceMarkerProps) {
   const { colors } = useTheme();
   const isCheckIn = type === 'check_in';
   const backgroundColor = inside ? colors.success : colors.warning;
   return (
     <Row gap="xs">
       <Row justify="flex-end" style={styles.side}>
-        {label && isCheckIn && <MapLabel text={label} />}
+        {label && labelSide === 'left' && <MapLabel text={label} />}
       </Row>
       <View style={[styles.dot, { backgroundColor, borderColor: colors.background }]}>
         <Icon source={isCheckIn ? LogIn : LogOut} size={14} color="background" />
       </View>
-      <Row style={styles.side}>{label && !isCheckIn && <MapLabel text={label} />}</Row>
+      <Row style={styles.side}>{label && labelSide === 'right' && <MapLabel text={label} />}</Row>
     </Row>
   );
 }
@@ -54,17 +56,21 @@ export function ReviewMap({ review: { store, attendances } }: { review: VisitRev
     const { lat, lng } = attendance;
     return lat === null || lng === null ? [] : [{ attendance, lat, lng }];
   });
+  // The check-in's label and the check-out's point away from each other, so neither is covered.
+  const [firstPoint = store, ...laterPoints] = points;
+  const isFirstPointWest = firstPoint.lng <= (laterPoints.at(-1) ?? store).lng;
   const markers = points.map(({ attendance, lat, lng }, index) => {
     const { id, type, at, utcOffsetMinutes } = attendance;
     // Labels of re-entries would cover each other. The timeline lists them all.
     const isLabelled = index === 0 || (index === points.length - 1 && type === 'check_out');
     const time = formatTime(at, utcOffsetMinutes);
     const label = isLabelled ? t(`review.marker.${type}`, { time }) : undefined;
+    const labelSide = (index === 0) === isFirstPointWest ? 'left' : 'right';
     return {
-      key: `${id}/${label}/${scheme}`,
+      key: `${id}/${label}/${labelSide}/${scheme}`,
       coordinates: { lat, lng },
-      insets: MARKER_INSETS[type],
-      content: <AttendanceMarker attendance={attendance} label={label} />,
+      insets: isLabelled ? { ...DOT_INSETS, [labelSide]: LABEL_INSET } : DOT_INSETS,
+      content: <AttendanceMarker attendance={attendance} label={label} labelSide={labelSide} />,
     };
   });
   const fittedMarkers = [

@@ -31,10 +31,24 @@ async function createAttendedVisit(checkInFields, checkOutFields) {
   return context;
 }
 
-it("shows the timeline on the promoter's clock, with the time on site", async () => {
+async function acknowledgeAlertOffline() {
+  const questions = [buildQuestion({ id: 'units', type: 'number', zeroSalesFlag: true })];
+  const context = await createAnsweredVisit({ questions }, { units: 0 });
+  const { device } = await renderReview(context);
+  await setConditions(device, { isAirplaneMode: true });
+  await tapControl('Acknowledge alert');
+  return { ...context, device };
+}
+
+it("shows the timeline on the promoter's clock", async () => {
   await renderReview(await createAttendedVisit());
 
   expect(screen.getByLabelText('12:56, Checked in, Inside area')).toBeOnTheScreen();
+});
+
+it('shows the time on site', async () => {
+  await renderReview(await createAttendedVisit());
+
   expect(screen.getByText('54 min on site')).toBeOnTheScreen();
 });
 
@@ -139,15 +153,15 @@ it('shows the note of a visit that could not be made', async () => {
   expect(screen.getByText('Inventory day')).toBeOnTheScreen();
 });
 
-it('acknowledges an alert offline, and sends it on reconnecting', async () => {
-  const questions = [buildQuestion({ id: 'units', type: 'number', zeroSalesFlag: true })];
-  const context = await createAnsweredVisit({ questions }, { units: 0 });
-  const { supervisor, visit } = context;
-  const { device } = await renderReview(context);
-  await setConditions(device, { isAirplaneMode: true });
+it('shows an alert that is acknowledged offline as acknowledged', async () => {
+  await acknowledgeAlertOffline();
 
-  await tapControl('Acknowledge alert');
-  await screen.findByText('Zero sales acknowledged');
+  expect(await screen.findByText('Zero sales acknowledged')).toBeOnTheScreen();
+});
+
+it('sends an offline acknowledgement on reconnection', async () => {
+  const { supervisor, visit, device } = await acknowledgeAlertOffline();
+
   await setConditions(device, { isAirplaneMode: false });
 
   await waitFor(async () => {

@@ -23,7 +23,8 @@ import { describeLastSync } from './last-sync-text';
 
 export interface AttentionItem extends Status {
   key: string;
-  subtitle: string;
+  promoterName: string;
+  storeName: string;
   note?: string;
   time?: string;
   open: () => void;
@@ -36,11 +37,8 @@ export interface AttentionContext {
   now: Date;
 }
 
-function describeVisit(t: TFunction, { visitId, promoterName, storeName }: VisitNames) {
-  return {
-    subtitle: t('team.visitNames', { promoter: promoterName, store: storeName }),
-    open: () => openReview(visitId),
-  };
+function describeVisit({ visitId, promoterName, storeName }: VisitNames) {
+  return { promoterName, storeName, open: () => openReview(visitId) };
 }
 
 function getAlertLabel(t: TFunction, alerts: TeamAlert[]): string {
@@ -54,7 +52,7 @@ function getAlertLabel(t: TFunction, alerts: TeamAlert[]): string {
 function describeAlerts({ t, formatters }: AttentionContext, alerts: TeamAlert[]): AttentionItem[] {
   return alerts.slice(0, 1).map((alert) => ({
     ...getZeroSalesStatus(t),
-    ...describeVisit(t, alert),
+    ...describeVisit(alert),
     key: `alert/${alert.responseId}`,
     label: getAlertLabel(t, alerts),
     time: formatters.formatTime(alert.submittedAt),
@@ -71,7 +69,7 @@ function describeFlags({ t, formatters }: AttentionContext, visit: FlaggedVisit)
     const count = visit.flags.length - 1;
     return {
       ...status,
-      ...describeVisit(t, visit),
+      ...describeVisit(visit),
       key: `flag/${visit.visitId}`,
       label: count > 0 ? t('team.moreFlags', { flag, count }) : flag,
       time:
@@ -88,7 +86,7 @@ function describeMissedVisit(
 ): AttentionItem {
   return {
     ...getStatus(t, 'notVisited'),
-    ...describeVisit(t, visit),
+    ...describeVisit(visit),
     key: `missed/${visit.visitId}`,
     label: t('team.notVisited', { reason: t(`missedVisit.reason.${visit.reason}`) }),
     note: visit.note ?? undefined,
@@ -109,7 +107,8 @@ function describeOverdueCheckIn(
       icon: ClockAlert,
       tone: 'warning',
       label: t(date === today ? 'team.noCheckInYet' : 'team.noCheckIn'),
-      subtitle: t('team.visitNames', { promoter: fullName, store: storeName }),
+      promoterName: fullName,
+      storeName,
       note: describeLastSync(t, formatters, lastSyncAt, today),
       time: plannedTime ? t('team.due', { time: plannedTime }) : undefined,
       open: () => openPromoterDay(promoterId, date),

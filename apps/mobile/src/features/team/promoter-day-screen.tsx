@@ -81,7 +81,7 @@ function DayContent({ day, query }: { day: PromoterDay; query: SnapshotQuery<Pro
   const formatters = useFormat();
   const now = useNow(PERMANENCE_TICK_MS);
   const refreshControl = usePullToRefresh(query.refetch);
-  const count = day.visits.length;
+  const count = day.visits.filter(({ status }) => status !== 'cancelled').length;
   return (
     <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.growing}>
       <SummaryHeader>
@@ -95,8 +95,12 @@ function DayContent({ day, query }: { day: PromoterDay; query: SnapshotQuery<Pro
       </SummaryHeader>
       <View style={[LIST_CONTENT_STYLE, styles.growing]}>
         <OutdatedBanner query={query} />
-        {count === 0 ? (
-          <EmptyState icon={CalendarCheck} title={t('team.day.emptyTitle')} />
+        {day.visits.length === 0 ? (
+          <EmptyState
+            icon={CalendarCheck}
+            title={t('team.day.emptyTitle')}
+            message={t('team.day.emptyMessage')}
+          />
         ) : (
           <>
             <DayMetrics attendances={day.attendances} now={now} />

@@ -13,6 +13,7 @@ import { ListRow } from '@/ui/list-row';
 import { buildSegments, SegmentedProgress } from '@/ui/progress';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useIsNarrow } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import type { AttentionItem } from './attention-items';
@@ -43,7 +44,12 @@ export function ReportsLink() {
 }
 
 export function AttentionRow({ item, hasDivider }: { item: AttentionItem; hasDivider: boolean }) {
-  const { icon, tone, label, subtitle, note, time } = item;
+  const { t } = useTranslation();
+  const { icon, tone, label, promoterName, storeName, note, time } = item;
+  // On a narrow screen one line never holds both names, and would wrap inside one of them.
+  const subtitle = useIsNarrow()
+    ? `${promoterName}\n${storeName}`
+    : t('team.visitNames', { promoter: promoterName, store: storeName });
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}

@@ -93,6 +93,19 @@ it("marks an unplanned visit in the promoter's day", async () => {
   expect(await screen.findByRole('button', { name: /Unplanned$/ })).toBeOnTheScreen();
 });
 
+it("does not count a cancelled visit in the promoter's day", async () => {
+  const context = await createPlannedVisit(api);
+  const visit = { ...context.visit, id: randomUUID() };
+  await context.supervisor.saveRecords('visits', [visit]);
+  await context.supervisor.saveRecords('visits', [{ ...visit, status: 'cancelled' }]);
+  await renderDashboard(context);
+
+  await tapControl(/^Daniela Ortega, 0 of 1 visited/);
+
+  await screen.findByText('Cancelled');
+  expect(screen.getByText('1 visit')).toBeOnTheScreen();
+});
+
 it("opens the plan from a promoter's day", async () => {
   await renderDashboard(await createPlannedVisit(api));
   await tapControl(/^Daniela Ortega, 0 of 1 visited/);
@@ -112,14 +125,16 @@ it('shows the coverage of a chosen date', async () => {
   expect(await screen.findByText('No visits are planned for this day.')).toBeOnTheScreen();
 });
 
-it('shows the stored dashboard and its age after a restart offline', async () => {
+it.each([
+  ['coverage', '0 of 1 visited'],
+  ['age', /^Last updated \d\d:\d\d/],
+])("shows the stored dashboard's %s after a restart offline", async (_subject, text) => {
   const { device } = await renderDashboard(await createPlannedVisit(api));
   await setConditions(device, { isAirplaneMode: true });
 
   restartApp(device, '/team');
 
-  expect(await screen.findByText(/^Last updated \d\d:\d\d/)).toBeOnTheScreen();
-  expect(screen.getByText('0 of 1 visited')).toBeOnTheScreen();
+  expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
 it('explains a team that has no promoters', async () => {

@@ -1,5 +1,6 @@
-import { buildQuestion } from '@field-visit/domain/test';
+import { buildQuestion, buildTemplate } from '@field-visit/domain/test';
 import { screen } from '@testing-library/react-native';
+import { createDevice } from '../../../test/create-device';
 import {
   createUniqueWord,
   performMoveAction,
@@ -70,7 +71,7 @@ describe('Survey editor', () => {
     });
   });
 
-  it('refuses a web address without HTTPS', async () => {
+  it('rejects a web address without HTTPS', async () => {
     await renderNewTemplate();
     await selectOption('Kind', 'Web');
     await typeInto('Web address', 'http://forms.example.com');
@@ -80,7 +81,7 @@ describe('Survey editor', () => {
     expect(await screen.findByText(/starts with https/)).toBeOnTheScreen();
   });
 
-  it('refuses a survey without questions', async () => {
+  it('rejects a survey without questions', async () => {
     await renderNewTemplate();
 
     await tapControl('Save survey');
@@ -103,6 +104,18 @@ describe('Survey editor', () => {
     await tapControl('Save survey');
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  it('shows a stored bound with the local decimal separator', async () => {
+    const { supervisor } = await createTeam(api);
+    const template = buildTemplate({ questions: [{ ...UNITS, max: 99.5 }] });
+    await supervisor.saveRecords('survey_templates', [template]);
+    const device = createDevice({ languageTag: 'pt-BR' });
+    await renderSignedInApp(supervisor, `/templates/${template.id}`, device);
+
+    await tapControl(/^Units/);
+
+    expect(screen.getByLabelText('Máx.')).toHaveDisplayValue('99,5');
   });
 
   it('drops the zero-sales alert of a question that is no longer a number', async () => {

@@ -6,6 +6,15 @@ import {
 } from '../../../test/pages/template-page';
 import { setConditions, tapControl, typeInto } from '../../../test/render-app';
 
+async function saveConflictingEdit() {
+  const { supervisor, template } = await renderTemplateEditor();
+  const otherTitle = `${template.title} theirs`;
+  await supervisor.saveRecords('survey_templates', [{ ...template, title: otherTitle }]);
+  await typeInto('Title', `${template.title} mine`);
+  await tapControl('Save survey');
+  return { supervisor, template, otherTitle };
+}
+
 describe('Library: Surveys', () => {
   it('says so when no survey matches the search', async () => {
     await renderTemplateList();
@@ -15,13 +24,21 @@ describe('Library: Surveys', () => {
     expect(await screen.findByText('No survey matches')).toBeOnTheScreen();
   });
 
+  it('lists an archived survey under its own heading', async () => {
+    const { template } = await renderTemplateList();
+
+    await tapControl(`Actions for ${template.title}`);
+    await tapControl(/^Archive,/);
+
+    expect(await screen.findByRole('heading', { name: 'Archived' })).toBeOnTheScreen();
+  });
+
   it('archives a survey without creating a version', async () => {
     const { supervisor, template } = await renderTemplateList();
 
     await tapControl(`Actions for ${template.title}`);
     await tapControl(/^Archive,/);
 
-    expect(await screen.findByRole('heading', { name: 'Archived' })).toBeOnTheScreen();
     const stored = await waitForTemplate(supervisor, { id: template.id, archived: true });
     expect(stored.version).toBe(1);
   });
@@ -59,15 +76,16 @@ describe('Library: Surveys', () => {
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   });
 
-  it('keeps and explains a change that another device made first', async () => {
-    const { supervisor, template } = await renderTemplateEditor();
-    const title = `${template.title} theirs`;
-    await supervisor.saveRecords('survey_templates', [{ ...template, title }]);
-
-    await typeInto('Title', `${template.title} mine`);
-    await tapControl('Save survey');
+  it('explains an edit that conflicts with another device’s', async () => {
+    await saveConflictingEdit();
 
     expect(await screen.findByText(/Someone else changed this first/)).toBeOnTheScreen();
-    expect((await waitForTemplate(supervisor, { id: template.id })).title).toBe(title);
+  });
+
+  it('keeps the other device’s version after a conflict', async () => {
+    const { supervisor, template, otherTitle } = await saveConflictingEdit();
+    await screen.findByText('Failed');
+
+    expect((await waitForTemplate(supervisor, { id: template.id })).title).toBe(otherTitle);
   });
 });

@@ -42,7 +42,7 @@ export const imports = {
   rowCount_other: '{{count, number}} rows',
   rowNumber: 'Row {{rowNumber}}',
   unnamedRow: 'No name',
-  problemCountLabel: 'Problems',
+  countLabel: { new: 'New', updated: 'Updated', problem: 'Problems' },
   problemSection: 'With problems',
   readySection: 'Ready to import',
   unchangedSection: 'Already up to date',
@@ -115,6 +115,7 @@ export const imports = {
     unreadable_text: '{{field}} has unreadable letters. Save the file as Excel (.xlsx).',
     too_long: '{{field}} is longer than {{limit}} characters',
     out_of_range: '{{field}} must be {{min, number}} to {{max, number}}',
+    radiusOutOfRange: 'Radius must be {{min, number}} to {{max, number}} m',
     scientific_notation: 'Excel shortened this to {{value}}. Format the column as text.',
     ambiguous_reference: 'More than one match for “{{value}}”',
     unknown_reference: {

@@ -58,6 +58,7 @@ export const team = {
     attendanceOpen: 'Since {{start}}',
     missed: '{{reason}}: {{note}}',
     emptyTitle: 'No visits on this day',
+    emptyMessage: 'Assign some in the plan, or choose another date.',
     openPlan: 'Open plan',
   },
 };

@@ -65,6 +65,7 @@ export const team = {
     attendanceOpen: 'Desde las {{start}}',
     missed: '{{reason}}: {{note}}',
     emptyTitle: 'Sin visitas este día',
+    emptyMessage: 'Asigna algunas en el plan o elige otra fecha.',
     openPlan: 'Abrir plan',
   },
 };

@@ -43,7 +43,7 @@ export const templates = {
     note: 'Vista previa. Aquí no se guarda nada.',
     photoNote: 'En una visita, esto abre la cámara.',
     close: 'Cerrar vista previa',
-    check: 'Revisar respuestas',
+    check: 'Revisar',
     valid: 'Estas respuestas se pueden enviar.',
   },
   products: {

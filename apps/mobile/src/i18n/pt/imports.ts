@@ -42,7 +42,7 @@ export const imports = {
   rowCount_other: '{{count, number}} linhas',
   rowNumber: 'Linha {{rowNumber}}',
   unnamedRow: 'Sem nome',
-  problemCountLabel: 'Erros',
+  countLabel: { new: 'Novos', updated: 'Alterados', problem: 'Erros' },
   problemSection: 'Com erros',
   readySection: 'Prontas para importar',
   unchangedSection: 'Sem alterações',
@@ -112,10 +112,11 @@ export const imports = {
   problem: {
     several_routes: 'Este promotor tem vários roteiros neste PDV. Edite-os na Agenda.',
     extra_cells: 'Há mais células que colunas. Procure uma vírgula a mais.',
-    missing: '{{field}}: não preenchido',
+    missing: '{{field}}: em branco',
     unreadable_text: '{{field}}: há letras ilegíveis. Salve o arquivo como Excel (.xlsx).',
     too_long: '{{field}}: mais de {{limit}} caracteres',
     out_of_range: '{{field}}: deve ser de {{min, number}} a {{max, number}}',
+    radiusOutOfRange: 'O raio deve ser de {{min, number}} a {{max, number}} m',
     scientific_notation: 'O Excel abreviou para {{value}}. Formate a coluna como texto.',
     ambiguous_reference: 'Mais de um resultado para “{{value}}”',
     unknown_reference: {

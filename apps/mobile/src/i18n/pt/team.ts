@@ -65,6 +65,7 @@ export const team = {
     attendanceOpen: 'Desde as {{start}}',
     missed: '{{reason}}: {{note}}',
     emptyTitle: 'Sem visitas neste dia',
+    emptyMessage: 'Agende algumas ou escolha outra data.',
     openPlan: 'Abrir agenda',
   },
 };

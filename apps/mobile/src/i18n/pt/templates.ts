@@ -43,7 +43,7 @@ export const templates = {
     note: 'Prévia. Nada aqui é salvo.',
     photoNote: 'Em uma visita, isto abre a câmera.',
     close: 'Fechar prévia',
-    check: 'Conferir respostas',
+    check: 'Conferir',
     valid: 'Estas respostas podem ser enviadas.',
   },
   products: {
