@@ -1,15 +1,14 @@
 import { DEMO_STORES } from '../../apps/server/dev/demo/stores';
 import { createTeam } from '../../apps/server/test/factories';
+import { chooseCsvFile } from '../support/csv-file';
+import { holdRequests } from '../support/held-requests';
 import { connectToApi } from '../support/phone';
 import { defineScreens } from '../support/screenshots';
 
 const HEADER = 'Unit;Address;Latitude;Longitude;Radius;Promoter;Weekdays';
 
-async function chooseFile(phone, buttonName, lines) {
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.tapControl(buttonName);
-  const buffer = Buffer.from(lines.join('\n'));
-  await (await fileChooser).setFiles({ name: 'stores-january.csv', mimeType: 'text/csv', buffer });
+function chooseFile(phone, lines) {
+  return chooseCsvFile(phone, 'Choose a file', 'stores-january.csv', lines);
 }
 
 defineScreens('import', async (phone, capture) => {
@@ -19,10 +18,10 @@ defineScreens('import', async (phone, capture) => {
   await phone.tapControl('Library', 'tab');
   await phone.tapControl('Import');
   await capture('import-start');
-  await chooseFile(phone, 'Choose a file', [HEADER]);
+  await chooseFile(phone, [HEADER]);
   await phone.waitForText('Couldn’t read this file');
   await capture('import-file-error');
-  await chooseFile(phone, 'Choose a file', [
+  await chooseFile(phone, [
     HEADER,
     `${name};${address};${lat};${lng};150;${promoter.username};Mon, Thu`,
     'Alba Lindavista;Av. Montevideo 363;19,4921;-99,1354',
@@ -41,4 +40,28 @@ defineScreens('import', async (phone, capture) => {
   await phone.tapControl(/^Import \d stores?/);
   await phone.waitForText(/imported/);
   await capture('import-done');
+});
+
+defineScreens('import of a large file', async (phone, capture) => {
+  const lines = Array.from(
+    { length: 2_500 },
+    (_, index) => `Alba ${index};Sur ${index};19,4;-99,1`,
+  );
+  await phone.signIn((await createTeam(connectToApi())).supervisor);
+  await phone.tapControl('Library', 'tab');
+  await phone.tapControl('Import');
+  const requests = await holdRequests(phone, /^\/imports\//);
+  await chooseFile(phone, ['Name;Address;Latitude;Longitude', ...lines]);
+  await capture('import-sending');
+  await requests.failRequests();
+  await phone.waitForText('Couldn’t send the file');
+  await capture('import-upload-error');
+  await requests.stopHolding();
+  await phone.tapControl('Try again');
+  await phone.waitForText('Ready to import');
+  await capture('import-large-preview');
+  await phone.setConditions({ isAirplaneMode: true });
+  await phone.tapControl('Import 2,500 stores');
+  await phone.waitForText('The import did not finish');
+  await capture('import-offline');
 });

@@ -1,7 +1,8 @@
 import { seedRecurringAssignments } from '../../apps/server/dev/demo/recurring-assignments';
-import { createSignedInUser } from '../../apps/server/test/factories';
+import { createPlannedVisit, createSignedInUser } from '../../apps/server/test/factories';
 import { getDateFromToday } from '../../apps/server/test/recurring-assignments';
 import { showOnlyDemoLibrary } from '../support/demo-library';
+import { connectToApi } from '../support/phone';
 import { createDemoDay, defineScreens } from '../support/screenshots';
 
 async function openPlan(phone) {
@@ -69,4 +70,17 @@ defineScreens('changing the plan', async (phone, capture) => {
   await phone.tapControl('Iván Robles', 'radio');
   await phone.waitForText('Nothing planned this week');
   await capture('plan-empty');
+});
+
+defineScreens('a conflicting edit of a visit', async (phone, capture) => {
+  const { supervisor, visit } = await createPlannedVisit(connectToApi());
+  await phone.signIn(supervisor);
+  await phone.tapControl('Plan', 'tab');
+  await phone.tapControl(/^11:00/);
+  await phone.tapControl('Edit or reassign');
+  await phone.fill('Time (optional)', '1415');
+  await supervisor.saveRecords('visits', [{ ...visit, plannedTime: '16:00' }]);
+  await phone.tapControl('Save changes');
+  await phone.getByText(/^Someone else changed this first/).scrollIntoViewIfNeeded();
+  await capture('plan-conflict');
 });

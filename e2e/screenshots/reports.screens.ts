@@ -5,7 +5,6 @@ defineScreens('reports', async (phone, capture) => {
   await phone.signIn({ ...DEMO_SUPERVISOR, password: DEMO_PASSWORD });
   await phone.tapControl(/^Team/, 'tab');
   await phone.waitForText('Needs attention');
-  await capture('reports-entry');
   await phone.tapControl(/^Reports/);
   await phone.waitForText('Coverage by week');
   await capture('reports');

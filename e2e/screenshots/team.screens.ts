@@ -34,16 +34,20 @@ function buildAnswers(units, prices, shelf) {
 }
 
 /** A visit with an alert, three flags, a pending photo and a previous visit, and a missed one. */
-async function createEventfulDay() {
+async function createDayWithExceptions() {
   const team = await createTeam(connectToApi());
   const { supervisor, promoter } = team;
   const { visit } = await assignVisit(team, {
     store: { name: 'Colibrí Del Valle' },
     template: { questions: QUESTIONS },
   });
-  const earlier = { ...visit, id: randomUUID(), planDate: addCalendarDays(visit.planDate, -7) };
-  const missed = { ...visit, id: randomUUID(), plannedTime: '15:00' };
-  await supervisor.saveRecords('visits', [earlier, missed]);
+  const earlierVisit = {
+    ...visit,
+    id: randomUUID(),
+    planDate: addCalendarDays(visit.planDate, -7),
+  };
+  const missedVisit = { ...visit, id: randomUUID(), plannedTime: '15:00' };
+  await supervisor.saveRecords('visits', [earlierVisit, missedVisit]);
 
   const getTimestamp = (time) => new Date(`${visit.planDate}T${time}`).toISOString();
   const fields = { visitId: visit.id, utcOffsetMinutes: -new Date().getTimezoneOffset() };
@@ -63,9 +67,9 @@ async function createEventfulDay() {
   const photo = buildMediaFields({ capturedAt: getTimestamp('13:30') });
   const bytes = Buffer.concat([await readFile('demo-assets/shelf-1.jpg'), Buffer.from(photo.id)]);
   await promoter.uploadMedia(visit.id, photo, bytes);
-  await promoter.uploadMedia(earlier.id, buildMediaFields(), bytes);
+  await promoter.uploadMedia(earlierVisit.id, buildMediaFields(), bytes);
   await promoter.saveRecords('survey_responses', [
-    buildResponse({ visit: earlier, answers: buildAnswers(9, [28.5, 24, 18], []) }),
+    buildResponse({ visit: earlierVisit, answers: buildAnswers(9, [28.5, 24, 18], []) }),
     buildResponse({
       visit,
       answers: buildAnswers(0, [29.9, 24, 'not_on_shelf'], [photo.id, randomUUID()]),
@@ -74,7 +78,7 @@ async function createEventfulDay() {
   ]);
   const note = 'Closed for inventory until Thursday.';
   await promoter.saveRecords('missed_visit_reports', [
-    buildMissedVisitReport({ visit: missed, note }),
+    buildMissedVisitReport({ visit: missedVisit, note }),
   ]);
   return team;
 }
@@ -95,7 +99,7 @@ defineScreens('team dashboard', async (phone, capture) => {
   await capture('promoter-day');
 });
 
-defineScreens('team before it arrives', async (phone, capture) => {
+defineScreens('loading states of the team', async (phone, capture) => {
   const supervisor = await createSignedInUser(connectToApi(), { role: 'supervisor' });
   const requests = await holdRequests(phone, /^\/team\/coverage$/);
   await openTeam(phone, supervisor);
@@ -110,7 +114,7 @@ defineScreens('team before it arrives', async (phone, capture) => {
 });
 
 defineScreens('visit review', async (phone, capture) => {
-  await openTeam(phone, (await createEventfulDay()).supervisor);
+  await openTeam(phone, (await createDayWithExceptions()).supervisor);
   await phone.tapControl('Review first alert');
   await phone.waitForText('Timeline');
   await capture('review');

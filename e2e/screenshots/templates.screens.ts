@@ -59,6 +59,10 @@ defineScreens('products', async (phone, capture) => {
   await capture('product-editor');
   await phone.tapControl('Archive');
   await capture('product-archive');
+  await phone.tapControl('Cancel');
+  await phone.tapControl('Close');
+  await phone.getByRole('searchbox', 'Search name or barcode').fill('no such product');
+  await capture('products-no-match');
 });
 
 defineScreens('per-product preview', async (phone, capture) => {
