@@ -7,9 +7,8 @@ import {
   type ComponentRef,
   type PropsWithChildren,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 import { ScreenScrollView } from '@/ui/screen';
 import { spacing } from '@/ui/tokens';
 import type { PlanFormState } from './use-plan-form';
@@ -32,7 +31,6 @@ export function FormScrollView({
   scrollRequest,
   children,
 }: PropsWithChildren<Pick<PlanFormState, 'scrollRequest'>>) {
-  const isMotionReduced = useReducedMotion();
   const [anchors] = useState(() => new Map<string, View | null>());
   const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const contentRef = useRef<View>(null);
@@ -40,9 +38,11 @@ export function FormScrollView({
   useEffect(() => {
     if (!scrollRequest || !contentRef.current) return;
     anchors.get(scrollRequest.fieldName)?.measureLayout(contentRef.current, (_left, top) => {
-      scrollViewRef.current?.scrollTo({ y: top - spacing.xs, animated: !isMotionReduced });
+      void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) =>
+        scrollViewRef.current?.scrollTo({ y: top - spacing.xs, animated: !isMotionReduced }),
+      );
     });
-  }, [anchors, scrollRequest, isMotionReduced]);
+  }, [anchors, scrollRequest]);
 
   return (
     <ScreenScrollView ref={scrollViewRef}>

@@ -17,8 +17,8 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeRequestError } from '@/components/describe-failure';
+import { usePlanRefresh } from '@/components/use-plan-refresh';
 import type { useWeekVisits } from '@/data/assignments';
-import { useUserRuntime } from '@/data/contexts';
 import { useFormat } from '@/i18n/use-format';
 import { Banner } from '@/ui/banner';
 import { TextButton } from '@/ui/button';
@@ -150,12 +150,8 @@ function EmptyWeek({ promoter, query }: WeekData) {
 export function WeekList(props: WeekListProps) {
   const { promoter, date, visits, query, storesById, templates, header } = props;
   const { t } = useTranslation();
-  const { syncEngine, refreshSnapshots } = useUserRuntime();
   const [selection, setSelection] = useState<VisitSelection | null>(null);
-  const refreshControl = usePullToRefresh(() => {
-    void syncEngine.resume();
-    return refreshSnapshots();
-  });
+  const refreshControl = usePullToRefresh(usePlanRefresh());
   const listRef = useRef<FlashListRef<WeekItem>>(null);
   useEffect(() => listRef.current?.scrollToTop(), [promoter.id, date]);
   // Unlike `storesById`, these include deleted stores.

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getWeekday, toCalendarDate } from '@field-visit/domain';
 import { screen } from '@testing-library/react-native';
 import { createDevice } from '../../../test/create-device';
+import { pressBackKey } from '../../../test/native-controls';
 import { renderSignedInApp, setConditions, tapControl, typeInto } from '../../../test/render-app';
 import { api, createSignedInUser, createTeam } from '../../../test/server';
 
@@ -79,6 +80,17 @@ it('lists a store that is imported under a corrected column mapping', async () =
   await tapControl('Done');
 
   expect(await screen.findByRole('button', { name: `${name}, Sur 1` })).toBeOnTheScreen();
+});
+
+it('returns from the column form to the preview on the Back key', async () => {
+  const { supervisor } = await createTeam(api);
+  await renderImport(supervisor, [HEADER, `${createSuffix()},Sur 1,19.4,-99.1`]);
+  await tapControl('Choose a file');
+  await tapControl(/^Columns/);
+
+  await pressBackKey();
+
+  expect(await screen.findByRole('button', { name: 'Import 1 store' })).toBeOnTheScreen();
 });
 
 it('imports products', async () => {

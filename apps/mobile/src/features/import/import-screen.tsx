@@ -23,6 +23,7 @@ import { Skeleton, SkeletonRows } from '@/ui/skeleton';
 import { Column } from '@/ui/stack';
 import { useIsNarrow } from '@/ui/theme';
 import { GUTTER } from '@/ui/tokens';
+import { useBackKey } from '@/ui/use-back-key';
 import { ApplyBar } from './apply-bar';
 import { ColumnForm } from './column-form';
 import { ImportIntro } from './import-intro';
@@ -94,6 +95,8 @@ export function ImportScreen() {
     useImport(kind);
   // The column form closes by itself when another preview replaces this one.
   const [editedPreview, setEditedPreview] = useState<ImportPreview>();
+  const isEditingColumns = preview !== undefined && editedPreview === preview;
+  useBackKey(isEditingColumns, () => setEditedPreview(undefined));
   const pickFile = () => pickAction.run();
 
   function renderStep(): ReactNode {
@@ -109,7 +112,7 @@ export function ImportScreen() {
 
     const changeOptions = (options: ImportOptions) =>
       previewAction.run({ file: source.file, options });
-    if (editedPreview === preview || preview.unresolvedFields.length > 0) {
+    if (isEditingColumns || preview.unresolvedFields.length > 0) {
       return <ColumnForm kind={kind} layout={preview} onSubmit={changeOptions} />;
     }
     return (

@@ -6,7 +6,7 @@ import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 
-export interface AnswerValueProps {
+interface AnswerValueProps {
   text: string;
   isBlank?: boolean;
   isZeroSales?: boolean;

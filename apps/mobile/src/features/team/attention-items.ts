@@ -30,7 +30,7 @@ export interface AttentionItem extends Status {
   open: () => void;
 }
 
-export interface AttentionContext {
+interface AttentionContext {
   t: TFunction;
   formatters: Formatters;
   date: CalendarDate;

@@ -17,7 +17,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { LoadError } from '@/components/error-states';
 import { MessageScreen } from '@/components/message-screen';
 import { OutdatedBanner } from '@/components/outdated-banner';
@@ -32,11 +32,11 @@ import { EmptyState } from '@/ui/empty-state';
 import { AppBar, SectionHeader, SummaryHeader } from '@/ui/headers';
 import { Icon } from '@/ui/icon';
 import { Metric } from '@/ui/metric';
-import { LIST_CONTENT_STYLE, Screen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { Row } from '@/ui/stack';
+import { SummaryScrollView } from '@/ui/summary-scroll-view';
 import { Text } from '@/ui/text';
 import { GUTTER, spacing } from '@/ui/tokens';
-import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
 import { CoverageSummary } from './coverage-summary';
 import { DatePill } from './date-pill';
 import { DayVisitRow } from './day-visit-row';
@@ -80,47 +80,40 @@ function DayContent({ day, query }: { day: PromoterDay; query: SnapshotQuery<Pro
   const { t } = useTranslation();
   const formatters = useFormat();
   const now = useNow(PERMANENCE_TICK_MS);
-  const refreshControl = usePullToRefresh(query.refetch);
   const count = day.visits.filter(({ status }) => status !== 'cancelled').length;
+  const summary = (
+    <>
+      <CoverageSummary counts={calculateDayCounts(day)} />
+      <Row gap="xs" style={styles.lastSync}>
+        <Icon source={RefreshCw} size={16} color="textSecondary" />
+        <Text variant="bodySmall" color="textSecondary">
+          {describeLastSync(t, formatters, day.promoter.lastSyncAt, toCalendarDate(now))}
+        </Text>
+      </Row>
+    </>
+  );
   return (
-    <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.growing}>
-      <SummaryHeader>
-        <CoverageSummary counts={calculateDayCounts(day)} />
-        <Row gap="xs" style={styles.lastSync}>
-          <Icon source={RefreshCw} size={16} color="textSecondary" />
-          <Text variant="bodySmall" color="textSecondary">
-            {describeLastSync(t, formatters, day.promoter.lastSyncAt, toCalendarDate(now))}
-          </Text>
-        </Row>
-      </SummaryHeader>
-      <View style={[LIST_CONTENT_STYLE, styles.growing]}>
-        <OutdatedBanner query={query} />
-        {day.visits.length === 0 ? (
-          <EmptyState
-            icon={CalendarCheck}
-            title={t('team.day.emptyTitle')}
-            message={t('team.day.emptyMessage')}
+    <SummaryScrollView summary={summary} onRefresh={query.refetch}>
+      <OutdatedBanner query={query} />
+      {day.visits.length === 0 ? (
+        <EmptyState
+          icon={CalendarCheck}
+          title={t('team.day.emptyTitle')}
+          message={t('team.day.emptyMessage')}
+        />
+      ) : (
+        <>
+          <DayMetrics attendances={day.attendances} now={now} />
+          <SectionHeader
+            title={t('team.day.visits')}
+            trailing={t('common.visitCount', { count })}
           />
-        ) : (
-          <>
-            <DayMetrics attendances={day.attendances} now={now} />
-            <SectionHeader
-              title={t('team.day.visits')}
-              trailing={t('common.visitCount', { count })}
-            />
-            {day.visits.map((visit, index) => (
-              <DayVisitRow
-                key={visit.id}
-                day={day}
-                visit={visit}
-                now={now}
-                hasDivider={index > 0}
-              />
-            ))}
-          </>
-        )}
-      </View>
-    </ScrollView>
+          {day.visits.map((visit, index) => (
+            <DayVisitRow key={visit.id} day={day} visit={visit} now={now} hasDivider={index > 0} />
+          ))}
+        </>
+      )}
+    </SummaryScrollView>
   );
 }
 
@@ -181,7 +174,6 @@ export function PromoterDayScreen() {
 }
 
 const styles = StyleSheet.create({
-  growing: { flexGrow: 1 },
   lastSync: { paddingHorizontal: GUTTER, paddingTop: spacing.xs },
-  metrics: { flexWrap: 'wrap', paddingTop: spacing.xl, paddingBottom: spacing.sm },
+  metrics: { flexWrap: 'wrap', paddingVertical: spacing.sm },
 });

@@ -56,6 +56,7 @@ export function AttentionRow({ item, hasDivider }: { item: AttentionItem; hasDiv
       title={label}
       subtitle={subtitle}
       value={time}
+      hasWideSubtitle
       hasDivider={hasDivider}
       accessibilityLabel={[label, subtitle, note, time].filter(Boolean).join(', ')}
       onPress={item.open}

@@ -123,6 +123,7 @@ export function TemplateEditor({ template, initialContent = BLANK_CONTENT }: Tem
             <Button
               variant="tonal"
               icon={Plus}
+              isIconRequired
               label={t('templates.addQuestion')}
               onPress={() => editor.insertQuestion(buildBlankQuestion(createId()))}
             />
