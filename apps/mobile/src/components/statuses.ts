@@ -44,7 +44,7 @@ const STATUSES = {
   failed: { icon: TriangleAlert, tone: 'danger' },
 } satisfies Record<string, Omit<Status, 'label'>>;
 
-export type StatusName = keyof typeof STATUSES;
+type StatusName = keyof typeof STATUSES;
 
 export function getStatus(t: TFunction, name: StatusName): Status {
   return { ...STATUSES[name], label: t(`status.${name}`) };

@@ -11,7 +11,7 @@ import { typography } from './typography';
 
 const MAX_BADGE_COUNT = 99;
 
-export interface Tab {
+interface Tab {
   name: string;
   label: string;
   icon: IconSource;

@@ -3,7 +3,7 @@ import type { ColorName } from './colors';
 import { useTheme } from './theme';
 import { typography, type TextVariant } from './typography';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   /** Equal-width digits, for timers, metrics, prices and columns. */

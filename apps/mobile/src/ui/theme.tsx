@@ -11,9 +11,9 @@ const MIN_REGULAR_HEIGHT = 700;
 export type ColorScheme = 'light' | 'dark';
 
 /** What components are drawn on. Each surface redefines the tokens that must contrast with it. */
-export type Surface = 'screen' | 'brand' | 'sheet';
+type Surface = 'screen' | 'brand' | 'sheet';
 
-export interface Theme {
+interface Theme {
   scheme: ColorScheme;
   colors: Colors;
   /** The scheme's colours with no surface applied, for a component that has its own fill. */

@@ -30,7 +30,7 @@ export function selectVisibleQuestions({ questions, values }: FormState) {
   return listVisibleQuestions(questions, values);
 }
 
-function withoutProblems(problems: AnswerProblems, fieldKeys: (string | null)[]): AnswerProblems {
+function omitProblems(problems: AnswerProblems, fieldKeys: (string | null)[]): AnswerProblems {
   return new Map([...problems].filter(([fieldKey]) => !fieldKeys.includes(fieldKey)));
 }
 
@@ -74,7 +74,7 @@ export function createFormStore(content: DraftContent) {
     setValue(fieldKey: string, value: DraftValue): void {
       state.setState(({ values, problems }) => ({
         values: { ...values, [fieldKey]: value },
-        problems: withoutProblems(problems, [fieldKey]),
+        problems: omitProblems(problems, [fieldKey]),
       }));
     },
 
@@ -82,7 +82,7 @@ export function createFormStore(content: DraftContent) {
       const questionIds = mediaItems.map((item) => item.questionId);
       state.setState(({ problems }) => ({
         mediaItems,
-        problems: withoutProblems(problems, questionIds),
+        problems: omitProblems(problems, questionIds),
       }));
     },
 

@@ -23,10 +23,17 @@ describe('The previous photo overlay', () => {
     expect(await screen.findByRole('switch', { name: TOGGLE_NAME })).not.toBeChecked();
   });
 
-  it('covers the viewfinder but not the preview of a capture', async () => {
+  it('covers the viewfinder when switched on', async () => {
+    await openCameraOffline();
+
+    await tapControl(TOGGLE_NAME, 'switch');
+
+    expect(screen.getByText('Last visit')).toBeOnTheScreen();
+  });
+
+  it('does not cover the preview of a capture', async () => {
     await openCameraOffline();
     await tapControl(TOGGLE_NAME, 'switch');
-    expect(screen.getByText('Last visit')).toBeOnTheScreen();
 
     await tapControl('Take photo');
 

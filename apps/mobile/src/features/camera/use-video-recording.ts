@@ -5,7 +5,7 @@ import type { CameraHandle } from '@/services/camera';
 import { useServices } from '@/services/context';
 import { playHaptic } from '@/ui/haptics';
 
-export interface RecordedVideo {
+interface RecordedVideo {
   temporaryUri: string;
   capturedAt: string;
   durationS: number;

@@ -66,13 +66,20 @@ describe('Recording a video', () => {
     expect(await screen.findByLabelText('Video preview')).toBeOnTheScreen();
   });
 
-  it('records without sound when the microphone is denied', async () => {
+  it('still records when the microphone is denied', async () => {
     await renderOpenVisit({ conditions: { isMicrophoneAllowed: false } });
 
     await startRecording();
 
     expect(await screen.findByRole('button', { name: 'Stop recording' })).toBeEnabled();
-    expect(screen.getByText('No sound: microphone not allowed')).toBeOnTheScreen();
+  });
+
+  it('says that there is no sound when the microphone is denied', async () => {
+    await renderOpenVisit({ conditions: { isMicrophoneAllowed: false } });
+
+    await startRecording();
+
+    expect(await screen.findByText('No sound: microphone not allowed')).toBeOnTheScreen();
   });
 
   it('stores nothing on Retake', async () => {

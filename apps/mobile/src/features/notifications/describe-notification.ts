@@ -9,7 +9,7 @@ import type { Formatters } from '@/i18n/use-format';
 import type { Tone } from '@/ui/colors';
 import type { IconSource } from '@/ui/icon';
 
-export interface NotificationDescription {
+interface NotificationDescription {
   title: string;
   message: string;
   icon: IconSource;

@@ -25,13 +25,21 @@ async function renderWithScriptedChannel(user, path) {
 }
 
 describe('the Notifications screen', () => {
-  it('opens the visit of a notification, and marks it read on the server', async () => {
+  it('opens the visit of a notification', async () => {
     const { promoter } = await createPlannedVisit(api);
     await renderSignedInApp(promoter, '/inbox');
 
     await tapControl(/^Unread, New assignment/);
 
     expect(await screen.findByRole('button', { name: 'Check in' })).toBeOnTheScreen();
+  });
+
+  it('marks an opened notification read on the server', async () => {
+    const { promoter } = await createPlannedVisit(api);
+    await renderSignedInApp(promoter, '/inbox');
+
+    await tapControl(/^Unread, New assignment/);
+
     await waitFor(async () => expect((await listNotifications(promoter))[0].readAt).not.toBeNull());
   });
 

@@ -28,7 +28,7 @@ export interface AttendanceSpan extends TimelineSpan {
   isReentry: boolean;
 }
 
-export interface TimeAxis {
+interface TimeAxis {
   startMs: number;
   endMs: number;
   /** Whole hours at equal intervals, from `startMs` to `endMs`. */

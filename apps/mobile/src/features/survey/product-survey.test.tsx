@@ -60,14 +60,22 @@ describe('A per-product question', () => {
     expect(await getSubmittedPrices(context)).toEqual({ [first.id]: false });
   });
 
-  it('moves down on Next without dismissing the keyboard', async () => {
+  it('moves down on Next', async () => {
+    await renderSurvey(questions);
+    await focusInput(1);
+
+    await tapControl('Next');
+
+    expect(getLastFocusedLabel()).toBe('Price: Product 2');
+  });
+
+  it('keeps the keyboard open on Next', async () => {
     await renderSurvey(questions);
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
     await focusInput(1);
 
     await tapControl('Next');
 
-    expect(getLastFocusedLabel()).toBe('Price: Product 2');
     expect(dismissKeyboard).not.toHaveBeenCalled();
   });
 
@@ -127,13 +135,20 @@ describe('The barcode scanner', () => {
 });
 
 describe("The previous visit's value", () => {
-  it('is a hint after an offline restart, and is not prefilled', async () => {
+  it('is a hint after an offline restart', async () => {
     const { device, path } = await renderSurvey(questions, { previous });
     await setConditions(device, { isAirplaneMode: true });
 
     restartApp(device, path);
 
     expect(await screen.findByText('Last visit $20.00')).toBeOnTheScreen();
+  });
+
+  it('is not prefilled', async () => {
+    await renderSurvey(questions, { previous });
+
+    await screen.findByText('Last visit $20.00');
+
     expect(getInput(1)).toHaveDisplayValue('');
   });
 

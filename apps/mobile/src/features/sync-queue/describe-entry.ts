@@ -16,7 +16,7 @@ import type { Formatters } from '@/i18n/use-format';
 import { getTemplateKey, type LocalState, type OutboxEntry } from '@/sync/local-state';
 import type { IconSource } from '@/ui/icon';
 
-export interface EntryDescription {
+interface EntryDescription {
   title: string;
   /** Where the entry belongs. For a capture it defaults to the visit's store. */
   context?: string;

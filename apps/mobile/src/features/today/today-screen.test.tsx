@@ -69,14 +69,22 @@ describe('Today', () => {
     expect(firstRow).toHaveTextContent(/Alba Roma Norte.*Still open from/);
   });
 
-  it('shows a cancelled visit without counting it', async () => {
+  it('shows a cancelled visit', async () => {
     const context = await createPlannedVisit(api);
     await assignVisit(context, { visit: { status: 'cancelled' } });
 
     await renderSignedInApp(context.promoter);
 
     expect(await screen.findByText('Cancelled by supervisor')).toBeOnTheScreen();
-    expect(screen.getByText('0 of 1 visited')).toBeOnTheScreen();
+  });
+
+  it('leaves a cancelled visit out of coverage', async () => {
+    const context = await createPlannedVisit(api);
+    await assignVisit(context, { visit: { status: 'cancelled' } });
+
+    await renderSignedInApp(context.promoter);
+
+    expect(await screen.findByText('0 of 1 visited')).toBeOnTheScreen();
   });
 
   it('skips a visit that was reported as missed when it opens the next one', async () => {
