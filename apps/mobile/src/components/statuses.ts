@@ -68,6 +68,7 @@ export function getVisitStatus(
   { visit, responses, missedVisitReports = [] }: VisitProgress,
 ): Status {
   if (findMissedVisitReport(visit, missedVisitReports)) return getStatus(t, 'notVisited');
+  if (visit.isUnplanned && visit.status === 'planned') return getStatus(t, 'pending');
   const isIncomplete =
     visit.status === 'checked_out' && listPendingTemplateIds(visit, responses).length > 0;
   return getStatus(t, isIncomplete ? 'incomplete' : VISIT_STATUS_NAMES[visit.status]);

@@ -1,4 +1,4 @@
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -30,6 +30,28 @@ interface BottomSheetProps {
   onClose: () => void;
   /** `list` gives the children a tall, fixed area, for a list that scrolls itself. */
   layout?: 'content' | 'list';
+}
+
+/** A sheet's text field comes last, so scrolling to the end keeps it above the keyboard. */
+function SheetScrollView({ children }: PropsWithChildren) {
+  const paddingBottom = useBottomPadding();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollViewRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 function SheetPanel({ isOpen, onClose, layout, children }: PropsWithChildren<BottomSheetProps>) {
@@ -76,13 +98,7 @@ function SheetPanel({ isOpen, onClose, layout, children }: PropsWithChildren<Bot
         {layout === 'list' ? (
           <View style={[styles.content, styles.fill, { paddingBottom }]}>{children}</View>
         ) : (
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom }]}
-          >
-            {children}
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
         )}
       </Animated.View>
     </KeyboardAvoidingView>

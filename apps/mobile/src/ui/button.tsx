@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ColorName } from './colors';
 import { Icon, type IconSource } from './icon';
 import { Text } from './text';
-import { useIsNarrow, useTheme } from './theme';
+import { useHasLargeText, useIsNarrow, useTheme } from './theme';
 import { MAP_SHADOW, MIN_TARGET_SIZE, radii, spacing } from './tokens';
 import { Touchable } from './touchable';
 
@@ -40,8 +40,10 @@ export function Button({
   isLoading = false,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   // Without its icon, a secondary button still fits beside another on a narrow screen.
-  const isIconHidden = useIsNarrow() && variant !== 'primary' && !isIconRequired;
+  const isCrowded = (useIsNarrow() && variant !== 'primary') || hasLargeText;
+  const isIconHidden = isCrowded && !isIconRequired;
   const isInactive = isDisabled || isLoading;
   const { fill, pressedFill, content }: Appearance = isInactive
     ? DISABLED_APPEARANCE

@@ -9,7 +9,7 @@ import { IconButton } from './button';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { ThemeProvider, useTheme } from './theme';
-import { GUTTER, MIN_TARGET_SIZE, radii, spacing } from './tokens';
+import { GUTTER, HEADER_FONT_SCALE, MIN_TARGET_SIZE, radii, spacing } from './tokens';
 import { typography } from './typography';
 
 /** A screen that the app was launched on has nothing to go back to. */
@@ -29,11 +29,16 @@ export function PageHeader({ title, overline, trailing }: PageHeaderProps) {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.pageHeader, { marginTop: top }]}>
-      <Text variant="bodySmall" color="textSecondary">
+      <Text variant="bodySmall" color="textSecondary" maxFontSizeMultiplier={HEADER_FONT_SCALE}>
         {overline}
       </Text>
       <Row justify="space-between" style={styles.pageTitleRow}>
-        <Text variant="title" role="heading" style={styles.pageTitle}>
+        <Text
+          variant="title"
+          role="heading"
+          style={styles.pageTitle}
+          maxFontSizeMultiplier={HEADER_FONT_SCALE}
+        >
           {title}
         </Text>
         <Row gap="sm">{trailing}</Row>
@@ -65,11 +70,21 @@ export function AppBar({ title, subtitle, navigation = 'back', trailing, actions
         onPress={navigateBack}
       />
       <Column isFlexible>
-        <Text variant="subheading" role="heading" numberOfLines={2}>
+        <Text
+          variant="subheading"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={HEADER_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+          <Text
+            variant="bodySmall"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={HEADER_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

@@ -6,7 +6,7 @@ import { Icon, type IconSource } from './icon';
 import { Row } from './stack';
 import { Text } from './text';
 import { useHasLargeText, useIsNarrow, useTheme } from './theme';
-import { MIN_TARGET_SIZE, radii, spacing } from './tokens';
+import { CAPPED_FONT_SCALE, MIN_TARGET_SIZE, radii, spacing } from './tokens';
 import { Touchable } from './touchable';
 
 const MAX_INLINE_OPTION_COUNT = 3;
@@ -130,7 +130,13 @@ export function SegmentedControl<Value>({ label, options, value, onSelect }: Opt
             style={[styles.option, styles.segment]}
           >
             {option.icon && <Icon source={option.icon} size={18} color={color} />}
-            <Text variant="label" color={color} isCentered style={styles.label}>
+            <Text
+              variant="label"
+              color={color}
+              maxFontSizeMultiplier={CAPPED_FONT_SCALE}
+              isCentered
+              style={styles.label}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -6,6 +6,17 @@ import { useTheme } from './theme';
 import { GUTTER, spacing } from './tokens';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
+/** Fills the gap that a pull opens above a scrolling summary on iOS. The content must be opaque. */
+export function SummaryBackdrop({ children }: PropsWithChildren) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.container}>
+      <View style={[styles.backdrop, { backgroundColor: colors.brand }]} />
+      {children}
+    </View>
+  );
+}
+
 interface SummaryScrollViewProps {
   summary: ReactNode;
   /** Called for a pull to refresh. */
@@ -21,8 +32,7 @@ export function SummaryScrollView({
   const { colors } = useTheme();
   const refreshControl = usePullToRefresh(onRefresh, 'onBrandSecondary');
   return (
-    <View style={styles.container}>
-      <View style={[styles.backdrop, { backgroundColor: colors.brand }]} />
+    <SummaryBackdrop>
       <ScreenScrollView
         refreshControl={refreshControl}
         contentContainerStyle={{ backgroundColor: colors.background }}
@@ -32,13 +42,12 @@ export function SummaryScrollView({
         </View>
         {children}
       </ScreenScrollView>
-    </View>
+    </SummaryBackdrop>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  // Fills the gap that a pull opens between the bar and the summary on iOS.
   backdrop: { position: 'absolute', top: 0, left: 0, right: 0, height: '50%' },
   summary: { marginHorizontal: -GUTTER, marginBottom: spacing.md },
 });

@@ -8,3 +8,6 @@ export const MAP_SHADOW = '0 2px 8px #0E222430';
 
 /** For text that must stay on one line: the timer, tab labels and calendar cells. */
 export const CAPPED_FONT_SCALE = 1.3;
+
+/** For pinned headers, which would otherwise take a quarter of the screen at 200% text. */
+export const HEADER_FONT_SCALE = 1.5;

@@ -32,7 +32,7 @@ function StepButton({ icon, label, isDisabled, onPress }: ComponentProps<typeof 
       disabled={isDisabled}
       fill="surface"
       pressedFill="border"
-      style={styles.button}
+      style={[styles.button, isDisabled && styles.disabled]}
     >
       <Icon source={icon} size={24} />
     </Touchable>
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.control,
   },
+  disabled: { opacity: 0.4 },
   input: {
     fontFamily: typography.heading.fontFamily,
     fontSize: typography.heading.fontSize,

@@ -5,7 +5,7 @@ import { Logo, StockedShelfIllustration } from '@/ui/illustrations';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useIsShort, useTheme } from '@/ui/theme';
-import { GUTTER, spacing } from '@/ui/tokens';
+import { GUTTER, HEADER_FONT_SCALE, spacing } from '@/ui/tokens';
 
 /** The shelf takes whatever height the form leaves, which on a short screen is too little. */
 export function SignInHero() {
@@ -18,7 +18,12 @@ export function SignInHero() {
       <Column gap="md" style={styles.texts}>
         <Row gap="lg">
           <Logo height={38} />
-          <Text variant="display" color="onBrand" role="heading">
+          <Text
+            variant="display"
+            color="onBrand"
+            role="heading"
+            maxFontSizeMultiplier={HEADER_FONT_SCALE}
+          >
             {t('common.appName')}
           </Text>
         </Row>

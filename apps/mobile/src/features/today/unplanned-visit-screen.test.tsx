@@ -48,6 +48,15 @@ describe('Unplanned visit', () => {
     expect(screen.getAllByRole('radio')[0]).toHaveTextContent(/^Alba/);
   });
 
+  it('is Pending until its check-in', async () => {
+    await renderStorePicker();
+    await tapControl(/^Súper Nopal/, 'radio');
+
+    await tapControl('Add visit for today');
+
+    expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  });
+
   it('sends a visit that was added offline with its templates and captures', async () => {
     const { device, promoter, template } = await renderStorePicker();
     await setConditions(device, { isAirplaneMode: true });

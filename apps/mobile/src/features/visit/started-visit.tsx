@@ -25,6 +25,7 @@ import { Screen } from '@/ui/screen';
 import { Column } from '@/ui/stack';
 import { SummaryScrollView } from '@/ui/summary-scroll-view';
 import { Text } from '@/ui/text';
+import { useIsNarrow } from '@/ui/theme';
 import { AttendanceButton } from './attendance-button';
 import { ForgottenCheckOutBanner } from './forgotten-check-out';
 import { LocationProblemBanner, LocationRemedyButton } from './location-problem';
@@ -111,13 +112,19 @@ function ReentryBar({ flow }: { flow: AttendanceFlow }) {
 export function StartedVisit({ detail, flow }: StartedVisitProps) {
   const { t } = useTranslation();
   const today = useToday();
+  // Beside the badge, a narrow screen would show only the start of the address.
+  const isNarrow = useIsNarrow();
   const refreshPlan = usePlanRefresh();
   const { visit, store, isOpen } = detail;
   const isCancelled = visit.status === 'cancelled';
   return (
     <Screen hasBrandHeader>
       <BrandBar>
-        <AppBar title={store.name} subtitle={store.address} trailing={<SyncBadge />} />
+        <AppBar
+          title={store.name}
+          subtitle={isNarrow ? undefined : store.address}
+          trailing={<SyncBadge />}
+        />
       </BrandBar>
       <SummaryScrollView summary={<PermanenceSummary detail={detail} />} onRefresh={refreshPlan}>
         <Column gap="sm">

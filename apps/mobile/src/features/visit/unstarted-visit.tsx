@@ -5,7 +5,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import LogIn from 'lucide-react-native/icons/log-in';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SaveError } from '@/components/error-states';
 import { getStatus, getVisitStatus } from '@/components/statuses';
 import type { LocationState } from '@/data/location/use-location';
@@ -21,7 +21,7 @@ import { Screen } from '@/ui/screen';
 import { Column, Row } from '@/ui/stack';
 import { StatusChip } from '@/ui/status-chip';
 import { Text } from '@/ui/text';
-import { useIsNarrow, useIsShort, useTheme } from '@/ui/theme';
+import { useHasLargeText, useIsNarrow, useIsShort, useTheme } from '@/ui/theme';
 import { GUTTER, MAP_SHADOW, radii, spacing } from '@/ui/tokens';
 import { useOverflow } from '@/ui/use-overflow';
 import { ArrivalActions, formatCoordinates } from './arrival-actions';
@@ -30,11 +30,15 @@ import { AttendanceButton } from './attendance-button';
 import { LocationProblemBanner, LocationRemedyButton } from './location-problem';
 import type { AttendanceFlow } from './use-attendance-flow';
 
+// Below this width at normal text size, the status moves under the schedule.
+const MIN_SCHEDULE_WIDTH = 140;
+
 function VisitHeading({ detail, isToday }: { detail: VisitDetail; isToday: boolean }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const hasMapProvider = useServices().MapView !== null;
   const isShort = useIsShort();
+  const { fontScale } = useWindowDimensions();
   const { visit, store, templates } = detail;
   const date = isToday ? t('visit.today') : formatDate(visit.planDate, 'short');
   const schedule = visit.plannedTime
@@ -43,7 +47,11 @@ function VisitHeading({ detail, isToday }: { detail: VisitDetail; isToday: boole
   return (
     <Column style={styles.heading}>
       <Row gap="sm" justify="space-between" style={styles.wrapping}>
-        <Text variant="label" color="textSecondary">
+        <Text
+          variant="label"
+          color="textSecondary"
+          style={{ flexGrow: 1, flexBasis: MIN_SCHEDULE_WIDTH * fontScale }}
+        >
           {visit.isUnplanned ? t('status.unplanned') : schedule} ·{' '}
           {t('common.surveyCount', { count: templates.length })}
         </Text>
@@ -65,7 +73,9 @@ function VisitHeading({ detail, isToday }: { detail: VisitDetail; isToday: boole
 function LocationDetails({ store, location }: { store: Store; location: LocationState }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
-  const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
+  // A smaller gap keeps the status beside the metrics. With large text it goes under them anyway.
+  const metricGap = useIsNarrow() && !hasLargeText ? 'lg' : 'xxxl';
   const { fix, problem, isLocating } = location;
   if (problem) return <LocationProblemBanner problem={problem} />;
 
@@ -77,7 +87,7 @@ function LocationDetails({ store, location }: { store: Store; location: Location
       <Divider />
       {fix || isLocating ? (
         <Row gap="sm" justify="space-between" style={styles.wrapping}>
-          <Row gap={isNarrow ? 'lg' : 'xxxl'}>
+          <Row gap={metricGap}>
             <Metric label={t('location.distance')} value={distance ?? t('format.noValue')} />
             <Metric label={t('location.accuracy')} value={accuracy ?? t('format.noValue')} />
           </Row>

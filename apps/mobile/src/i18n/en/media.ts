@@ -18,8 +18,8 @@ export const media = {
   removeFile: 'Remove this file',
   keep: 'Keep it',
   removeTitle: 'Remove this from the visit?',
-  removeMessage: 'It is deleted from this phone, and your supervisor will no longer see it.',
+  removeMessage: 'It will be deleted from this phone, and your supervisor will no longer see it.',
   answerTitle: 'This photo is a submitted answer',
   answerMessage:
-    'It is deleted from this phone and from the survey. Submit the survey again if you replace it.',
+    'It will be deleted from this phone and from the survey. Submit the survey again if you replace it.',
 };

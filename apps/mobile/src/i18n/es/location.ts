@@ -10,7 +10,7 @@ export const location = {
     permission_denied: {
       title: 'Permite la ubicación para registrar tu entrada',
       message:
-        'La ubicación confirma que estás en el punto de venta. Solo se usa con la app abierta. En los ajustes, elige Ubicación y permítela mientras usas la app.',
+        'Confirma que estás en el PDV y solo se usa con la app abierta. En los ajustes, elige Ubicación y permítela mientras usas la app.',
     },
     permission_approximate: {
       title: 'Permite la ubicación precisa',

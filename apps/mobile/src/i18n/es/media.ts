@@ -21,8 +21,8 @@ export const media = {
   removeFile: 'Quitar este archivo',
   keep: 'Conservar',
   removeTitle: '¿Quitar este archivo de la visita?',
-  removeMessage: 'Se borra de este teléfono y tu supervisor ya no lo verá.',
+  removeMessage: 'Se borrará de este teléfono y tu supervisor ya no lo verá.',
   answerTitle: 'Esta foto es una respuesta enviada',
   answerMessage:
-    'Se borra de este teléfono y de la encuesta. Si la reemplazas, envía la encuesta de nuevo.',
+    'Se borrará de este teléfono y de la encuesta. Si la reemplazas, envía la encuesta de nuevo.',
 };

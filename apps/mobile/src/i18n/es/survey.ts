@@ -1,7 +1,7 @@
 export const survey = {
   title: 'Encuesta',
   draftSaved: 'Guardado',
-  answeredCount: 'Respuestas: {{answeredCount}} de {{questionCount}}',
+  answeredCount: '{{answeredCount}} de {{questionCount}} respondidas',
   submit: 'Enviar',
   submitChanges: 'Enviar cambios',
   yes: 'Sí',
@@ -35,7 +35,7 @@ export const survey = {
     acceptPrevious: '{{name}}. {{hint}}. Usar la misma respuesta',
     increase: 'Subió {{amount}}',
     decrease: 'Bajó {{amount}}',
-    unusualPrice: 'Muy distinto del último precio. Revísalo.',
+    unusualPrice: 'Muy distinto del anterior. Revísalo.',
   },
   scanner: {
     open: 'Escanear',

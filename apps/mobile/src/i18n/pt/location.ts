@@ -10,7 +10,7 @@ export const location = {
     permission_denied: {
       title: 'Permita a localização para fazer check-in',
       message:
-        'A localização confirma que você está no ponto de venda. Ela só é usada com o app aberto. Nas configurações, escolha Localização e permita durante o uso do app.',
+        'Ela confirma que você está no PDV e só é usada com o app aberto. Nas configurações, permita a Localização durante o uso do app.',
     },
     permission_approximate: {
       title: 'Permita a localização precisa',

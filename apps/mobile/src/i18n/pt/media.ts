@@ -21,8 +21,8 @@ export const media = {
   removeFile: 'Remover este arquivo',
   keep: 'Manter',
   removeTitle: 'Remover este arquivo da visita?',
-  removeMessage: 'Ele é apagado deste celular e seu supervisor não o verá mais.',
+  removeMessage: 'Ele será apagado deste celular e seu supervisor não o verá mais.',
   answerTitle: 'Esta foto é uma resposta enviada',
   answerMessage:
-    'Ela é apagada deste celular e da pesquisa. Se você a substituir, envie a pesquisa de novo.',
+    'Ela será apagada deste celular e da pesquisa. Se você a substituir, envie a pesquisa de novo.',
 };

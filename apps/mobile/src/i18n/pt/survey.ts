@@ -1,7 +1,7 @@
 export const survey = {
   title: 'Pesquisa',
   draftSaved: 'Salvo',
-  answeredCount: 'Respostas: {{answeredCount}} de {{questionCount}}',
+  answeredCount: '{{answeredCount}} de {{questionCount}} respondidas',
   submit: 'Enviar',
   submitChanges: 'Enviar alterações',
   yes: 'Sim',
@@ -35,7 +35,7 @@ export const survey = {
     acceptPrevious: '{{name}}. {{hint}}. Usar a mesma resposta',
     increase: 'Subiu {{amount}}',
     decrease: 'Caiu {{amount}}',
-    unusualPrice: 'Muito diferente do último preço. Confira.',
+    unusualPrice: 'Bem diferente do anterior. Confira.',
   },
   scanner: {
     open: 'Escanear',
