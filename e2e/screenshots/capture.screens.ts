@@ -66,4 +66,6 @@ defineScreens('web survey', async (phone, capture) => {
   await phone.tapControl('Answer again');
   await survey.getByLabel('Photo of the promotion').setInputFiles('demo-assets/shelf-1.jpg');
   await capture('web-survey');
+  await phone.tapControl('Back');
+  await capture('web-survey-leave');
 });

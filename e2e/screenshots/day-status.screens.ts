@@ -26,8 +26,8 @@ function getTodayAt(time) {
   return new Date(`${toCalendarDate(new Date())}T${time}`);
 }
 
-async function saveWorkedRoute(team) {
-  for (const { name, plannedTime, times, isIncomplete } of ROUTE) {
+async function saveWorkedRoute(team, route) {
+  for (const { name, plannedTime, times, isIncomplete } of route) {
     const { visit } = await assignVisit(team, { store: { name }, visit: { plannedTime } });
     const attendances = times.map((time, index) => {
       const buildRecord = index % 2 === 0 ? buildAttendance : buildCheckOut;
@@ -47,12 +47,24 @@ defineScreens('day summary', async (phone, capture) => {
   await phone.tapControl('Summary', 'tab');
   await phone.waitForText('Nothing to summarize today');
   await capture('summary-empty');
-  await saveWorkedRoute(team);
+  await saveWorkedRoute(team, ROUTE);
   await phone.restart();
   await phone.waitForText('80%');
   await capture('summary');
   await phone.getByText('Due 15:00').scrollIntoViewIfNeeded();
   await capture('summary-end');
+});
+
+defineScreens('finished day', async (phone, capture) => {
+  const team = await createTeam(connectToApi());
+  await saveWorkedRoute(team, ROUTE.slice(0, 2));
+  await phone.page.clock.setSystemTime(getTodayAt('10:20'));
+  await phone.signIn(team.promoter);
+  await phone.waitForText('2 of 2 visited');
+  await capture('today-finished');
+  await phone.tapControl('Summary', 'tab');
+  await phone.getByText('Your day is complete').scrollIntoViewIfNeeded();
+  await capture('summary-finished');
 });
 
 defineScreens("a supervisor's day summary", async (phone, capture) => {

@@ -103,6 +103,19 @@ defineScreens('visits that cannot be started', async (phone, capture) => {
   await capture('visit-future');
 });
 
+defineScreens('cancellation after an offline check-in', async (phone, capture) => {
+  const { supervisor, promoter, visits } = await createDemoDay();
+  await phone.signIn(promoter);
+  await phone.tapControl('Open next visit');
+  await phone.setConditions({ isAirplaneMode: true });
+  await phone.tapControl('Check in');
+  await phone.waitForText('Tasks');
+  await supervisor.saveRecords('visits', [{ ...visits[2], status: 'cancelled' }]);
+  await phone.setConditions({ isAirplaneMode: false });
+  await phone.waitForText('Cancelled by supervisor');
+  await capture('visit-cancelled-while-open');
+});
+
 defineScreens('missing records', async (phone, capture) => {
   const { promoter, visits } = await createDemoDay();
   const finishedVisitPath = `/visits/${visits[0].id}`;

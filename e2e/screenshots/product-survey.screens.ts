@@ -26,6 +26,8 @@ defineScreens('price check', async (phone, capture) => {
   await keyboard.type('320');
   await phone.tapControl('Next');
   await expect(getPriceInput(4)).toBeFocused();
+  // Typing would cancel the browser's smooth scroll to the row.
+  await expect(getPriceInput(1)).not.toBeInViewport();
   await keyboard.type('14.');
   await capture('price-list-editing');
 
@@ -77,4 +79,7 @@ defineScreens('yes/no per product', async (phone, capture) => {
     await phone.page.getByRole('radio', { name, exact: true }).nth(index).click();
   }
   await capture('product-list-yes-no');
+  await phone.setConditions({ isCameraAllowed: false });
+  await phone.tapControl('Scan');
+  await capture('scanner-permission-denied');
 });

@@ -29,6 +29,8 @@ defineScreens('today before the plan arrives', async (phone, capture) => {
   await phone.waitForText('No stores planned for today.');
   await phone.setConditions({ isAirplaneMode: true });
   await capture('today-empty-offline');
+  await phone.tapControl('Add unplanned visit');
+  await capture('unplanned-visit-empty');
 });
 
 defineScreens('arrival', async (phone, capture) => {
@@ -37,6 +39,12 @@ defineScreens('arrival', async (phone, capture) => {
   await phone.signIn(promoter);
   await phone.waitForText('Open next visit');
   await capture('today');
+  await phone.page
+    .getByRole('tab', { name: /visits?$/, selected: false })
+    .last()
+    .click();
+  await capture('today-other-day');
+  await phone.tapControl('Back to today');
   await phone.setConditions({ locationPermission: 'denied' });
   await phone.tapControl('Open next visit');
   await phone.tapControl('Check in');
@@ -109,6 +117,9 @@ defineScreens('visit', async (phone, capture) => {
   await phone.tapControl('Back');
   await phone.tapControl('Profile', 'tab');
   await capture('profile');
+  await phone.tapControl(/^Appearance/);
+  await capture('profile-appearance');
+  await phone.tapControl('System', 'radio');
   await phone.tapControl('Sign out');
   await capture('profile-sign-out-warning');
 });
