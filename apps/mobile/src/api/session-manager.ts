@@ -10,7 +10,7 @@ const MIN_REMAINING_LIFETIME_MS = 120_000;
 
 export type Session = Pick<SessionResponse, 'user' | 'currency' | 'mustChangePassword'>;
 
-export interface SessionState {
+interface SessionState {
   session: Session | null;
   /** The server has ended the session. Local work continues, and requests wait for a sign-in. */
   isExpired: boolean;

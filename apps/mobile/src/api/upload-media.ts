@@ -3,7 +3,7 @@ import type { MediaUpload, MediaUploader } from '@/services/network';
 import { buildAuthorizationHeader, type ApiClient } from './api-client';
 import { parseResponseBody, toConnectionError } from './http';
 
-export const STALL_TIMEOUT_MS = 30_000;
+const STALL_TIMEOUT_MS = 30_000;
 const MAX_TIMER_DELAY_MS = 5000;
 const MIME_TYPES = { photo: 'image/jpeg', video: 'video/mp4' } as const;
 

@@ -63,7 +63,7 @@ function openConnection(
 
   return {
     close: closeSocket,
-    probe(): void {
+    probeConnection(): void {
       if (!isAwaitingResponse) sendPing();
     },
   };
@@ -117,7 +117,7 @@ function startSubscription(
   return {
     checkConnection(): void {
       failureCount = 0;
-      if (reconnectTimer === undefined) connection?.probe();
+      if (reconnectTimer === undefined) connection?.probeConnection();
       else connectSocket();
     },
 

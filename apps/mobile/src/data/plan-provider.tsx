@@ -1,7 +1,7 @@
 import type { Plan } from '@field-visit/domain';
 import { createContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { useRequiredContext } from '@/services/context';
-import { pruneOldVisits } from './actions/maintenance';
+import { pruneOldVisits } from './actions/prune-visits';
 import { useLocalState, useUserRuntime } from './contexts';
 import { PLAN_RESOURCE, type PlanView, type VisitDetail } from './plan';
 import { createPlanMerger } from './plan-merger';

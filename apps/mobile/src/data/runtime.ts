@@ -6,7 +6,7 @@ import { openUserRuntime, type UserRuntime } from './user-runtime';
 export type Runtime = ReturnType<typeof createRuntime>;
 
 /** Caches a promise by key, and forgets it if it rejects so that the call can be retried. */
-function getOrStart<Value>(
+function getCachedPromise<Value>(
   promises: Map<string, Promise<Value>>,
   key: string,
   start: () => Promise<Value>,
@@ -36,13 +36,15 @@ export function createRuntime(services: Services) {
     /** Reads the session and the settings from the device, once. */
     async restoreState(): Promise<void> {
       await Promise.all([
-        getOrStart(restorations, 'session', sessions.restoreSession),
-        getOrStart(restorations, 'settings', settings.restoreSettings),
+        getCachedPromise(restorations, 'session', sessions.restoreSession),
+        getCachedPromise(restorations, 'settings', settings.restoreSettings),
       ]);
     },
 
     /** Always the same instance for a user, so that one store serializes all of their writes. */
     getUserRuntime: (userId: string) =>
-      getOrStart(userRuntimes, userId, () => openUserRuntime(services, sessions, settings, userId)),
+      getCachedPromise(userRuntimes, userId, () =>
+        openUserRuntime(services, sessions, settings, userId),
+      ),
   };
 }

@@ -1,4 +1,5 @@
 import type { Store } from '@field-visit/domain';
+import { useMemo } from 'react';
 import type { SnapshotResource } from '@/sync/snapshot-store';
 import { useMergedRecords, useSnapshot } from './use-snapshot';
 
@@ -18,7 +19,10 @@ export function useStores() {
 /** Unlike `useStores`, it merges one record, so every row of a list can call it. */
 export function useStoreName(storeId: string): string | undefined {
   const { snapshot } = useSnapshot(STORES_RESOURCE);
-  const isRequested = (store: Store) => store.id === storeId;
-  const stores = useMergedRecords('stores', snapshot, snapshot?.body.stores.filter(isRequested));
-  return stores.find(isRequested)?.name;
+  const allStores = snapshot?.body.stores;
+  const matches = useMemo(
+    () => allStores?.filter(({ id }) => id === storeId),
+    [allStores, storeId],
+  );
+  return useMergedRecords('stores', snapshot, matches).find(({ id }) => id === storeId)?.name;
 }

@@ -7,7 +7,7 @@ import { useRuntime, useUserRuntime } from './contexts';
 
 type MediaKey = Pick<MediaItem, 'id' | 'kind'>;
 
-export type MediaVariant = 'thumbnail' | 'original';
+type MediaVariant = 'thumbnail' | 'original';
 
 /** The returned function gives the file on this phone if there is one, or else the server's. */
 function useSourceResolver(item: MediaKey) {

@@ -6,9 +6,7 @@ import {
   listDistinct,
   sortAttendances,
   type Plan,
-  type Store,
   type SurveyTemplate,
-  type Visit,
   type VisitCaptures,
 } from '@field-visit/domain';
 import { getTemplateKey, type LocalChanges, type LocalState } from '@/sync/local-state';
@@ -86,10 +84,10 @@ export function findVisitDetail(
   const isUnloaded = local.unloadedVisitIds.has(visitId);
   const copy = local.visitCopies.get(visitId);
   const copiedVisit = isUnloaded || hasAnyCapture(captures) ? copy?.visit : undefined;
-  const visit: Visit | undefined = index.visits.get(visitId) ?? copiedVisit;
+  const visit = index.visits.get(visitId) ?? copiedVisit;
   // A supervisor's unsent assignments are local visits too, mostly of other users.
   if (visit?.promoterId !== userId) return undefined;
-  const store: Store | undefined = index.stores.get(visit.storeId) ?? copy?.store;
+  const store = index.stores.get(visit.storeId) ?? copy?.store;
   if (!store) return undefined;
 
   // The local store leaves only checked-out visits unloaded.

@@ -114,13 +114,21 @@ describe('the sync engine', () => {
     expect(session.listEntries()).toEqual([]);
   });
 
-  it('pauses with the outbox intact when the account is disabled', async () => {
+  it('expires the session when the account is disabled', async () => {
     const { session, promoter } = await createCheckedInPhone();
     await api.runAdministration('disableUser', promoter.username);
 
     await session.syncEngine.flush();
 
     expect(session.sessions.state.getState().isExpired).toBe(true);
+  });
+
+  it('uses no attempts when the account is disabled', async () => {
+    const { session, promoter } = await createCheckedInPhone();
+    await api.runAdministration('disableUser', promoter.username);
+
+    await session.syncEngine.flush();
+
     expect(listDeliveries(session)).toMatchObject([{ attemptCount: 0 }, { attemptCount: 0 }]);
   });
 });

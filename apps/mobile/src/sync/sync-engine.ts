@@ -16,7 +16,7 @@ import { createCoalescingRunner } from './task-queue';
 // While the API, the session or the disk is unavailable. These checks use no attempts.
 const BLOCKED_RETRY_DELAY_MS = 30_000;
 
-export interface SyncActivity {
+interface SyncActivity {
   sendingRecordIds: ReadonlySet<string>;
   upload: { entryId: string; fraction: number } | null;
 }
@@ -73,7 +73,7 @@ export function createSyncEngine({
 
   const flushRecords = createCoalescingRunner(async () => {
     if (!api.connection.getState().isOnline && !(await api.checkConnection())) {
-      throw new ConnectionError('unreachable', 'The API does not answer');
+      throw new ConnectionError('unreachable', 'GET /health failed');
     }
     for (;;) {
       const batch = selectBatch(listDueEntries().filter((entry) => !isFileEntry(entry)));

@@ -1,5 +1,5 @@
 import { saveCheckIn, saveCheckOut } from '@/data/actions/attendances';
-import { pruneOldVisits } from '@/data/actions/maintenance';
+import { pruneOldVisits } from '@/data/actions/prune-visits';
 import { PLAN_RESOURCE } from '@/data/plan';
 import { createPlanMerger } from '@/data/plan-merger';
 import { createRuntime } from '@/data/runtime';
@@ -90,6 +90,16 @@ describe("after a cold start, an earlier day's checked-out visit", () => {
     await pruneOldVisits(app, emptyPlan);
 
     expect(app.getState().visitCopies.size).toBe(1);
+  });
+
+  it('is sent together with a check-in that is saved before it is read', async () => {
+    const phone = await createCheckedOutPhone();
+    const app = await restartAfterDays(phone, 1);
+
+    await saveCheckIn(app.localStore, app.getDetail(), buildFix());
+    await app.syncEngine.flush();
+
+    expect((await getReview(phone.promoter, phone.visit)).attendances).toHaveLength(3);
   });
 
   it('is read again after a read error', async () => {

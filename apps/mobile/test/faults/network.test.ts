@@ -19,7 +19,7 @@ function submitAnswers({ session, visit, template }, answers) {
   );
 }
 
-describe('when the network misbehaves', () => {
+describe('when the network fails', () => {
   it('stores everything once although each first response is lost', async () => {
     const seenUrls = new Set();
     async function loseFirstResponse(url, init) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { calculatePermanenceMs } from '@field-visit/domain';
 import { buildQuestion } from '@field-visit/domain/test';
 import { saveCheckIn, saveCheckOut } from '@/data/actions/attendances';
+import { pruneOldVisits } from '@/data/actions/prune-visits';
 import { submitResponse } from '@/data/actions/responses';
 import { createCheckedInPhone } from '../checked-in-phone';
 import { createDevice } from '../create-device';
@@ -60,6 +61,22 @@ describe('when the plan changes behind an offline phone', () => {
       });
     },
   );
+
+  it('keeps listing an answered survey that was removed from the visit', async () => {
+    const phone = await createCheckedInPhone();
+    const { session, supervisor, visit, template } = phone;
+    await submitPrice(session, phone, 1);
+    await supervisor.saveRecords('visits', [
+      { ...visit, templateIds: [], requiredTemplateIds: [] },
+    ]);
+    await session.syncEngine.flush();
+    await session.downloadPlan();
+    await saveCheckOut(session.localStore, session.getDetail(visit), buildFix());
+
+    await pruneOldVisits(session, await session.downloadPlan());
+
+    expect(session.getDetail(visit).templates).toMatchObject([{ id: template.id }]);
+  });
 
   it('keeps a visit cancelled when an earlier edit arrives late', async () => {
     const { supervisor, visit } = await createPlannedVisit(api);

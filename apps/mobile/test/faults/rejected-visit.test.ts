@@ -1,6 +1,6 @@
 import { buildStore } from '@field-visit/domain/test';
 import { saveCheckIn } from '@/data/actions/attendances';
-import { discardRejectedEntry } from '@/data/actions/maintenance';
+import { discardRejectedEntry } from '@/data/actions/discard-entries';
 import { saveUnplannedVisit } from '@/data/actions/unplanned-visits';
 import { listDeliveries } from '../checked-in-phone';
 import { createDevice } from '../create-device';

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { buildAttendance, buildResponse } from '@field-visit/domain/test';
 import { screen } from '@testing-library/react-native';
-import { buildTextResponse } from '../checked-in-phone';
+import { saveCheckOut } from '@/data/actions/attendances';
+import { submitResponse } from '@/data/actions/responses';
+import { buildTextResponse, createCheckedInPhone } from '../checked-in-phone';
 import { createDevice } from '../create-device';
+import { buildFix } from '../open-user-session';
 import { renderOpenVisit, renderPlannedVisit } from '../pages/visit-page';
 import {
   renderApp,
@@ -47,6 +50,21 @@ describe('the screens', () => {
     restartApp(device, `/visits/${visit.id}`);
 
     expect(await screen.findByLabelText('Time on site, 24 min')).toBeOnTheScreen();
+  });
+
+  it("restore an earlier day's unsent visit on a cold start offline", async () => {
+    const { device, session, visit, template } = await createCheckedInPhone();
+    const detail = session.getDetail(visit);
+    await submitResponse(session.localStore, { detail, template }, { price: 1 });
+    await saveCheckOut(session.localStore, detail, buildFix());
+    device.setConditions({ isAirplaneMode: true });
+    device.advanceClock(24 * 3_600_000);
+
+    renderApp(device, `/visits/${visit.id}`);
+
+    expect(
+      await screen.findByRole('button', { name: /^Display check.*Submitted/ }),
+    ).toBeOnTheScreen();
   });
 
   it('write nothing when a fix arrives after the visit has been left', async () => {

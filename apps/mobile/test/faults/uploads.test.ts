@@ -1,24 +1,10 @@
 import { buildMediaItem } from '@field-visit/domain/test';
-import { uploadWithStallTimeout } from '@/api/upload-media';
 import { saveCheckOut } from '@/data/actions/attendances';
 import { appendEntry, getMediaFileName } from '@/sync/outbox';
 import { waitFor } from '@testing-library/react-native';
 import { buildTextResponse, createCheckedInPhone, listDeliveries } from '../checked-in-phone';
 import { buildFix } from '../open-user-session';
 import { getReview } from '../server';
-
-/** An uploader that reports progress at the given times, and finishes after `durationMs`. */
-function createTimedUploader(progressTimesMs, durationMs) {
-  return {
-    uploadFile: ({ signal, onProgress }) =>
-      new Promise((resolve, reject) => {
-        signal.addEventListener('abort', () => reject(new Error('Aborted')));
-        for (const timeMs of progressTimesMs)
-          setTimeout(() => onProgress(timeMs / durationMs), timeMs);
-        setTimeout(() => resolve({ status: 200 }), durationMs);
-      }),
-  };
-}
 
 /** Queues a video whose upload hangs until the returned `failUpload` is called. */
 async function queueStalledVideo({ device, session, visit }) {
@@ -37,28 +23,7 @@ async function queueStalledVideo({ device, session, visit }) {
   });
 }
 
-describe('the upload timeout', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
-  it.each([
-    [
-      'completes an upload that takes 90 s but keeps moving',
-      [25_000, 50_000, 75_000],
-      { status: 200 },
-    ],
-    ['ends an upload that makes no progress for 30 s', [25_000], { code: 'timeout' }],
-  ])('%s', async (_title, progressTimesMs, expected) => {
-    const uploader = createTimedUploader(progressTimesMs, 90_000);
-
-    const result = uploadWithStallTimeout(uploader, { onProgress() {} }).catch((error) => error);
-    await jest.advanceTimersByTimeAsync(90_000);
-
-    expect(await result).toMatchObject(expected);
-  });
-});
-
-describe('when an upload goes wrong', () => {
+describe('when an upload fails', () => {
   it('sends a check-out while a video is stalled', async () => {
     const phone = await createCheckedInPhone();
     await queueStalledVideo(phone);

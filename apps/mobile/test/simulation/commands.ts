@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buildPosition } from '@field-visit/domain/test';
 import fc from 'fast-check';
 import { saveCheckIn, saveCheckOut } from '@/data/actions/attendances';
-import { pruneOldVisits } from '@/data/actions/maintenance';
+import { pruneOldVisits } from '@/data/actions/prune-visits';
 import { keepMedia, removeMediaItem } from '@/data/actions/media';
 import { savePlanEdits } from '@/data/actions/plan-edits';
 import { submitResponse } from '@/data/actions/responses';

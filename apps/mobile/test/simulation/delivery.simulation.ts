@@ -15,7 +15,7 @@ async function runSchedule(api, steps) {
   const world = await createWorld(api);
   for (const step of steps) {
     await runStep(world, step);
-    invariants.expectNoScreenWentBack(world);
+    invariants.expectSavedAttendancesShown(world);
     invariants.expectDerivedStateIsCurrent(world);
   }
   const rejectedEntryIds = await invariants.stopFaults(world);

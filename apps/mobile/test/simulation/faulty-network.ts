@@ -11,7 +11,7 @@ export const NETWORK_FAULTS = [
 ];
 
 /** Ignores the signal, because a request outlives the client that gave up on it. */
-async function fetchWhole(url, init) {
+async function fetchBuffered(url, init) {
   const response = await fetch(url, { ...init, signal: undefined });
   const text = await response.text();
   return { status: response.status, headers: response.headers, text: async () => text };
@@ -23,7 +23,7 @@ export function createFaultyNetwork() {
   const requestsInFlight = new Set();
 
   function deliverRequest(url, init) {
-    const request = fetchWhole(url, init).finally(() => requestsInFlight.delete(request));
+    const request = fetchBuffered(url, init).finally(() => requestsInFlight.delete(request));
     requestsInFlight.add(request);
     return request;
   }

@@ -1,6 +1,6 @@
 import { listDistinct } from '@field-visit/domain';
 import { expect } from 'vitest';
-import { discardRejectedEntry } from '@/data/actions/maintenance';
+import { discardRejectedEntry } from '@/data/actions/discard-entries';
 import { createPlanMerger } from '@/data/plan-merger';
 import { isFailedEntry } from '@/sync/local-state';
 import { isCaptureTable } from '@/sync/merge';
@@ -24,7 +24,7 @@ function listSavedIds(world, table, op) {
 }
 
 /** Checked after every step: a phone never stops showing an attendance that it has saved. */
-export function expectNoScreenWentBack(world) {
+export function expectSavedAttendancesShown(world) {
   for (const { record, phone, user } of listSavedEntries(world, 'attendances')) {
     if (phone.user !== user) continue;
     const shownIds = listIds(phone.app.listVisits().flatMap(({ attendances }) => attendances));

@@ -38,7 +38,7 @@ export function createSimulatedPhone({ apiUrl, network, onEntrySaved }) {
 
   function createServices(appProcess) {
     /** A process that has died can affect nothing. */
-    const guard =
+    const requireLiveProcess =
       (action) =>
       (...actionArguments) =>
         appProcess.isAlive
@@ -53,19 +53,29 @@ export function createSimulatedPhone({ apiUrl, network, onEntrySaved }) {
       throw new Error(`Injected storage fault ${fault}`);
     }
 
-    const fetch = guard((url, init) => network.sendRequest(phone.networkFaults.shift(), url, init));
+    const fetch = requireLiveProcess((url, init) =>
+      network.sendRequest(phone.networkFaults.shift(), url, init),
+    );
     return {
       apiUrl,
       fetch,
       authClient: createHttpAuthClient({ apiUrl, fetch }),
       mediaUploader: createFetchUploader(fetch, blobUris.readUri),
-      storage: { ...disk, setMany: guard(writeMany), removeMany: guard(disk.removeMany) },
+      storage: {
+        ...disk,
+        setMany: requireLiveProcess(writeMany),
+        removeMany: requireLiveProcess(disk.removeMany),
+      },
       secureStorage: {
         ...keychain,
-        setItem: guard(keychain.setItem),
-        removeItem: guard(keychain.removeItem),
+        setItem: requireLiveProcess(keychain.setItem),
+        removeItem: requireLiveProcess(keychain.removeItem),
       },
-      files: { ...files, keepFile: guard(files.keepFile), deleteFile: guard(files.deleteFile) },
+      files: {
+        ...files,
+        keepFile: requireLiveProcess(files.keepFile),
+        deleteFile: requireLiveProcess(files.deleteFile),
+      },
       images: { resizePhoto: async (uri) => uri },
       network: { getStatus: async () => ({ isConnected: true, isWifi: true }) },
       clock: { getNow: () => new Date(Date.now() + phone.clockOffsetMs) },
@@ -83,7 +93,7 @@ export function createSimulatedPhone({ apiUrl, network, onEntrySaved }) {
     reportEntries(localStore.state.getState());
     localStore.state.subscribe(reportEntries);
 
-    const shown = {
+    const shownSnapshots = {
       plan: await snapshots.readSnapshot(PLAN_RESOURCE),
       stores: await snapshots.readSnapshot(STORES_RESOURCE),
     };
@@ -92,13 +102,13 @@ export function createSimulatedPhone({ apiUrl, network, onEntrySaved }) {
     phone.userHistory.add(user);
     phone.app = {
       ...userRuntime,
-      getPlanSnapshot: () => shown.plan,
-      listVisits: () => mergePlan(shown.plan, localStore.state.getState()).visits,
+      getPlanSnapshot: () => shownSnapshots.plan,
+      listVisits: () => mergePlan(shownSnapshots.plan, localStore.state.getState()).visits,
       listStores: () =>
         mergeRecords(
           'stores',
-          shown.stores?.body.stores ?? [],
-          shown.stores?.requestedAtCounter ?? NO_SNAPSHOT_COUNTER,
+          shownSnapshots.stores?.body.stores ?? [],
+          shownSnapshots.stores?.requestedAtCounter ?? NO_SNAPSHOT_COUNTER,
           getTableChanges(localStore.state.getState(), 'stores'),
         ),
 
@@ -108,8 +118,8 @@ export function createSimulatedPhone({ apiUrl, network, onEntrySaved }) {
         const { signal } = (download = new AbortController());
         const [name, resource] =
           user.role === 'supervisor' ? ['stores', STORES_RESOURCE] : ['plan', PLAN_RESOURCE];
-        const snapshot = await snapshots.fetchSnapshot(resource, shown[name], signal);
-        if (!signal.aborted) shown[name] = snapshot;
+        const snapshot = await snapshots.fetchSnapshot(resource, shownSnapshots[name], signal);
+        if (!signal.aborted) shownSnapshots[name] = snapshot;
       },
       cancelDownload: () => download.abort(),
     };

@@ -12,7 +12,7 @@ import { uploadWithStallTimeout } from '@/api/upload-media';
 import type { PickedFile } from '@/services/file-picker';
 import type { UserRuntime } from '../user-runtime';
 
-export interface ImportRequest {
+interface ImportRequest {
   kind: AppImportKind;
   file: PickedFile;
   options: ImportOptions;
@@ -20,7 +20,11 @@ export interface ImportRequest {
   onProgress: (fraction: number) => void;
 }
 
-async function sendFile({ api, services }: UserRuntime, path: string, request: ImportRequest) {
+async function uploadImportFile(
+  { api, services }: UserRuntime,
+  path: string,
+  request: ImportRequest,
+) {
   const { file, options, onProgress } = request;
   if (file.sizeBytes > MAX_IMPORT_BYTES) {
     const problem: ImportFileProblem = { reason: 'too_many_bytes', limit: MAX_IMPORT_BYTES };
@@ -41,13 +45,13 @@ async function sendFile({ api, services }: UserRuntime, path: string, request: I
 }
 
 export function previewImport(userRuntime: UserRuntime, request: ImportRequest) {
-  return sendFile(userRuntime, `/imports/${request.kind}/preview`, request);
+  return uploadImportFile(userRuntime, `/imports/${request.kind}/preview`, request);
 }
 
 /** Safe to repeat after a lost response, because a second import changes nothing. */
 export async function applyImport(userRuntime: UserRuntime, request: ImportRequest) {
   try {
-    return await sendFile(userRuntime, `/imports/${request.kind}`, request);
+    return await uploadImportFile(userRuntime, `/imports/${request.kind}`, request);
   } finally {
     void userRuntime.refreshSnapshots();
   }

@@ -1,6 +1,6 @@
 import type { Runtime } from '../runtime';
 
-export interface PasswordChange {
+interface PasswordChange {
   /** Omitted after signing in with a code. */
   currentPassword?: string;
   newPassword: string;

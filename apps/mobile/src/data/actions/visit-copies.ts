@@ -16,7 +16,7 @@ export function copyVisit(
 ) {
   const copy = transaction.state.visitCopies.get(visit.id);
   const isCheckedOut = attendanceState?.isCheckedOut ?? copy?.isCheckedOut ?? false;
-  if (copy?.visit.updatedAt !== visit.updatedAt || copy.isCheckedOut !== isCheckedOut) {
+  if (!copy || copy.visit.updatedAt !== visit.updatedAt || copy.isCheckedOut !== isCheckedOut) {
     transaction.put('visitCopies', visit.id, { visit, store, isCheckedOut });
   }
   for (const template of templates) copyTemplate(transaction, template);

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { SaveError } from '@/components/error-states';
-import { discardRejectedEntry, listDependentEntries } from '@/data/actions/maintenance';
+import { discardRejectedEntry, listDependentEntries } from '@/data/actions/discard-entries';
 import { useLocalState, useUserRuntime } from '@/data/contexts';
 import { useAction } from '@/data/use-action';
 import type { LocalState, OutboxEntry } from '@/sync/local-state';

@@ -1,20 +1,7 @@
-import type { Plan } from '@field-visit/domain';
 import type { LocalState, OutboxEntry } from '@/sync/local-state';
 import { getMediaFileName, isFileEntry } from '@/sync/outbox';
 import { findCurrentEntry, getVisitChanges } from '@/sync/partitions';
-import { pruneLocalData } from '@/sync/prune';
-import type { Snapshot } from '@/sync/snapshot-store';
 import type { UserRuntime } from '../user-runtime';
-
-type MaintenanceRuntime = Pick<UserRuntime, 'services' | 'localStore'>;
-
-export async function pruneOldVisits(
-  { services, localStore }: MaintenanceRuntime,
-  plan: Snapshot<Plan>,
-): Promise<void> {
-  const mediaItems = await localStore.transact((transaction) => pruneLocalData(transaction, plan));
-  for (const item of mediaItems) await services.files.deleteFile(getMediaFileName(item));
-}
 
 /** The captures that were rejected because the visit that `entry` creates was. */
 export function listDependentEntries(state: LocalState, entry: OutboxEntry): OutboxEntry[] {
@@ -26,7 +13,7 @@ export function listDependentEntries(state: LocalState, entry: OutboxEntry): Out
 
 /** Permanently drops an entry, its dependent entries and their files, if it is still rejected. */
 export async function discardRejectedEntry(
-  { services, localStore }: MaintenanceRuntime,
+  { services, localStore }: Pick<UserRuntime, 'services' | 'localStore'>,
   entry: OutboxEntry,
 ): Promise<void> {
   const discardedEntries = await localStore.transact((transaction) => {
