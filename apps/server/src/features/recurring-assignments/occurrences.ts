@@ -80,7 +80,10 @@ export function getHorizonDate(today: CalendarDate): CalendarDate {
   return addCalendarDays(today, GENERATION_HORIZON_DAYS);
 }
 
-/** Inserts a visit for each occurrence in the date range that has none. Skips disabled users. */
+/**
+ * Inserts a visit for each occurrence in the date range that has none. Skips disabled users, in a
+ * subquery: given a join, the planner expects few occurrences and compares each with every user.
+ */
 export async function insertMissingVisits(
   transaction: Database,
   assignmentIds: string[],
@@ -91,9 +94,9 @@ export async function insertMissingVisits(
       INSERT INTO occurrences (assignment_id, occurrence_date, visit_id, visit_updated_at)
       SELECT assignments.id, ${startDate}::date + day_index, gen_random_uuid(), now()
       FROM recurring_assignments AS assignments
-      JOIN users ON users.id = assignments.promoter_id AND users.active
       CROSS JOIN generate_series(0, ${endDate}::date - ${startDate}::date) AS day_index
       WHERE assignments.id = ${anyOf(assignmentIds)}
+        AND (SELECT active FROM users WHERE id = assignments.promoter_id)
         AND is_occurrence_date(assignments, ${startDate}::date + day_index)
       ON CONFLICT DO NOTHING
       RETURNING *
