@@ -12,9 +12,9 @@ import { readCsvSheet } from './csv';
 import { buildFileError } from './file-errors';
 import { createHeaderMatcher, scoreHeaderRow, type HeaderMatcher } from './headers';
 import { MAX_HEADER_ROW_COUNT, requireRowCount, type Sheet, type SheetRow } from './sheets';
-import { isZipArchive, readXlsxSheets } from './xlsx';
 
 const MAX_DISPLAYED_LENGTH = 80;
+const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 
 export interface ImportFile {
   kind: ImportKind;
@@ -36,6 +36,14 @@ export interface SourceTable {
   layout: ImportLayout;
   /** Empty while the layout has unresolved fields. */
   rows: SourceRow[];
+}
+
+async function readSheets(bytes: Uint8Array, matchHeader: HeaderMatcher): Promise<Sheet[]> {
+  const isWorkbook = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
+  if (!isWorkbook) return [readCsvSheet(bytes, matchHeader)];
+  // Each file gets a new process, and loading the workbook parser is a fifth of its start-up.
+  const { readXlsxSheets } = await import('./xlsx');
+  return readXlsxSheets(bytes);
 }
 
 /** The row that names the most fields. If none names any, the first of the widest rows. */
@@ -87,9 +95,7 @@ function describeColumns(headers: string[], dataRows: SheetRow[]): ImportLayout[
 /** Blocks for as long as the file takes to parse. The server calls `readTableInSubprocess`. */
 export async function readSourceTable({ kind, bytes, options }: ImportFile): Promise<SourceTable> {
   const matchHeader = createHeaderMatcher(kind);
-  const isWorkbook = isZipArchive(bytes);
-  const allSheets = isWorkbook ? await readXlsxSheets(bytes) : [readCsvSheet(bytes, matchHeader)];
-  const sheets = allSheets.filter(({ rows }) => rows.length > 1);
+  const sheets = (await readSheets(bytes, matchHeader)).filter(({ rows }) => rows.length > 1);
   const header = findHeader(selectSheets(sheets, options.sheetName), matchHeader);
   const headers = header?.row.cells ?? [];
   // Printed reports repeat the header on every page.

@@ -7,12 +7,7 @@ import { appendRow, type Sheet, type SheetRow } from './sheets';
 const MAX_EXPANDED_BYTES = 100 * 1024 * 1024;
 // Deflate expands at most about 1,000 times, so one chunk yields at most 8 MB.
 const ARCHIVE_CHUNK_BYTES = 8 * 1024;
-const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const MINUTE_MS = 60_000;
-
-export function isZipArchive(bytes: Uint8Array): boolean {
-  return ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
-}
 
 /** Counts what the archive really expands to, because its declared sizes can be false. */
 function requireExpandedSize(bytes: Uint8Array): void {
