@@ -28,6 +28,8 @@ import { compileValidator, type Server, type YupTypeProvider } from './http/vali
 import { registerNotificationRoutes, registerNotificationSocket } from './notifications/routes';
 
 const MAX_BODY_BYTES = 64 * 1024;
+/** Below this size, a gzip stream on the thread pool costs more than the compression itself. */
+const MAX_SYNCHRONOUS_GZIP_BYTES = 16 * 1024;
 /** Ends a connection that carries no bytes, such as the upload of a phone that lost its signal. */
 const CONNECTION_TIMEOUT_MS = 5 * 60_000;
 
@@ -54,7 +56,11 @@ export async function buildServer(
     exposedHeaders: ['etag'],
     maxAge: 3600,
   });
-  await server.register(compressPlugin, { encodings: ['gzip'], globalDecompression: false });
+  await server.register(compressPlugin, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: MAX_SYNCHRONOUS_GZIP_BYTES,
+  });
   await server.register(jwtPlugin, { secret: dependencies.config.jwtSecret });
 
   await registerNotificationSocket(server, dependencies);

@@ -36,11 +36,11 @@ const PENDING_SURVEY_COUNT = sql<number | null>`CASE WHEN NOT is_cancelled THEN
 
 function listVisits(visitQuery: VisitQuery, timeZone: string) {
   const attendances = sql<LocalAttendance[] | null>`(
-    SELECT json_agg(json_build_object(
-      'type', type, 'sequenceNumber', sequence_number, 'at', at,
-      'localTime', ${toLocalTime('at', timeZone, sql`utc_offset_minutes`)}
-    ))
-    FROM attendances WHERE visit_id = visits.id
+    SELECT json_agg(attendance) FROM (
+      SELECT type, sequence_number AS "sequenceNumber", at,
+        ${toLocalTime('at', timeZone, sql`utc_offset_minutes`)} AS "localTime"
+      FROM attendances WHERE visit_id = visits.id
+    ) AS attendance
   )`;
   return selectVisitIdentities(visitQuery)
     .select(['plannedTime', 'isUnplanned', 'isCancelled', 'lastAttendanceType'])
