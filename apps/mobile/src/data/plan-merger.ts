@@ -21,8 +21,14 @@ function listChangedKeys(
 ): string[] {
   if (previous === next) return [];
   const changedKeys: string[] = [];
-  next.forEach((value, key) => previous.get(key) !== value && changedKeys.push(key));
-  previous.forEach((_value, key) => !next.has(key) && changedKeys.push(key));
+  let addedCount = 0;
+  next.forEach((value, key) => {
+    const previousValue = previous.get(key);
+    if (previousValue !== value) changedKeys.push(key);
+    if (previousValue === undefined) addedCount += 1;
+  });
+  const hasRemovals = next.size < previous.size + addedCount;
+  if (hasRemovals) changedKeys.push(...[...previous.keys()].filter((key) => !next.has(key)));
   return changedKeys;
 }
 

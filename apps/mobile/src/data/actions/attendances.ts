@@ -43,7 +43,8 @@ function appendAttendance(
     type,
     sequenceNumber: calculateNextSequenceNumber(attendances),
     at: at.toISOString(),
-    utcOffsetMinutes: -at.getTimezoneOffset(),
+    // A negation would give -0 in UTC, which does not survive JSON.
+    utcOffsetMinutes: 0 - at.getTimezoneOffset(),
     lat: fix?.lat ?? null,
     lng: fix?.lng ?? null,
     accuracyM: fix?.accuracyM ?? null,
