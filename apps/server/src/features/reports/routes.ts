@@ -11,6 +11,7 @@ import type { Dependencies } from '../../dependencies';
 import { sendSnapshot } from '../../http/snapshot';
 import type { Server } from '../../http/validation';
 import { generateCsv } from './csv';
+import { createDownloadLimit } from './download-limit';
 import { getReportOverview } from './overview';
 import { createPhotoReport } from './photo-report';
 import { requireReport, requireReportScope, type Report } from './report';
@@ -22,13 +23,16 @@ const REPORT_OPTIONS = { schema: { querystring: reportQuerySchema }, exposeHeadR
 
 export function registerReportRoutes(server: Server, dependencies: Dependencies): void {
   const { database, mediaStorage } = dependencies;
+  const reserveDownload = createDownloadLimit();
 
   function registerFile(
     file: ReportFile,
     createContent: (report: Report, reply: FastifyReply) => Readable | Promise<Readable>,
   ): void {
     server.get(`/reports/${file}`, REPORT_OPTIONS, async ({ user, query }, reply) => {
-      const content = await createContent(await requireReport(dependencies, user, query), reply);
+      const report = await requireReport(dependencies, user, query);
+      reserveDownload(reply);
+      const content = await createContent(report, reply);
       const fileName = `${query.startDate}_${query.endDate}_${file}`;
       return reply
         .type(REPORT_MIME_TYPES[file])

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { splitIntoBatches } from '@field-visit/domain';
 import type { Report, VisitIdentity } from '../report';
 import type { ReportTexts } from '../texts/en';
@@ -15,7 +16,7 @@ export interface ColumnLayout {
   type?: 'date' | 'dateTime';
 }
 
-export interface Column<Row> extends ColumnLayout {
+interface Column<Row> extends ColumnLayout {
   getValue: (row: Row, texts: ReportTexts) => CellValue;
 }
 
@@ -52,6 +53,8 @@ export function defineTable<Row extends { visit: VisitIdentity }>(
       for await (const rows of readRows(report)) {
         for (const batch of splitIntoBatches(rows, ROWS_PER_BATCH)) {
           yield batch.map((row) => columns.map((column) => column.getValue(row, report.texts)));
+          // Lets other requests run between batches.
+          await setImmediate();
         }
       }
     },
