@@ -30,7 +30,9 @@ defineScreens('stores', async (phone, capture) => {
 });
 
 defineScreens('store editor problems', async (phone, capture) => {
-  const { supervisor, store } = await createPlannedVisit(connectToApi());
+  const { supervisor, store } = await createPlannedVisit(connectToApi(), {
+    store: { name: 'Faro Express Escandón' },
+  });
   await phone.signIn(supervisor);
   await openDeepLink(phone, `/stores/${store.id}`);
   await phone.setConditions({ locationPermission: 'denied' });
@@ -45,7 +47,11 @@ defineScreens('store editor problems', async (phone, capture) => {
   await supervisor.saveRecords('stores', [{ ...store, address: 'Av. Cuauhtémoc 870' }]);
   await phone.fill('Address', 'Av. Cuauhtémoc 872');
   await phone.tapControl('Save store');
-  await openDeepLink(phone, `/stores/${store.id}`);
+  await phone.tapControl('Library', 'tab');
+  await phone.getByRole('searchbox', 'Name, chain or address').fill(store.name);
+  await phone.getByText('Failed').scrollIntoViewIfNeeded();
+  await capture('stores-conflict');
+  await phone.tapControl(/Failed$/);
   await phone.waitForText('Your last change was not saved');
   await capture('store-conflict');
 });

@@ -70,7 +70,7 @@ export async function importProducts(context) {
   await phone.waitForText('Brisal Lime 600 ml');
   await capture('products');
 
-  await phone.tapControl(t('products.newProduct'));
+  await phone.tapControl(t('products.create'));
   await phone.fill(t('products.name'), 'Tamora Hibiscus 355 ml');
   await phone.fill(t('products.barcode'), '2004170013394');
   await phone.tapControl(t('products.save'));

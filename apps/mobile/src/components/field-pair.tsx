@@ -6,10 +6,10 @@ import { spacing } from '@/ui/tokens';
 
 /** Below these widths, in dp, the pair stacks. */
 const MIN_FIELD_WIDTHS = {
-  equal: [156, 156],
-  wideFirst: [186, 152],
+  equal: [160, 160],
+  wideFirst: [176, 164],
   wideLast: [124, 196],
-  narrowLast: [196, 124],
+  narrowLast: [188, 136],
 };
 
 /** Fields side by side, stacked when the screen is narrow or the text is large. */

@@ -66,7 +66,7 @@ export function ProductsScreen() {
         }
         query={query}
       />
-      <LibraryActionBar kind="products" createLabel={t('products.newProduct')} />
+      <LibraryActionBar kind="products" createLabel={t('products.create')} />
     </LibraryLayout>
   );
 }

@@ -15,7 +15,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { AppBar } from '@/ui/headers';
 import { Screen, ScreenScrollView } from '@/ui/screen';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '@/ui/skeleton';
-import { GUTTER, spacing } from '@/ui/tokens';
+import { GUTTER, radii, spacing } from '@/ui/tokens';
 import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
 import { CoverageTrend } from './coverage-trend';
 import { FilterFields } from './filter-fields';
@@ -63,13 +63,17 @@ export function ReportsScreen() {
     <Screen>
       <AppBar title={t('reports.title')} />
       <ScreenScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
-        {filterFields}
-        <OutdatedBanner query={query} />
+        <View>
+          {filterFields}
+          <OutdatedBanner query={query} />
+        </View>
         {query.snapshot ? (
           <Overview {...query.snapshot.body} today={today} />
         ) : (
           <Skeleton>
-            <SkeletonBlock width="100%" height={TREND_SKELETON_HEIGHT} />
+            <View style={styles.trendSkeleton}>
+              <SkeletonBlock width="100%" height={TREND_SKELETON_HEIGHT} />
+            </View>
             <SkeletonRows count={3} />
           </Skeleton>
         )}
@@ -87,5 +91,6 @@ export function ReportsScreen() {
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: GUTTER, paddingTop: spacing.xs },
+  trendSkeleton: { borderRadius: radii.card, overflow: 'hidden' },
   content: { gap: spacing.lg, paddingTop: spacing.xs },
 });

@@ -14,11 +14,18 @@ import { GUTTER, radii } from '@/ui/tokens';
 
 export const MAP_HEIGHT = 200;
 
-const DOT_INSET = 24;
-const LABEL_INSET = 124;
-const DOT_INSETS: Insets = { top: DOT_INSET, right: DOT_INSET, bottom: DOT_INSET, left: DOT_INSET };
+// An upper estimate, because a label is measured only after the map is drawn.
+const LABEL_CHARACTER_WIDTH = 7;
+const LABEL_BASE_INSET = 42;
+// The larger bottom inset keeps a label off the map provider's attribution.
+const DOT_INSETS: Insets = { top: 24, right: 24, bottom: 44, left: 24 };
 
 type LabelSide = 'left' | 'right';
+
+function calculateInsets(label: string | undefined, labelSide: LabelSide): Insets {
+  if (label === undefined) return DOT_INSETS;
+  return { ...DOT_INSETS, [labelSide]: LABEL_BASE_INSET + label.length * LABEL_CHARACTER_WIDTH };
+}
 
 interface AttendanceMarkerProps {
   attendance: Attendance;
@@ -69,7 +76,7 @@ export function ReviewMap({ review: { store, attendances } }: { review: VisitRev
     return {
       key: `${id}/${label}/${labelSide}/${scheme}`,
       coordinates: { lat, lng },
-      insets: isLabelled ? { ...DOT_INSETS, [labelSide]: LABEL_INSET } : DOT_INSETS,
+      insets: calculateInsets(label, labelSide),
       content: <AttendanceMarker attendance={attendance} label={label} labelSide={labelSide} />,
     };
   });

@@ -58,6 +58,7 @@ interface DeletionSheetProps {
 export function DeletionSheet({ store, isOpen, onClose, onDeleted }: DeletionSheetProps) {
   const { t } = useTranslation();
   const userRuntime = useUserRuntime();
+  const isOnline = useIsOnline();
   const [blockers, setBlockers] = useState<StoreDeletionBlockers | null>(null);
   // An edit that reached the server after the deletion could create the store again.
   const deliveryState = useUnsentEntry('stores', store.id)?.delivery.state;
@@ -97,7 +98,7 @@ export function DeletionSheet({ store, isOpen, onClose, onDeleted }: DeletionShe
             <Button
               variant="destructive"
               label={t('stores.deletion.confirm')}
-              isDisabled={isUnsent}
+              isDisabled={isUnsent || !isOnline}
               isLoading={deletion.isRunning}
               onPress={() => deletion.run()}
             />

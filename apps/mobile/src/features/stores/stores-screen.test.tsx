@@ -184,6 +184,16 @@ it('removes a deleted store from the list', async () => {
   expect(await findStoredStore(supervisor, store.name)).toBeUndefined();
 });
 
+it('disables a deletion while offline', async () => {
+  const { store, device } = await renderStoreList();
+  await tapControl(new RegExp(store.name));
+  await setConditions(device, { isAirplaneMode: true });
+
+  await tapControl('Delete store');
+
+  expect(await screen.findByRole('button', { name: 'Delete' })).toBeDisabled();
+});
+
 it('opens a visit that blocks a deletion in the Plan tab', async () => {
   const name = `Colibrí ${randomUUID().slice(-12)}`;
   const { supervisor } = await createPlannedVisit(api, { store: { name } });

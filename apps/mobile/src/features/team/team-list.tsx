@@ -9,7 +9,9 @@ import { TextButton } from '@/ui/button';
 import { SectionHeader } from '@/ui/headers';
 import { ScreenScrollView } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
+import { SummaryBackdrop } from '@/ui/summary-scroll-view';
 import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
 import { GUTTER, spacing } from '@/ui/tokens';
 import { usePullToRefresh } from '@/ui/use-pull-to-refresh';
 import type { AttentionItem } from './attention-items';
@@ -38,7 +40,8 @@ const getName = (promoter: PromoterCoverage) => promoter.fullName;
 
 export function TeamList({ summary, banner, attentionItems, promoters, ...dates }: TeamListProps) {
   const { t } = useTranslation();
-  const refreshControl = usePullToRefresh(useUserRuntime().refreshSnapshots);
+  const { colors } = useTheme();
+  const refreshControl = usePullToRefresh(useUserRuntime().refreshSnapshots, 'onBrandSecondary');
   const [isExpanded, setIsExpanded] = useState(false);
   const [order, setOrder] = useState<PromoterOrder>('coverage');
   const [searchText, setSearchText] = useState('');
@@ -93,34 +96,36 @@ export function TeamList({ summary, banner, attentionItems, promoters, ...dates 
         onPress={() => setIsExpanded(!isExpanded)}
       />
     ) : (
-      count > 0 && t('common.itemCount', { count })
+      count > 0 && t('team.attentionCount', { count })
     );
   return (
-    <FlashList
-      data={items}
-      keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      renderItem={({ item }) => <View style={styles.gutters}>{renderContent(item)}</View>}
-      ListHeaderComponent={
-        <>
-          {summary}
-          <View style={[styles.gutters, styles.section]}>
-            {banner}
-            <SectionHeader title={t('team.attention')} trailing={attentionControl} />
-            {count === 0 && (
-              <Text variant="bodySmall" color="textSecondary">
-                {t(hasVisits ? 'team.noAttention' : 'team.noVisits')}
-              </Text>
-            )}
-          </View>
-        </>
-      }
-      maintainVisibleContentPosition={{ disabled: true }}
-      renderScrollComponent={ScreenScrollView}
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
-      refreshControl={refreshControl}
-    />
+    <SummaryBackdrop>
+      <FlashList
+        data={items}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        renderItem={({ item }) => <View style={styles.gutters}>{renderContent(item)}</View>}
+        ListHeaderComponent={
+          <>
+            {summary}
+            <View style={[styles.gutters, styles.section]}>
+              {banner}
+              <SectionHeader title={t('team.attention')} trailing={attentionControl} />
+              {count === 0 && (
+                <Text variant="bodySmall" color="textSecondary">
+                  {t(hasVisits ? 'team.noAttention' : 'team.noVisits')}
+                </Text>
+              )}
+            </View>
+          </>
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderScrollComponent={ScreenScrollView}
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[styles.content, { backgroundColor: colors.background }]}
+        refreshControl={refreshControl}
+      />
+    </SummaryBackdrop>
   );
 }
 

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SaveError } from '@/components/error-states';
 import { SnapshotPlaceholder } from '@/components/snapshot-placeholder';
+import { getStoreSearchText } from '@/components/store-texts';
 import { useSearch } from '@/components/use-search';
 import { saveUnplannedVisit } from '@/data/actions/unplanned-visits';
 import { useUserRuntime } from '@/data/contexts';
@@ -28,7 +29,7 @@ import { SearchField } from '@/ui/search-field';
 import { GUTTER, spacing } from '@/ui/tokens';
 
 function getSearchText({ store }: StoreOption): string {
-  return `${store.name} ${store.chain ?? ''} ${store.address}`;
+  return getStoreSearchText(store);
 }
 
 function AddVisitBar({ option }: { option: StoreOption | undefined }) {

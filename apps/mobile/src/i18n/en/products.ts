@@ -11,6 +11,7 @@ export const products = {
   emptyMessage: 'Add the products whose price and stock your promoters check.',
   noMatchTitle: 'No product matches',
   noMatchMessage: 'Try part of its name, brand, code or barcode.',
+  create: 'New product',
   newProduct: 'New product',
   editProduct: 'Edit product',
   save: 'Save product',

@@ -17,7 +17,7 @@ export const reports = {
   lastVisit: 'Last visit {{date}}',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',
-  noStores: 'No store is waiting for a visit.',
+  noStores: 'No store from earlier days is waiting for a visit.',
   emptyTitle: 'Nothing to report yet',
   emptyMessage: 'No visits were planned in the last four weeks. Plan some, or change the filters.',
   create: 'Create report',

@@ -21,6 +21,8 @@ export const team = {
   emptyTitle: 'No promoters yet',
   emptyMessage: 'Ask your administrator to add promoters to your team.',
   attention: 'Needs attention',
+  attentionCount_one: '{{count}} item',
+  attentionCount_other: '{{count}} items',
   noAttention: 'No open alerts or flags for this day.',
   noVisits: 'No visits are planned for this day.',
   showAll: 'Show all {{count}}',

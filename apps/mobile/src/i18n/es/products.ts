@@ -11,6 +11,7 @@ export const products = {
   emptyMessage: 'Agrega los productos cuyo precio y existencia revisan tus promotores.',
   noMatchTitle: 'Ningún producto coincide',
   noMatchMessage: 'Prueba con parte del nombre, la marca, el código o el código de barras.',
+  create: 'Agregar',
   newProduct: 'Nuevo producto',
   editProduct: 'Editar producto',
   save: 'Guardar producto',

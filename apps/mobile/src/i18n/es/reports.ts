@@ -17,7 +17,7 @@ export const reports = {
   lastVisit: 'Última visita: {{date, lowercase}}',
   dayCount_one: '{{count}} día',
   dayCount_other: '{{count}} días',
-  noStores: 'Ningún punto de venta espera visita.',
+  noStores: 'Ningún PDV de días anteriores espera visita.',
   emptyTitle: 'Aún no hay nada que reportar',
   emptyMessage:
     'No hubo visitas planeadas en las últimas cuatro semanas. Planea algunas o cambia los filtros.',

@@ -24,6 +24,8 @@ export const team = {
   emptyTitle: 'Aún no hay promotores',
   emptyMessage: 'Pide a tu administrador que agregue promotores a tu equipo.',
   attention: 'Por atender',
+  attentionCount_one: '{{count}} caso',
+  attentionCount_other: '{{count}} casos',
   noAttention: 'No hay alertas ni incidencias abiertas este día.',
   noVisits: 'No hay visitas planeadas para este día.',
   showAll: 'Ver todo ({{count}})',

@@ -40,7 +40,7 @@ export const templates = {
   questionLimit: 'Una encuesta admite hasta {{limit}} preguntas',
   preview: {
     open: 'Probar',
-    note: 'Vista previa. Aquí no se guarda nada.',
+    note: 'Vista previa. No se guarda nada.',
     photoNote: 'En una visita, esto abre la cámara.',
     close: 'Cerrar vista previa',
     check: 'Revisar',

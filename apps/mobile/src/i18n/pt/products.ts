@@ -11,6 +11,7 @@ export const products = {
   emptyMessage: 'Adicione os produtos cujo preço e estoque seus promotores conferem.',
   noMatchTitle: 'Nenhum produto encontrado',
   noMatchMessage: 'Tente parte do nome, da marca, do código ou do código de barras.',
+  create: 'Novo produto',
   newProduct: 'Novo produto',
   editProduct: 'Editar produto',
   save: 'Salvar produto',

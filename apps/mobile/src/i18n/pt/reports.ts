@@ -17,7 +17,7 @@ export const reports = {
   lastVisit: 'Última visita: {{date, lowercase}}',
   dayCount_one: '{{count}} dia',
   dayCount_other: '{{count}} dias',
-  noStores: 'Nenhum ponto de venda aguarda visita.',
+  noStores: 'Nenhum PDV de dias anteriores aguarda visita.',
   emptyTitle: 'Ainda não há dados para relatórios',
   emptyMessage:
     'Não houve visitas agendadas nas últimas quatro semanas. Agende algumas ou mude os filtros.',

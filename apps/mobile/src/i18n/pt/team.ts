@@ -24,6 +24,8 @@ export const team = {
   emptyTitle: 'Ainda não há promotores',
   emptyMessage: 'Peça ao administrador para adicionar promotores à sua equipe.',
   attention: 'Requer atenção',
+  attentionCount_one: '{{count}} caso',
+  attentionCount_other: '{{count}} casos',
   noAttention: 'Não há alertas nem ocorrências em aberto neste dia.',
   noVisits: 'Não há visitas agendadas para este dia.',
   showAll: 'Ver tudo ({{count}})',
