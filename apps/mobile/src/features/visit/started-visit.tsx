@@ -76,9 +76,9 @@ function Evidence({ detail: { visit, mediaItems, isOpen } }: { detail: VisitDeta
   );
 }
 
-function CheckOutBar({ detail, flow }: StartedVisitProps) {
+function CheckOutBar({ flow }: { flow: AttendanceFlow }) {
   const { t } = useTranslation();
-  const count = listPendingTemplateIds(detail.visit, detail.responses).length;
+  const count = flow.pendingSurveyCount;
   const note =
     count > 0 ? { icon: CircleAlert, text: t('visit.pendingNote', { count }) } : undefined;
   return (
@@ -140,7 +140,7 @@ export function StartedVisit({ detail, flow }: StartedVisitProps) {
         <Tasks detail={detail} />
         <Evidence detail={detail} />
       </SummaryScrollView>
-      {isOpen && <CheckOutBar detail={detail} flow={flow} />}
+      {isOpen && <CheckOutBar flow={flow} />}
       {!isOpen && !isCancelled && visit.planDate === today && <ReentryBar flow={flow} />}
     </Screen>
   );

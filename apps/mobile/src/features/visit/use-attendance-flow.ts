@@ -39,6 +39,11 @@ export function useAttendanceFlow(detail: VisitDetail) {
     await step();
   });
   const type: AttendanceType = detail.isOpen ? 'check_out' : 'check_in';
+  // A cancelled visit requires no survey.
+  const pendingSurveyCount =
+    detail.visit.status === 'cancelled'
+      ? 0
+      : listPendingTemplateIds(detail.visit, detail.responses).length;
 
   async function saveAttendance(fix: Fix): Promise<void> {
     await (type === 'check_in' ? saveCheckIn : saveCheckOut)(localStore, detail, fix);
@@ -70,10 +75,9 @@ export function useAttendanceFlow(detail: VisitDetail) {
   }
 
   function startFlow(): void {
-    const pendingCount = listPendingTemplateIds(detail.visit, detail.responses).length;
     if (type === 'check_in' && openVisit) {
       setConfirmation({ reason: 'other_visit_open', otherVisit: openVisit });
-    } else if (type === 'check_out' && pendingCount > 0) {
+    } else if (type === 'check_out' && pendingSurveyCount > 0) {
       setConfirmation({ reason: 'surveys_pending' });
     } else {
       continueFlow();
@@ -84,6 +88,7 @@ export function useAttendanceFlow(detail: VisitDetail) {
     location,
     confirmation,
     forgottenCheckOut,
+    pendingSurveyCount,
     isBusy: action.isRunning,
     saveError: action.error,
     start: startFlow,

@@ -80,4 +80,16 @@ describe('Visit detail', () => {
       expect((await getReview(promoter, visit)).permanenceSamples).toHaveLength(2),
     );
   });
+
+  it('checks out of a cancelled visit without asking for its surveys', async () => {
+    const { promoter, supervisor, visit } = await createPlannedVisit(api);
+    await supervisor.saveRecords('visits', [{ ...visit, status: 'cancelled' }]);
+    await promoter.saveRecords('attendances', [buildAttendance({ visitId: visit.id })]);
+    await renderSignedInApp(promoter, `/visits/${visit.id}`);
+    await screen.findByText('Cancelled by supervisor');
+
+    await tapControl('Check out');
+
+    expect(await screen.findByText(/^In \d\d:\d\d, out/)).toBeOnTheScreen();
+  });
 });
