@@ -17,6 +17,7 @@ import { Button, ButtonRow } from '@/ui/button';
 import { Divider } from '@/ui/list-row';
 import { Metric } from '@/ui/metric';
 import { Column, Row } from '@/ui/stack';
+import { spacing } from '@/ui/tokens';
 import { ForgottenCheckOutChoice } from './forgotten-check-out';
 import { LocationRemedyButton } from './location-problem';
 import { PendingTaskRow } from './task-row';
@@ -180,6 +181,6 @@ export function ConfirmationSheet(props: SheetProps) {
 }
 
 const styles = StyleSheet.create({
-  pendingList: { marginVertical: -8 },
-  metrics: { flexWrap: 'wrap', paddingRight: 32 },
+  pendingList: { marginVertical: -spacing.sm },
+  metrics: { flexWrap: 'wrap', paddingRight: spacing.sm },
 });

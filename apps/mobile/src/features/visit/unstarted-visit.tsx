@@ -5,7 +5,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import LogIn from 'lucide-react-native/icons/log-in';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SaveError } from '@/components/error-states';
 import { getStatus, getVisitStatus } from '@/components/statuses';
 import type { LocationState } from '@/data/location/use-location';
@@ -30,30 +30,24 @@ import { AttendanceButton } from './attendance-button';
 import { LocationProblemBanner, LocationRemedyButton } from './location-problem';
 import type { AttendanceFlow } from './use-attendance-flow';
 
-// Below this width at normal text size, the status moves under the schedule.
-const MIN_SCHEDULE_WIDTH = 140;
-
 function VisitHeading({ detail, isToday }: { detail: VisitDetail; isToday: boolean }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const hasMapProvider = useServices().MapView !== null;
   const isShort = useIsShort();
-  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { visit, store, templates } = detail;
   const date = isToday ? t('visit.today') : formatDate(visit.planDate, 'short');
   const schedule = visit.plannedTime
     ? t('visit.dateAtTime', { date, time: visit.plannedTime })
     : date;
+  const timing = visit.isUnplanned ? t('status.unplanned') : schedule;
+  const surveyCount = t('common.surveyCount', { count: templates.length });
   return (
     <Column style={styles.heading}>
       <Row gap="sm" justify="space-between" style={styles.wrapping}>
-        <Text
-          variant="label"
-          color="textSecondary"
-          style={{ flexGrow: 1, flexBasis: MIN_SCHEDULE_WIDTH * fontScale }}
-        >
-          {visit.isUnplanned ? t('status.unplanned') : schedule} ·{' '}
-          {t('common.surveyCount', { count: templates.length })}
+        <Text variant="label" color="textSecondary">
+          {isNarrow ? timing : `${timing} · ${surveyCount}`}
         </Text>
         <StatusChip {...getVisitStatus(t, detail)} />
       </Row>

@@ -4,7 +4,7 @@ export const signIn = {
   password: 'Password',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
-  help: 'If you were given a sign-in code, enter it as your password. For an account or a new code, ask your supervisor.',
+  help: 'Have a sign-in code? Enter it as your password. If you can’t sign in, ask your supervisor.',
   submit: 'Sign in',
   submitting: 'Signing in…',
   usernameRequired: 'Enter your username.',

@@ -4,7 +4,7 @@ export const signIn = {
   password: 'Contraseña',
   showPassword: 'Mostrar contraseña',
   hidePassword: 'Ocultar contraseña',
-  help: 'Si recibiste un código de acceso, escríbelo como contraseña. Pide tu usuario o un código nuevo a tu supervisor.',
+  help: '¿Tienes un código? Escríbelo como contraseña. Si no puedes entrar, avisa a tu supervisor.',
   submit: 'Iniciar sesión',
   submitting: 'Iniciando sesión…',
   usernameRequired: 'Escribe tu usuario.',

@@ -3,7 +3,7 @@ export const today = {
   visitedCount: '{{visitedCount}} de {{plannedCount}} visitados',
   anyTime: 'Libre',
   next: 'Siguiente',
-  nextIn: 'Siguiente, en {{duration}}',
+  nextIn: 'En {{duration}}',
   openSince: 'Abierta desde el {{date, lowercase}}',
   openNextVisit: 'Abrir siguiente visita',
   continueVisit: 'Continuar visita',

@@ -4,7 +4,7 @@ export const signIn = {
   password: 'Senha',
   showPassword: 'Mostrar senha',
   hidePassword: 'Ocultar senha',
-  help: 'Se você recebeu um código de acesso, digite-o como senha. Peça seu usuário ou um novo código ao supervisor.',
+  help: 'Tem um código de acesso? Digite-o como senha. Se não conseguir entrar, fale com seu supervisor.',
   submit: 'Entrar',
   submitting: 'Entrando…',
   usernameRequired: 'Digite seu usuário.',
