@@ -175,5 +175,5 @@ export function PromoterDayScreen() {
 
 const styles = StyleSheet.create({
   lastSync: { paddingHorizontal: GUTTER, paddingTop: spacing.xs },
-  metrics: { flexWrap: 'wrap', paddingVertical: spacing.sm },
+  metrics: { flexWrap: 'wrap', paddingTop: spacing.md, paddingBottom: spacing.sm },
 });
