@@ -16,18 +16,18 @@ async function openSignedInPhone(browser, user) {
 async function createStore(phone, name) {
   await phone.tapControl('Library', 'tab');
   await phone.tapControl('New store');
-  await phone.fill('Name', name);
-  await phone.fill('Address', 'Liverpool 88');
-  await phone.fill('Pin position', '19.42620, -99.16110');
+  await phone.fillField('Name', name);
+  await phone.fillField('Address', 'Liverpool 88');
+  await phone.fillField('Pin position', '19.42620, -99.16110');
   await phone.tapControl('Save store');
 }
 
 async function createZeroSalesSurvey(phone, title) {
   await phone.tapControl('Surveys', 'tab');
   await phone.tapControl('New survey');
-  await phone.fill('Title', title);
+  await phone.fillField('Title', title);
   await phone.tapControl('Question');
-  await phone.fill('Label', 'Units sold');
+  await phone.fillField('Label', 'Units sold');
   await phone.tapControl(/^Type/);
   await phone.tapControl('Number', 'radio');
   await phone.tapControl(/^Zero-sales alert/, 'switch');
@@ -65,7 +65,7 @@ test("an assignment reaches the promoter's phone, and their 0 reaches the superv
   await promoterPhone.tapControl('Open next visit');
   await promoterPhone.tapControl('Check in');
   await promoterPhone.tapControl(new RegExp(`^${surveyTitle}`));
-  await promoterPhone.fill('Units sold', '0');
+  await promoterPhone.fillField('Units sold', '0');
   await promoterPhone.tapControl('Submit');
 
   await supervisorPhone.tapControl(

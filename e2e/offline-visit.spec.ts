@@ -18,7 +18,7 @@ test('a visit worked offline survives a restart and reaches the supervisor', asy
   await phone.setConditions({ isAirplaneMode: true });
   await phone.tapControl('Check in');
   await phone.tapControl(/^Display check/);
-  await phone.fill('Promo price', '12,50');
+  await phone.fillField('Promo price', '12,50');
   await phone.keepPhoto('Add a photo to Shelf');
   await phone.tapControl('Submit');
   await phone.keepPhoto('Add evidence');

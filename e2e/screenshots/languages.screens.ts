@@ -19,14 +19,14 @@ const matchPrefix = (text) => new RegExp(`^${text.split('{{')[0]}`);
 async function signInWithCode(phone, capture, { signIn, password }) {
   const { api, promoter } = await createDemoDay();
   const { code } = await api.runAdministration('issueSignInCode', promoter.username);
-  await phone.fill(signIn.username, promoter.username);
-  await phone.fill(signIn.password, code);
+  await phone.fillField(signIn.username, promoter.username);
+  await phone.fillField(signIn.password, code);
   await capture('sign-in');
   await phone.tapControl(signIn.submit);
-  await phone.fill(password.newPassword, TEST_PASSWORD);
+  await phone.fillField(password.newPassword, TEST_PASSWORD);
   await phone.tapControl(password.save);
   await capture('choose-password-error');
-  await phone.fill(password.repeatedPassword, TEST_PASSWORD);
+  await phone.fillField(password.repeatedPassword, TEST_PASSWORD);
   await phone.tapControl(password.save);
 }
 
@@ -46,7 +46,7 @@ async function checkInOffline(phone, capture, { today, visit }) {
 async function answerPriceCheck(phone, capture, { common, survey }) {
   await phone.tapControl(/^Price check/);
   await capture('price-list');
-  await phone.fill('Shelf price: Pomela Orange 1 L', '320');
+  await phone.fillField('Shelf price: Pomela Orange 1 L', '320');
   await phone.tapControl(survey.product.next);
   await phone.tapControl(survey.product.notOnShelf);
   await capture('price-list-editing');

@@ -27,7 +27,7 @@ defineScreens('assigning visits', async (phone, capture) => {
   await phone.tapControl(/^Colibrí Portales/, 'checkbox');
   await capture('store-picker');
   await phone.tapControl(/^Done/);
-  await phone.fill('Time at Alba Portales', '1400');
+  await phone.fillField('Time at Alba Portales', '1400');
   await phone.tapControl(/^Display check/, 'checkbox');
   await phone.tapControl(/^Competitor watch/, 'checkbox');
   await phone.tapControl('Competitor watch is required', 'switch');
@@ -78,7 +78,7 @@ defineScreens('a conflicting edit of a visit', async (phone, capture) => {
   await phone.tapControl('Plan', 'tab');
   await phone.tapControl(/^11:00/);
   await phone.tapControl('Edit or reassign');
-  await phone.fill('Time (optional)', '1415');
+  await phone.fillField('Time (optional)', '1415');
   await supervisor.saveRecords('visits', [{ ...visit, plannedTime: '16:00' }]);
   await phone.tapControl('Save changes');
   await phone.getByText(/^Someone else changed this first/).scrollIntoViewIfNeeded();

@@ -16,7 +16,7 @@ defineScreens('price check', async (phone, capture) => {
   await phone.tapControl('Check in');
   await phone.tapControl(/^Price check/);
   await phone.tapControl(/^Pomela Orange 1 L\./);
-  await phone.fill('Shelf price: Pomela Mango 1 L', '34.50');
+  await phone.fillField('Shelf price: Pomela Mango 1 L', '34.50');
   await phone.tapControl('Next');
   await phone.tapControl('Not on shelf');
   await phone.tapControl('Hide keyboard');
@@ -32,10 +32,10 @@ defineScreens('price check', async (phone, capture) => {
   await capture('price-list-editing');
 
   await phone.tapControl('Scan');
-  await phone.fill('Simulated barcode', '96385074');
+  await phone.fillField('Simulated barcode', '96385074');
   await keyboard.press('Enter');
   await capture('price-list-unknown-barcode');
-  await phone.fill('Simulated barcode', DEMO_PRODUCTS[35].barcode);
+  await phone.fillField('Simulated barcode', DEMO_PRODUCTS[35].barcode);
   await keyboard.press('Enter');
   await capture('price-list-scanned');
   await expect(getPriceInput(35)).toBeFocused();
@@ -52,7 +52,7 @@ defineScreens('price check', async (phone, capture) => {
     await phone.tapControl('Not on shelf');
   }
   await phone.tapControl('Yes', 'radio');
-  await phone.fill('Which tags need fixing?', 'Both Tamora shelves');
+  await phone.fillField('Which tags need fixing?', 'Both Tamora shelves');
   await capture('survey-conditional-question');
   await phone.tapControl('Submit');
   await capture('price-list-second-look');

@@ -4,7 +4,7 @@ import { connectToApi } from '../support/phone';
 import { createDemoDay, defineScreens } from '../support/screenshots';
 
 defineScreens('sign-in', async (phone, capture) => {
-  await phone.fill('Username', 'daniela.ortega');
+  await phone.fillField('Username', 'daniela.ortega');
   await capture('sign-in');
   await phone.signIn({ username: 'daniela.ortega', password: 'not her password' });
   await phone.waitForText('Incorrect username or password.');
@@ -76,11 +76,11 @@ defineScreens('visit', async (phone, capture) => {
   await phone.tapControl(/^Display check/);
   await phone.tapControl('Yes', 'radio');
   await phone.tapControl('Aisle', 'radio');
-  await phone.fill('Units sold since last visit', '36');
+  await phone.fillField('Units sold since last visit', '36');
   await phone.keepPhoto('Add a photo to Photo of the display');
   await phone.tapControl('Submit');
   await capture('survey-error');
-  await phone.fill('Promo price', '29,90');
+  await phone.fillField('Promo price', '29,90');
   await phone.tapControl('Submit');
   await phone.tapControl(/^Competitor watch/);
   await phone.tapControl('Price cut', 'radio');

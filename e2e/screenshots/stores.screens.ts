@@ -45,7 +45,7 @@ defineScreens('store editor problems', async (phone, capture) => {
   await phone.tapControl('Keep store');
   await phone.setConditions({ isAirplaneMode: false });
   await supervisor.saveRecords('stores', [{ ...store, address: 'Av. Cuauhtémoc 870' }]);
-  await phone.fill('Address', 'Av. Cuauhtémoc 872');
+  await phone.fillField('Address', 'Av. Cuauhtémoc 872');
   await phone.tapControl('Save store');
   await phone.tapControl('Library', 'tab');
   await phone.getByRole('searchbox', 'Name, chain or address').fill(store.name);

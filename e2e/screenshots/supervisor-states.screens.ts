@@ -140,7 +140,7 @@ defineScreens('long names in forms', async (phone, capture) => {
   await phone.page.getByRole('searchbox').fill('hipermercado');
   await phone.tapControl(/^Hipermercado/, 'checkbox');
   await phone.tapControl(/^Done/);
-  await phone.fill(/^Time at/, '2560');
+  await phone.fillField(/^Time at/, '2560');
   await phone.tapControl('Assign 1 visit');
   await capture('long-new-assignment');
   await phone.tapControl('Close');

@@ -41,8 +41,8 @@ for (const languageTag of ['en-US', 'es-MX', 'pt-BR']) {
     await createSignedInUser(api, { supervisor: supervisor.username, fullName: 'Iván Robles' });
     await phone.setConditions({ languageTag });
     await phone.restart();
-    await phone.fill(t('signIn.username'), supervisor.username);
-    await phone.fill(t('signIn.password'), TEST_PASSWORD);
+    await phone.fillField(t('signIn.username'), supervisor.username);
+    await phone.fillField(t('signIn.password'), TEST_PASSWORD);
     await phone.tapControl(t('signIn.submit'));
 
     const context = {

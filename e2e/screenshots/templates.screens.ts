@@ -45,7 +45,7 @@ defineScreens('new survey', async (phone, capture) => {
   await phone.tapControl('Question');
   await phone.tapControl('Save survey');
   await capture('template-errors');
-  await phone.fill('Title', 'Promo feedback');
+  await phone.fillField('Title', 'Promo feedback');
   await phone.tapControl(/^Kind/);
   await phone.tapControl('Web', 'radio');
   await capture('template-web');

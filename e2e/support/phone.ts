@@ -19,14 +19,14 @@ export async function openPhone(page) {
     page.getByRole(role, { name, exact: typeof name === 'string' }).last();
   const getByText = (text) => page.getByText(text).filter({ visible: true }).last();
   const tapControl = (name, role = 'button') => getByRole(role, name).click();
-  const fill = (label, text) => getByRole('textbox', label).fill(text);
+  const fillField = (label, text) => getByRole('textbox', label).fill(text);
 
   return {
     page,
     getByRole,
     getByText,
     tapControl,
-    fill,
+    fillField,
     waitForText: (text) => expect(getByText(text)).toBeVisible(),
     restart: () => page.reload(),
 
@@ -42,8 +42,8 @@ export async function openPhone(page) {
       }, conditions),
 
     async signIn({ username, password = TEST_PASSWORD }) {
-      await fill('Username', username);
-      await fill('Password', password);
+      await fillField('Username', username);
+      await fillField('Password', password);
       await tapControl('Sign in');
     },
 

@@ -7,13 +7,13 @@ export async function createStore(context) {
   await phone.waitForText(t('stores.emptyTitle'));
   await capture('stores-empty');
   await phone.tapControl(t('stores.newStore'));
-  await phone.fill(t('stores.name'), 'Bodega Faro Narvarte');
-  await phone.fill(t('stores.chain'), 'Bodega Faro');
-  await phone.fill(t('stores.address'), 'Av. Cuauhtémoc 868');
+  await phone.fillField(t('stores.name'), 'Bodega Faro Narvarte');
+  await phone.fillField(t('stores.chain'), 'Bodega Faro');
+  await phone.fillField(t('stores.address'), 'Av. Cuauhtémoc 868');
   await phone.tapControl(t('stores.save'));
   await phone.getByText(t('stores.positionMissing')).scrollIntoViewIfNeeded();
   await capture('store-without-pin');
-  await phone.fill(t('stores.position'), '19.39412, -99.15571');
+  await phone.fillField(t('stores.position'), '19.39412, -99.15571');
   await phone.getByRole('textbox', t('stores.code')).scrollIntoViewIfNeeded();
   await capture('store-editor');
   await phone.tapControl(t('stores.save'));
@@ -71,11 +71,11 @@ export async function importProducts(context) {
   await capture('products');
 
   await phone.tapControl(t('products.create'));
-  await phone.fill(t('products.name'), 'Tamora Hibiscus 355 ml');
-  await phone.fill(t('products.barcode'), '2004170013394');
+  await phone.fillField(t('products.name'), 'Tamora Hibiscus 355 ml');
+  await phone.fillField(t('products.barcode'), '2004170013394');
   await phone.tapControl(t('products.save'));
   await capture('product-duplicate-barcode');
-  await phone.fill(t('products.barcode'), '2004170016609');
+  await phone.fillField(t('products.barcode'), '2004170016609');
   await phone.tapControl(t('products.save'));
   await phone.tapControl(matchPrefix('Tamora Hibiscus'));
   await phone.tapControl(t('archive.archive'));

@@ -23,7 +23,7 @@ export async function assignVisits(context) {
   await capture('assignment');
   await addStores(context, Object.keys(PLANNED_TIMES));
   for (const [store, time] of Object.entries(PLANNED_TIMES)) {
-    await phone.fill(t('assignments.timeAt', { store }), time);
+    await phone.fillField(t('assignments.timeAt', { store }), time);
   }
   await phone.tapControl(/^Display check/, 'checkbox');
   await capture('assignment-stores');

@@ -2,7 +2,7 @@ import { matchPrefix, openLibrarySection, selectOption, waitUntilSheetCloses } f
 
 async function addQuestion({ phone, t }, label, type) {
   await phone.tapControl(t('templates.addQuestion'));
-  await phone.fill(t('templates.question.label'), label);
+  await phone.fillField(t('templates.question.label'), label);
   await selectOption(
     phone,
     t('templates.question.typeLabel'),
@@ -16,7 +16,7 @@ export async function createTemplate(context) {
   await phone.waitForText(t('templates.emptyTitle'));
   await capture('templates-empty');
   await phone.tapControl(t('templates.newSurvey'));
-  await phone.fill(t('templates.title'), 'Display check');
+  await phone.fillField(t('templates.title'), 'Display check');
   await capture('template-new');
 
   await addQuestion(context, 'Is the display set up?', 'yesno');
@@ -27,7 +27,7 @@ export async function createTemplate(context) {
   await capture('template-condition');
 
   await addQuestion(context, 'Shelf price', 'price');
-  await phone.fill(t('templates.question.max'), '99.5');
+  await phone.fillField(t('templates.question.max'), '99.5');
   await phone.tapControl(matchPrefix(t('templates.products.perProduct')), 'switch');
   await phone.tapControl(t('templates.products.selectAll', { count: 3 }));
   await capture('template-product-picker');
@@ -44,7 +44,7 @@ export async function createSecondVersion({ phone, t, capture }) {
   await phone.tapControl(matchVersion(1));
   await capture('template-editor');
   await phone.tapControl(/^Shelf price/);
-  await phone.fill(t('templates.question.min'), '5');
+  await phone.fillField(t('templates.question.min'), '5');
   await capture('template-range');
   await phone.tapControl(t('templates.question.delete', { number: 3 }));
   await capture('template-question-deletion');
