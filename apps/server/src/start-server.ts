@@ -13,6 +13,7 @@ export async function startServer(
   const mediaStorage = await openMediaStorage(config.mediaDirectory);
   const server = await buildServer({ config, database, mediaStorage }, logger);
   server.addHook('onClose', () => database.destroy());
+  server.addHook('onClose', () => mediaStorage.close());
   await server.listen({ host: config.host, port: config.port });
   return server;
 }

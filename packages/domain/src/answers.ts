@@ -21,7 +21,7 @@ export type AnswerProblem =
 /** Keyed by `getFieldKey`, in question order. Empty when the answers are valid. */
 export type AnswerProblems = Map<string, AnswerProblem>;
 
-export type AnswerValidator = (answers: Answers) => AnswerProblems;
+type AnswerValidator = (answers: Answers) => AnswerProblems;
 
 /** `0` and `false` are answers. */
 export function isBlankAnswer(answer: unknown): boolean {

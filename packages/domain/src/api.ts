@@ -2,6 +2,7 @@ import type {
   Alert,
   Attendance,
   MediaItem,
+  MediaKind,
   MissedVisitReport,
   PermanenceSample,
   Product,
@@ -51,6 +52,16 @@ export type SyncTable = keyof SyncRecords;
 
 export const SYNC_OPERATIONS = ['upsert', 'delete'] as const;
 export type SyncOperation = (typeof SYNC_OPERATIONS)[number];
+
+/** The fields of an upload, beside its `file`. */
+export interface MediaFields {
+  id: string;
+  kind: MediaKind;
+  capturedAt: Timestamp;
+  responseId?: string;
+  questionId?: string;
+  durationS?: number;
+}
 
 export interface SyncEntry {
   id: string;

@@ -4,7 +4,7 @@ import { createBatcher } from '../database/batcher';
 import type { Database } from '../database/connection';
 import { anyOfParameter, prepareQuery } from '../database/prepared-statements';
 
-export interface AccessTokenClaims {
+interface AccessTokenClaims {
   sub: string;
   role: UserRole;
   /** The session's id. */

@@ -43,7 +43,7 @@ export function parseInput<Output>(schema: Schema<Output>, value: unknown): Outp
   }
 }
 
-export interface FieldProblem {
+interface FieldProblem {
   field: string;
   /** The name of the test that failed. */
   rule: string;

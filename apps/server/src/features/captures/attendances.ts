@@ -18,7 +18,7 @@ import {
   longitudeField,
   timestampField,
   uuidField,
-} from '../../http/sync-fields';
+} from '../../http/protocol-fields';
 import { normalizeTimestamp, requireReplay, type CaptureTable } from './capture-table';
 
 const MAX_ACCURACY_M = 100_000;

@@ -7,7 +7,7 @@ import {
   longitudeField,
   timestampField,
   uuidField,
-} from '../../http/sync-fields';
+} from '../../http/protocol-fields';
 import { normalizeTimestamp, requireReplay, type CaptureTable } from './capture-table';
 
 const sampleSchema = buildObjectField({

@@ -20,7 +20,7 @@ import {
   compileParser,
   timestampField,
   uuidField,
-} from '../../http/sync-fields';
+} from '../../http/protocol-fields';
 import { normalizeTimestamp, requireReplay, type CaptureTable } from './capture-table';
 
 const responseSchema = buildObjectField({

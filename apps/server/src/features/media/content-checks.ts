@@ -6,7 +6,7 @@ import {
   type MediaKind,
 } from '@field-visit/domain';
 import sharp from 'sharp';
-import type { TemporaryFile } from './storage';
+import { readBytes, type TemporaryFile } from './temporary-file';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const JPEG_START_OF_SCAN = Buffer.from([0xff, 0xda]);
@@ -25,7 +25,7 @@ function requireDecodableSize({ width, height }: { width: number; height: number
 
 /** A truncated JPEG has a readable header, but no end marker after its last scan. */
 async function isCompleteJpeg(file: TemporaryFile): Promise<boolean> {
-  const bytes = await file.readBytes();
+  const bytes = await readBytes(file);
   if (!bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) return false;
   const endOffset = bytes.lastIndexOf(JPEG_END_OF_IMAGE);
   if (endOffset < 0 || bytes.includes(JPEG_START_OF_SCAN, endOffset)) return false;

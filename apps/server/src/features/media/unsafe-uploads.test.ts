@@ -83,3 +83,17 @@ describe('a media item whose file is missing', () => {
     expect([status, headers.get('cache-control')]).toEqual([404, 'no-store']);
   });
 });
+
+describe('a media directory that is removed while the server runs', () => {
+  it('is created again by the next upload', async () => {
+    const { promoter, visit } = await createPlannedVisit(api);
+    const fields = buildMediaFields();
+    const bytes = await createJpeg();
+    await promoter.uploadMedia(visit.id, fields, bytes);
+    await rm(path.join(api.config.mediaDirectory, fields.id.slice(0, 2)), { recursive: true });
+
+    await promoter.uploadMedia(visit.id, fields, bytes);
+
+    expect((await promoter.request(`/media/${fields.id}`)).status).toBe(200);
+  });
+});

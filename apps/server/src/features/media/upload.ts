@@ -2,8 +2,6 @@ import {
   ApiError,
   buildMissingFieldError,
   MAX_MEDIA_BYTES,
-  mediaFieldsSchema,
-  parseInput,
   type MediaFields,
 } from '@field-visit/domain';
 import type { FastifyRequest } from 'fastify';
@@ -13,7 +11,14 @@ import { insertNewRows, type NewRow } from '../../database/insert-rows';
 import type { Dependencies } from '../../dependencies';
 import { buildSizeLimitError, requireValidContent } from './content-checks';
 import { findMediaRow } from './queries';
-import type { MediaFileKey, MediaStorage, TemporaryFile } from './storage';
+import type { MediaFileKey, MediaStorage } from './storage';
+import {
+  calculateSha256,
+  removeTemporaryFile,
+  writeTemporaryFile,
+  type TemporaryFile,
+} from './temporary-file';
+import { parseUploadFields } from './upload-fields';
 
 // One byte above the largest limit, so that an oversized file is recognized by its size.
 const MULTIPART_LIMITS = {
@@ -47,7 +52,7 @@ async function receiveParts(request: FastifyRequest, storage: MediaStorage, part
         parts.fields.set(part.fieldname, part.value);
       } else {
         const content = limitSize(part.file, parts.fields.get('kind'));
-        parts.file = await storage.writeTemporaryFile(content);
+        parts.file = await writeTemporaryFile(storage.temporaryDirectory, content);
       }
     }
   } catch (error) {
@@ -58,14 +63,6 @@ async function receiveParts(request: FastifyRequest, storage: MediaStorage, part
       field: 'body',
     });
   }
-}
-
-function parseFields(fields: Map<string, unknown>): MediaFields {
-  const duration = fields.get('durationS');
-  return parseInput(mediaFieldsSchema, {
-    ...Object.fromEntries(fields),
-    durationS: typeof duration === 'string' ? Number(duration) : duration,
-  });
 }
 
 /** Handles an upload whose id is already stored: a replay, a deleted item or a conflict. */
@@ -92,19 +89,11 @@ export function createUploadReceiver(dependencies: Dependencies) {
 
   /** The file is durable before its row exists, so a row always has its file. */
   async function storeMediaItem(visitId: string, fields: MediaFields, file: TemporaryFile) {
-    const { id, kind, capturedAt, responseId, questionId, durationS } = fields;
-    const { sha256, sizeBytes } = file;
-    const row = {
-      id,
-      visitId,
-      kind,
-      capturedAt,
-      responseId,
-      questionId,
-      durationS,
-      sha256,
-      sizeBytes,
-    };
+    const [sha256] = await Promise.all([
+      calculateSha256(file),
+      requireValidContent(file, fields.kind),
+    ]);
+    const row = { ...fields, visitId, sha256, sizeBytes: file.sizeBytes };
     await mediaStorage.commitFile(file, row);
     const newRow = { table: { name: 'media_items' }, row };
     const insertedRows = await insertTogether(newRow);
@@ -115,13 +104,12 @@ export function createUploadReceiver(dependencies: Dependencies) {
     const parts: ReceivedParts = { fields: new Map() };
     try {
       await receiveParts(request, mediaStorage, parts);
-      const fields = parseFields(parts.fields);
+      const fields = parseUploadFields(parts.fields);
       if (!parts.file) throw buildMissingFieldError('file');
-      await requireValidContent(parts.file, fields.kind);
       await storeMediaItem(visitId, fields, parts.file);
       return { id: fields.id };
     } catch (error) {
-      if (parts.file) await mediaStorage.removeTemporaryFile(parts.file);
+      if (parts.file) await removeTemporaryFile(parts.file);
       throw error;
     }
   };

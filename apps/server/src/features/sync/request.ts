@@ -13,7 +13,7 @@ import {
   buildTextField,
   compileParser,
   timestampField,
-} from '../../http/sync-fields';
+} from '../../http/protocol-fields';
 
 const nameField = buildTextField(MAX_NAME_LENGTH).min(1, 'must not be empty');
 

@@ -1,5 +1,5 @@
-// Zod fields for the `/sync` envelope and the records that no form shares with the server. A visit
-// has about 100 such fields, and yup spends 20 times as long on them.
+// Zod fields for what phones send most and no form shares: the `/sync` envelope, captures and
+// uploads. A visit has about 100 such fields, and yup spends 20 times as long on them.
 import {
   buildInvalidFieldError,
   buildMissingFieldError,
@@ -11,7 +11,7 @@ import {
 } from '@field-visit/domain';
 import * as z from 'zod';
 
-function buildFormatField({ message, isValid }: Format<string>) {
+export function buildFormatField({ message, isValid }: Format<string>) {
   return z.string(message).refine(isValid, message);
 }
 
