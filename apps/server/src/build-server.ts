@@ -7,6 +7,7 @@ import { createAuthenticationHook } from './authorization/authentication';
 import type { Dependencies } from './dependencies';
 import { registerAlertRoutes } from './features/alerts/routes';
 import { registerAccountRoutes, registerSignInRoutes } from './features/auth/routes';
+import { createVisitLoader } from './features/captures/visit-loader';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerImportRoutes } from './features/imports/routes';
 import { registerMediaRoutes } from './features/media/routes';
@@ -30,6 +31,8 @@ import { registerNotificationRoutes, registerNotificationSocket } from './notifi
 const MAX_BODY_BYTES = 64 * 1024;
 /** Below this size, a gzip stream on the thread pool costs more than the compression itself. */
 const MAX_SYNCHRONOUS_GZIP_BYTES = 16 * 1024;
+/** Saves the signature check only: a cached token still expires, and its session is still read. */
+const MAX_CACHED_TOKEN_COUNT = 10_000;
 /** Ends a connection that carries no bytes, such as the upload of a phone that lost its signal. */
 const CONNECTION_TIMEOUT_MS = 5 * 60_000;
 
@@ -61,7 +64,10 @@ export async function buildServer(
     globalDecompression: false,
     syncThreshold: MAX_SYNCHRONOUS_GZIP_BYTES,
   });
-  await server.register(jwtPlugin, { secret: dependencies.config.jwtSecret });
+  await server.register(jwtPlugin, {
+    secret: dependencies.config.jwtSecret,
+    verify: { cache: MAX_CACHED_TOKEN_COUNT },
+  });
 
   await registerNotificationSocket(server, dependencies);
   registerHealthRoutes(server, dependencies);
@@ -73,8 +79,9 @@ export async function buildServer(
       createAuthenticationHook(dependencies.database, server.jwt),
     );
     await authenticatedScope.register(multipartPlugin);
+    const visitLoader = createVisitLoader(dependencies.database);
     registerAccountRoutes(authenticatedScope, dependencies);
-    registerSyncRoutes(authenticatedScope, dependencies);
+    registerSyncRoutes(authenticatedScope, dependencies, visitLoader);
     registerNotificationRoutes(authenticatedScope, dependencies);
     registerPlanRoutes(authenticatedScope, dependencies);
     registerVisitRoutes(authenticatedScope, dependencies);
@@ -86,7 +93,7 @@ export async function buildServer(
     registerTeamRoutes(authenticatedScope, dependencies);
     registerAlertRoutes(authenticatedScope, dependencies);
     registerReportRoutes(authenticatedScope, dependencies);
-    await registerMediaRoutes(authenticatedScope, dependencies);
+    await registerMediaRoutes(authenticatedScope, dependencies, visitLoader);
   });
 
   scheduleVisitGeneration(server, dependencies);

@@ -6,7 +6,7 @@ import { requireOwnVisit, requireReadableMediaItem } from '../../authorization/a
 import { getCurrentDate } from '../../current-date';
 import type { Dependencies } from '../../dependencies';
 import type { Server } from '../../http/validation';
-import { createVisitLoader } from '../captures/visit-loader';
+import type { VisitLoader } from '../captures/visit-loader';
 import { requirePreviousPhoto } from '../previous-answers/access';
 import { createUploadReceiver } from './upload';
 
@@ -26,9 +26,12 @@ function sendMediaFile(reply: FastifyReply, filePath: string): FastifyReply {
     .sendFile(path.basename(filePath), path.dirname(filePath), { cacheControl: false });
 }
 
-export async function registerMediaRoutes(server: Server, dependencies: Dependencies) {
+export async function registerMediaRoutes(
+  server: Server,
+  dependencies: Dependencies,
+  visitLoader: VisitLoader,
+) {
   const { database, mediaStorage } = dependencies;
-  const loadVisits = createVisitLoader(database);
   const receiveUpload = createUploadReceiver(dependencies);
   await server.register(staticPlugin, { root: mediaStorage.rootDirectory, serve: false });
 
@@ -37,8 +40,7 @@ export async function registerMediaRoutes(server: Server, dependencies: Dependen
     { schema: { params: uploadParamsSchema } },
     async (request) => {
       const { visitId } = request.params;
-      const visits = await loadVisits([visitId]);
-      requireOwnVisit(request.user, visitId, visits.get(visitId));
+      requireOwnVisit(request.user, visitId, await visitLoader.findOwner(visitId));
       return receiveUpload(request, visitId);
     },
   );

@@ -3,6 +3,7 @@ import { getCurrentDate } from '../../current-date';
 import type { Dependencies } from '../../dependencies';
 import { toApiError } from '../../http/error-handler';
 import type { Server } from '../../http/validation';
+import type { VisitLoader } from '../captures/visit-loader';
 import { createSyncRecorder } from '../users/sync-recorder';
 import { applyEdits } from './apply-edits';
 import { parseSyncRequest } from './request';
@@ -12,9 +13,10 @@ import { isCaptureEntry } from './tables';
 export function registerSyncRoutes(
   server: Server,
   { config, database, mediaStorage }: Dependencies,
+  visitLoader: VisitLoader,
 ): void {
   const recordSync = createSyncRecorder(database);
-  const storeCaptures = createCaptureWriter(database);
+  const storeCaptures = createCaptureWriter(database, visitLoader);
 
   server.post(
     '/sync',

@@ -6,7 +6,7 @@ import type { Database } from '../../database/connection';
 import { insertNewRows } from '../../database/insert-rows';
 import { createAnswerValidatorCache } from '../captures/answer-validators';
 import type { CaptureRow, CaptureTable } from '../captures/capture-table';
-import { createVisitLoader } from '../captures/visit-loader';
+import type { VisitLoader } from '../captures/visit-loader';
 import type { EntryFailures } from './entry-failures';
 import { getCaptureTable } from './tables';
 
@@ -41,9 +41,8 @@ function parseEntries(entries: SyncEntry[], failures: EntryFailures): ParsedEntr
 }
 
 /** Returns the function that validates, authorizes and stores the captures of one request. */
-export function createCaptureWriter(database: Database) {
+export function createCaptureWriter(database: Database, { loadVisits }: VisitLoader) {
   const answerValidators = createAnswerValidatorCache(database);
-  const loadVisits = createVisitLoader(database);
   const insertTogether = createBatcher((captureLists: Capture[][]) =>
     insertNewRows(database, captureLists.flat()),
   );
