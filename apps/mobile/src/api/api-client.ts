@@ -14,18 +14,30 @@ export function buildAuthorizationHeader(accessToken: string): Record<string, st
 export function createApiClient(endpoint: Endpoint, sessions: SessionManager, userId: string) {
   /** Whether the API answered the most recent request. */
   const connection = createStore(() => ({ isOnline: true }));
+  let offlineReportCount = 0;
 
   function setOnline(isOnline: boolean): void {
     if (connection.getState().isOnline !== isOnline) connection.setState({ isOnline });
   }
 
+  /** For the system's report that the phone has no network. */
+  function reportOffline(): void {
+    offlineReportCount += 1;
+    setOnline(false);
+  }
+
+  /** A response proves a connection only if its request started after the last offline report. */
+  function confirmConnection(reportCountAtStart: number): void {
+    if (reportCountAtStart === offlineReportCount) setOnline(true);
+  }
+
   async function checkConnection(): Promise<boolean> {
-    const isOnline = await sendRequest(endpoint, '/health', { expectedField: 'status' }).then(
-      () => true,
-      () => false,
+    const reportCountAtStart = offlineReportCount;
+    await sendRequest(endpoint, '/health', { expectedField: 'status' }).then(
+      () => confirmConnection(reportCountAtStart),
+      () => setOnline(false),
     );
-    setOnline(isOnline);
-    return isOnline;
+    return connection.getState().isOnline;
   }
 
   async function sendWithRenewal<Result>(send: (accessToken: string) => Promise<Result>) {
@@ -40,16 +52,17 @@ export function createApiClient(endpoint: Endpoint, sessions: SessionManager, us
 
   /** Runs `send` with the access token, and once more with a new one if the first is refused. */
   async function sendAuthorized<Result>(send: (accessToken: string) => Promise<Result>) {
+    const reportCountAtStart = offlineReportCount;
     try {
       const result = await sendWithRenewal(send);
-      setOnline(true);
+      confirmConnection(reportCountAtStart);
       return result;
     } catch (error) {
       if (isSessionRefusal(error)) throw new SessionError('A new access token was refused');
       if (error instanceof ApiError && error.code === 'password_change_required') {
         throw new SessionError(error.message);
       }
-      if (error instanceof ApiError) setOnline(true);
+      if (error instanceof ApiError) confirmConnection(reportCountAtStart);
       // One failed request, such as a stalled upload, does not prove that the API is down.
       if (error instanceof ConnectionError && error.code === 'unreachable') setOnline(false);
       throw error;
@@ -58,7 +71,7 @@ export function createApiClient(endpoint: Endpoint, sessions: SessionManager, us
 
   return {
     connection,
-    setOnline,
+    reportOffline,
     checkConnection,
     sendAuthorized,
     buildUrl: (path: string) => endpoint.apiUrl + path,

@@ -27,7 +27,7 @@ export function useAutomaticSync(): void {
     // A flush loads every visit, which would delay Today's first render.
     if (isRestoring) return;
     return services.network.subscribe(({ isConnected }) => {
-      if (!isConnected) api.setOnline(false);
+      if (!isConnected) api.reportOffline();
       // The flush tests the connection, whatever the system believes.
       void syncEngine.resume();
     });

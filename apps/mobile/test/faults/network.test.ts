@@ -113,12 +113,31 @@ describe('when the network fails', () => {
 
   it('sends although the system reports no connection', async () => {
     const { session } = await createCheckedInPhone();
-    session.api.setOnline(false);
+    session.api.reportOffline();
 
     await session.syncEngine.flush();
 
     expect(session.listEntries()).toEqual([]);
   });
+
+  it.each([
+    ['/plan', (session) => session.downloadPlan()],
+    ['/health', (session) => session.api.checkConnection()],
+  ])(
+    'stays offline when a response from %s was in flight as the system reported no connection',
+    async (path, sendRequest) => {
+      const gate = createResponseGate(path);
+      const { session } = await createCheckedInPhone(gate.interceptRequest);
+      const request = sendRequest(session);
+      await gate.held;
+
+      session.api.reportOffline();
+      gate.release();
+      await request;
+
+      expect(session.api.connection.getState().isOnline).toBe(false);
+    },
+  );
 
   it('keeps entries queued when the system reports a connection that does not work', async () => {
     const { session } = await createCheckedInPhone(() =>
