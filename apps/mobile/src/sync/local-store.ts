@@ -42,6 +42,10 @@ async function readStartupData(documentStore: DocumentStore, today: CalendarDate
   const { initialNames } = documentStore;
   const documents = await documentStore.read(initialNames.filter((name) => !isChangesName(name)));
   const metadata = documents.get(METADATA_NAME) as Metadata | undefined;
+  // A write would overwrite records that this version has misread.
+  if (metadata && metadata.formatVersion !== FORMAT_VERSION) {
+    throw new Error(`formatVersion must be ${FORMAT_VERSION}, received ${metadata.formatVersion}`);
+  }
   documents.delete(METADATA_NAME);
   const collections = applyItemDocuments(EMPTY_COLLECTIONS, documents);
 

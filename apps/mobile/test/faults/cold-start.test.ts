@@ -47,6 +47,14 @@ describe('a cold start', () => {
 
     expect(app.getDetail().isOpen).toBe(true);
   });
+
+  it('refuses a store that has another format version', async () => {
+    const phone = await createCheckedInPhone();
+    const metadataKey = `users/${phone.promoter.id}/local/metadata`;
+    phone.device.storedValues.set(metadataKey, JSON.stringify({ formatVersion: 2 }));
+
+    await expect(restartAfterDays(phone, 0)).rejects.toThrow('formatVersion must be 1, received 2');
+  });
 });
 
 describe("after a cold start, an earlier day's checked-out visit", () => {
