@@ -11,6 +11,7 @@ import { NETWORK_FAULTS } from './faulty-network';
 import { STORAGE_FAULTS } from './simulated-phone';
 
 const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
 const MAX_COMMAND_COUNT = 40;
 const JPEG_BYTES = await createJpeg({ width: 16, height: 16 });
 
@@ -111,6 +112,11 @@ const SHARED_COMMANDS = {
   retryAll: (_world, { app }) => app.syncEngine.retryAll(),
   download: (_world, { app }) => void app.downloadSnapshot().catch(() => undefined),
   restart: (_world, phone) => phone.restart(),
+  /** Checked-out visits then stay unloaded until the phone's next save, flush or prune. */
+  restartNextDay(_world, phone) {
+    phone.clockOffsetMs = DAY_MS;
+    return phone.restart();
+  },
   changeClock: (_world, phone, choice) => (phone.clockOffsetMs += ((choice % 5) - 2) * HOUR_MS),
   failStorage: (_world, phone, choice) =>
     phone.storageFaults.push(selectItem(STORAGE_FAULTS, choice)),

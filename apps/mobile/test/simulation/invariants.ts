@@ -23,10 +23,11 @@ function listSavedIds(world, table, op) {
   return listIds(listSavedEntries(world, table, op).map(({ record }) => record));
 }
 
-/** Checked after every step: a phone never stops showing an attendance that it has saved. */
+/** Checked after every step: a phone shows every attendance that it has saved at a loaded visit. */
 export function expectSavedAttendancesShown(world) {
   for (const { record, phone, user } of listSavedEntries(world, 'attendances')) {
-    if (phone.user !== user) continue;
+    const { unloadedVisitIds } = phone.app.localStore.state.getState();
+    if (phone.user !== user || unloadedVisitIds.has(record.visitId)) continue;
     const shownIds = listIds(phone.app.listVisits().flatMap(({ attendances }) => attendances));
     expect(shownIds, 'attendances on screen').toContain(record.id);
   }
@@ -36,14 +37,16 @@ export function expectSavedAttendancesShown(world) {
 export function expectDerivedStateIsCurrent(world) {
   for (const { app, user } of world.phones) {
     const state = app.localStore.state.getState();
+    expect(app.listVisits()).toEqual(
+      createPlanMerger(user.id)(app.getPlanSnapshot(), state).visits,
+    );
+    // The counts include the entries of unloaded visits, which `listEntries` omits.
+    if (state.unloadedVisitIds.size > 0) continue;
     const entries = listEntries(state);
     expect(state).toMatchObject({
       unsentCount: entries.length,
       failedCount: entries.filter(isFailedEntry).length,
     });
-    expect(app.listVisits()).toEqual(
-      createPlanMerger(user.id)(app.getPlanSnapshot(), state).visits,
-    );
   }
 }
 

@@ -86,7 +86,6 @@ export function createSimulatedPhone({ apiUrl, network, onEntrySaved }) {
   async function openUser(user) {
     const userRuntime = await phone.runtime.getUserRuntime(user.id);
     const { localStore, snapshots } = userRuntime;
-    await localStore.loadAllVisits();
     const mergePlan = createPlanMerger(user.id);
     const reportEntries = (state) =>
       listEntries(state).forEach((entry) => onEntrySaved(entry, phone, user));
