@@ -2,6 +2,8 @@ import {
   addCalendarDays,
   applyPlanDelta,
   toCalendarDate,
+  type CalendarDate,
+  type DateRange,
   type Plan,
   type PlanDelta,
   type PreviousAnswers,
@@ -18,11 +20,18 @@ export const PLAN_FUTURE_DAY_COUNT = 14;
 
 const END_OF_DAY = '24:00';
 
+/** The dates whose visits the phone holds. */
+export function getPlanRange(today: CalendarDate): DateRange {
+  return {
+    startDate: addCalendarDays(today, -PLAN_PAST_DAY_COUNT),
+    endDate: addCalendarDays(today, PLAN_FUTURE_DAY_COUNT),
+  };
+}
+
 export const PLAN_RESOURCE: SnapshotResource<Plan> = {
   key: 'plan',
   getPath: (now) => {
-    const startDate = addCalendarDays(toCalendarDate(now), -PLAN_PAST_DAY_COUNT);
-    const endDate = addCalendarDays(toCalendarDate(now), PLAN_FUTURE_DAY_COUNT);
+    const { startDate, endDate } = getPlanRange(toCalendarDate(now));
     return `/plan?startDate=${startDate}&endDate=${endDate}&delta=true`;
   },
   expectedField: 'visits',

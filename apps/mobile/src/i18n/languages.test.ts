@@ -58,6 +58,10 @@ describe('numbers', () => {
     expect(createLocalization(tag).formatNumberInput('29.90')).toBe(expectedText);
   });
 
+  it.each(['en-US', 'es-MX', 'pt-BR'])('are joined to a unit by a no-break space in %s', (tag) => {
+    expect(createLocalization(tag).formatDistance(10)).toBe('10\u00a0m');
+  });
+
   it('use the separators of the region inside a sentence', () => {
     expect(createLocalization('es-MX').t('imports.rowCount', { count: 12_500 })).toBe(
       '12,500 filas',

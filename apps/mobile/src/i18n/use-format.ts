@@ -92,7 +92,7 @@ export function createFormatters(t: TFunction, { language, numberTag }: AppLocal
 
     formatDuration: (durationMs: number) =>
       splitDuration(durationMs, 'minutes')
-        .map(({ value, unit }) => `${value} ${unit}`)
+        .map(({ value, unit }) => `${value}\u00a0${unit}`)
         .join(' '),
 
     /** Minutes and seconds, as a video player shows them: `0:24`. */

@@ -1,16 +1,21 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { Icon } from './icon';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { ThemeProvider, useTheme } from './theme';
 import { GUTTER, HEADER_FONT_SCALE, MIN_TARGET_SIZE, radii, spacing } from './tokens';
+import { Touchable } from './touchable';
 import { typography } from './typography';
+
+const OVERLINE_TARGET_OVERLAP = MIN_TARGET_SIZE - spacing.sm - typography.label.lineHeight;
 
 /** A screen that the app was launched on has nothing to go back to. */
 export function navigateBack(): void {
@@ -18,9 +23,35 @@ export function navigateBack(): void {
   else router.replace('/');
 }
 
+interface OverlineButtonProps {
+  label: string;
+  accessibilityLabel: string;
+  onPress: () => void;
+}
+
+/** An overline that opens a picker. Its touch target extends behind the title. */
+export function OverlineButton({ label, accessibilityLabel, onPress }: OverlineButtonProps) {
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.overlineButton}>
+      <Row gap="xs">
+        <Text
+          variant="label"
+          color="link"
+          maxFontSizeMultiplier={HEADER_FONT_SCALE}
+          style={styles.overlineLabel}
+        >
+          {label}
+        </Text>
+        <Icon source={ChevronDown} size={16} color="link" />
+      </Row>
+    </Touchable>
+  );
+}
+
 interface PageHeaderProps {
   title: string;
-  overline: string;
+  /** A text, or an `OverlineButton`. */
+  overline: ReactNode;
   trailing?: ReactNode;
 }
 
@@ -29,18 +60,19 @@ export function PageHeader({ title, overline, trailing }: PageHeaderProps) {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.pageHeader, { marginTop: top }]}>
-      <Text variant="bodySmall" color="textSecondary" maxFontSizeMultiplier={HEADER_FONT_SCALE}>
-        {overline}
-      </Text>
-      <Row justify="space-between" style={styles.pageTitleRow}>
-        <Text
-          variant="title"
-          role="heading"
-          style={styles.pageTitle}
-          maxFontSizeMultiplier={HEADER_FONT_SCALE}
-        >
-          {title}
+      {typeof overline === 'string' ? (
+        <Text variant="bodySmall" color="textSecondary" maxFontSizeMultiplier={HEADER_FONT_SCALE}>
+          {overline}
         </Text>
+      ) : (
+        overline
+      )}
+      <Row justify="space-between" style={styles.pageTitleRow}>
+        <View style={styles.pageTitle}>
+          <Text variant="title" role="heading" maxFontSizeMultiplier={HEADER_FONT_SCALE}>
+            {title}
+          </Text>
+        </View>
         <Row gap="sm">{trailing}</Row>
       </Row>
     </View>
@@ -125,14 +157,25 @@ export function SectionHeader({ title, trailing }: { title: string; trailing?: R
 
 const styles = StyleSheet.create({
   pageHeader: { paddingHorizontal: GUTTER, paddingTop: spacing.sm },
+  overlineButton: {
+    alignSelf: 'flex-start',
+    paddingTop: spacing.sm,
+    paddingBottom: OVERLINE_TARGET_OVERLAP,
+    marginTop: -spacing.sm,
+    marginBottom: -OVERLINE_TARGET_OVERLAP,
+  },
+  overlineLabel: { flexShrink: 1 },
   // The row is as tall as a control, so the margin keeps the title next to its overline.
+  // The row and the title pass touches through to an `OverlineButton`.
   pageTitleRow: {
     flexWrap: 'wrap',
     columnGap: spacing.sm,
     marginTop: -6,
     paddingBottom: spacing.xs,
+    pointerEvents: 'box-none',
   },
   pageTitle: {
+    pointerEvents: 'none',
     flexShrink: 1,
     paddingVertical: (MIN_TARGET_SIZE - typography.title.lineHeight) / 2,
   },

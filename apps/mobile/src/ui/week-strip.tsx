@@ -13,12 +13,21 @@ const MAX_DOT_COUNT = 5;
 interface WeekStripProps {
   selectedDate: CalendarDate;
   today: CalendarDate;
+  minDate?: CalendarDate;
+  maxDate?: CalendarDate;
   countVisits: (date: CalendarDate) => number;
   onSelect: (date: CalendarDate) => void;
 }
 
 /** The week of `selectedDate`, with one dot per visit. */
-export function WeekStrip({ selectedDate, today, countVisits, onSelect }: WeekStripProps) {
+export function WeekStrip({
+  selectedDate,
+  today,
+  minDate,
+  maxDate,
+  countVisits,
+  onSelect,
+}: WeekStripProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate } = useFormat();
@@ -27,7 +36,9 @@ export function WeekStrip({ selectedDate, today, countVisits, onSelect }: WeekSt
     <Row role="tablist" style={{ paddingHorizontal }}>
       {listWeekDates(selectedDate).map((date) => {
         const isSelected = date === selectedDate;
+        const isDisabled = date < (minDate ?? date) || date > (maxDate ?? date);
         const count = countVisits(date);
+        const dateLabel = formatDate(date, 'long');
         const secondaryColor = isSelected ? 'onSelected' : 'textSecondary';
         const idleFill = date === today ? 'surface' : 'background';
         return (
@@ -35,10 +46,13 @@ export function WeekStrip({ selectedDate, today, countVisits, onSelect }: WeekSt
             key={date}
             role="tab"
             aria-selected={isSelected}
-            aria-label={`${formatDate(date, 'long')}, ${t('common.visitCount', { count })}`}
+            aria-label={
+              isDisabled ? dateLabel : `${dateLabel}, ${t('common.visitCount', { count })}`
+            }
+            disabled={isDisabled}
             fill={isSelected ? 'selected' : idleFill}
             onPress={() => onSelect(date)}
-            style={styles.cell}
+            style={[styles.cell, isDisabled && styles.disabled]}
           >
             <Text
               variant="caption"
@@ -79,6 +93,7 @@ const styles = StyleSheet.create({
     gap: 2,
     borderRadius: radii.button,
   },
+  disabled: { opacity: 0.35 },
   dots: { height: 8, gap: 2 },
   dot: { width: 4, height: 4, borderRadius: radii.pill },
 });

@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
 import { Banner } from '@/ui/banner';
 import { Metric } from '@/ui/metric';
-import { Row } from '@/ui/stack';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
 
@@ -18,15 +19,16 @@ export function ReportContents({ summary }: { summary: ReportSummary | undefined
     count === undefined ? t('format.noValue') : formatNumber(count);
   return (
     <>
-      <Row
-        gap="md"
-        justify="space-between"
-        style={[styles.metrics, { backgroundColor: colors.surface }]}
-      >
-        <Metric label={t('reports.coverage')} value={formatPercent(summary?.percent ?? null)} />
-        <Metric label={t('reports.visits')} value={formatCount(summary?.visitCount)} />
-        <Metric label={t('reports.photos')} value={formatCount(summary?.photoCount)} />
-      </Row>
+      <Column gap="xs" style={[styles.card, { backgroundColor: colors.surface }]}>
+        <Row gap="md" justify="space-between" style={styles.metrics}>
+          <Metric label={t('reports.coverage')} value={formatPercent(summary?.percent ?? null)} />
+          <Metric label={t('reports.visits')} value={formatCount(summary?.visitCount)} />
+          <Metric label={t('reports.photos')} value={formatCount(summary?.photoCount)} />
+        </Row>
+        <Text variant="caption" color="textSecondary">
+          {t('reports.visitCountNote')}
+        </Text>
+      </Column>
       {summary && summary.pendingFileCount > 0 && (
         <Banner
           icon={CloudUpload}
@@ -40,8 +42,8 @@ export function ReportContents({ summary }: { summary: ReportSummary | undefined
 }
 
 const styles = StyleSheet.create({
-  metrics: {
-    flexWrap: 'wrap',
+  metrics: { flexWrap: 'wrap' },
+  card: {
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.xl,
     borderRadius: radii.button,

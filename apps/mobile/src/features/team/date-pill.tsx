@@ -25,11 +25,11 @@ export function DatePill({ date, today, onSelect }: DatePillProps) {
         icon={Calendar}
         trailingIcon={isNarrow ? undefined : ChevronDown}
         label={formatDate(date, isNarrow ? 'dayAndMonthShort' : 'short')}
-        accessibilityLabel={t('team.dateLabel', { date: formatDate(date, 'long') })}
+        accessibilityLabel={t('common.dateLabel', { date: formatDate(date, 'long') })}
         onPress={() => setIsOpen(true)}
       />
       <DateSheet
-        title={t('team.chooseDate')}
+        title={t('common.chooseDate')}
         value={date}
         today={today}
         isOpen={isOpen}

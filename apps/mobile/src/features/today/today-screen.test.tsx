@@ -2,6 +2,7 @@ import { addCalendarDays, toCalendarDate } from '@field-visit/domain';
 import { buildAttendance, buildMissedVisitReport } from '@field-visit/domain/test';
 import { screen } from '@testing-library/react-native';
 import { createDevice } from '../../../test/create-device';
+import { formatLongDate, openCalendarAt } from '../../../test/pages/today-page';
 import { renderSignedInApp, setConditions, tapControl } from '../../../test/render-app';
 import { api, assignVisit, createPlannedVisit, createTeam } from '../../../test/server';
 
@@ -10,6 +11,28 @@ const DAY_MS = 24 * 3_600_000;
 function getDate(dayOffset) {
   return addCalendarDays(toCalendarDate(new Date()), dayOffset);
 }
+
+describe("Today's calendar", () => {
+  it.each([-7, 14])('opens the plan %d days from today', async (dayOffset) => {
+    const planDate = getDate(dayOffset);
+    const { promoter } = await createPlannedVisit(api, { visit: { planDate } });
+    await renderSignedInApp(promoter);
+    await openCalendarAt(planDate);
+
+    await tapControl(formatLongDate(planDate));
+
+    expect(await screen.findByText('0 of 1 visited')).toBeOnTheScreen();
+  });
+
+  it.each([-8, 15])('disables the date %d days from today', async (dayOffset) => {
+    const date = getDate(dayOffset);
+    await renderSignedInApp((await createTeam(api)).promoter);
+
+    await openCalendarAt(date);
+
+    expect(await screen.findByRole('button', { name: formatLongDate(date) })).toBeDisabled();
+  });
+});
 
 describe('Today', () => {
   it('says when no store is planned', async () => {

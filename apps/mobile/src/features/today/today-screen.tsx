@@ -9,12 +9,14 @@ import { ProfileButton } from '@/components/profile-button';
 import { SyncBadge } from '@/components/sync-badge';
 import { useSession } from '@/data/contexts';
 import { buildDayPlan, type DayPlan } from '@/data/day-plan';
+import { getPlanRange } from '@/data/plan';
 import { usePlan, usePlanQuery } from '@/data/plan-provider';
 import { useToday } from '@/data/use-clock';
 import { useFormat } from '@/i18n/use-format';
 import { ActionBar } from '@/ui/action-bar';
 import { Button, type ButtonProps } from '@/ui/button';
-import { PageHeader } from '@/ui/headers';
+import { DateSheet } from '@/ui/date-sheet';
+import { OverlineButton, PageHeader } from '@/ui/headers';
 import { Screen, ScreenScrollView } from '@/ui/screen';
 import { WeekStrip } from '@/ui/week-strip';
 import { DayList } from './day-list';
@@ -57,9 +59,11 @@ function DayContent(props: DayProps) {
   const dayPlan = buildDayPlan(visits, props.date, props.today);
   const primaryAction = usePrimaryAction(dayPlan, props);
   const hasNoData = query.snapshot === null && visits.length === 0;
+  // A cold start reads the captures of other dates last, and a visit's status depends on them.
+  const hasUnreadCaptures = query.isRestoring && props.date !== props.today;
 
   if (hasNoData && query.error) return <LoadError title={t('today.errorTitle')} query={query} />;
-  if (hasNoData) {
+  if (hasNoData || hasUnreadCaptures) {
     return (
       <>
         <ScreenScrollView>
@@ -91,7 +95,9 @@ export function TodayScreen() {
   const today = useToday();
   // Null follows the clock, so that the screen moves on at midnight.
   const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const date = chosenDate ?? today;
+  const { startDate, endDate } = getPlanRange(today);
   const selectDate = (nextDate: CalendarDate) =>
     setChosenDate(nextDate === today ? null : nextDate);
   const countVisits = (cellDate: CalendarDate) =>
@@ -101,7 +107,13 @@ export function TodayScreen() {
   return (
     <Screen>
       <PageHeader
-        overline={formatDate(date, 'long')}
+        overline={
+          <OverlineButton
+            label={formatDate(date, 'long')}
+            accessibilityLabel={t('common.dateLabel', { date: formatDate(date, 'long') })}
+            onPress={() => setIsCalendarOpen(true)}
+          />
+        }
         title={date === today ? t('today.title') : formatDate(date, 'weekday')}
         trailing={
           <>
@@ -113,10 +125,22 @@ export function TodayScreen() {
       <WeekStrip
         selectedDate={date}
         today={today}
+        minDate={startDate}
+        maxDate={endDate}
         countVisits={countVisits}
         onSelect={selectDate}
       />
       <DayContent date={date} today={today} onSelectDate={selectDate} />
+      <DateSheet
+        title={t('common.chooseDate')}
+        value={date}
+        today={today}
+        minDate={startDate}
+        maxDate={endDate}
+        isOpen={isCalendarOpen}
+        onClose={() => setIsCalendarOpen(false)}
+        onSelect={selectDate}
+      />
     </Screen>
   );
 }

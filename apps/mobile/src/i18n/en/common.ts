@@ -8,6 +8,8 @@ export const common = {
   tryAgain: 'Try again',
   openSettings: 'Open settings',
   clearSearch: 'Clear search',
+  chooseDate: 'Choose a date',
+  dateLabel: 'Date, {{date}}',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   lastTried: 'Last tried at {{time}}',

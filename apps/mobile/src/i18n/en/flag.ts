@@ -16,18 +16,18 @@ export const flag = {
   },
   impossibleTravel: {
     check_in:
-      'The {{time}} check-in was {{distance}} from the position recorded {{duration}} earlier, which would take more than {{speed}} km/h.',
+      'The {{time}} check-in was {{distance}} from the position recorded {{duration}} earlier, which would take more than {{speed}}\u00a0km/h.',
     check_out:
-      'The {{time}} check-out was {{distance}} from the position recorded {{duration}} earlier, which would take more than {{speed}} km/h.',
+      'The {{time}} check-out was {{distance}} from the position recorded {{duration}} earlier, which would take more than {{speed}}\u00a0km/h.',
   },
-  underOneMinute: 'less than 1 min',
+  underOneMinute: 'less than 1\u00a0min',
   outsideGeofence: {
     check_in: 'The {{time}} check-in was {{distance}} from the store, accurate to {{accuracy}}.',
     check_out: 'The {{time}} check-out was {{distance}} from the store, accurate to {{accuracy}}.',
   },
   clockAhead: 'At {{time}}, the phone’s clock was {{duration}} ahead of the actual time.',
   clockBehind: 'At {{time}}, the phone’s clock was {{duration}} behind the actual time.',
-  clockDiffered: 'At {{time}}, the phone’s clock was more than 10 min from the actual time.',
+  clockDiffered: 'At {{time}}, the phone’s clock was more than 10\u00a0min from the actual time.',
   locationUnavailable: 'The phone could not find its location at the {{time}} check-out.',
   backdatedCheckOut:
     'The visit was left open and closed on a later day. The check-out shows the last activity on site, at {{time}}.',

@@ -115,7 +115,7 @@ export const imports = {
     unreadable_text: '{{field}} has unreadable letters. Save the file as Excel (.xlsx).',
     too_long: '{{field}} is longer than {{limit}} characters',
     out_of_range: '{{field}} must be {{min, number}} to {{max, number}}',
-    radiusOutOfRange: 'Radius must be {{min, number}} to {{max, number}} m',
+    radiusOutOfRange: 'Radius must be {{min, number}} to {{max, number}}\u00a0m',
     scientific_notation: 'Excel shortened this to {{value}}. Format the column as text.',
     ambiguous_reference: 'More than one match for “{{value}}”',
     unknown_reference: {

@@ -38,6 +38,7 @@ export const reports = {
   alerts: 'Alerts',
   coverage: 'Coverage',
   photos: 'Photos',
+  visitCountNote: 'Cancelled and unplanned visits count in Visits, not in Coverage.',
   workbookFileName: 'Visit report',
   photosFileName: 'Photo report',
   share: 'Share report',

@@ -3,8 +3,6 @@ export const team = {
   promoterCount_one: '{{count}} promoter',
   promoterCount_other: '{{count}} promoters',
   overline: 'Your promoters',
-  chooseDate: 'Choose a date',
-  dateLabel: 'Date, {{date}}',
   coverage: 'coverage',
   visitedCount: '{{visitedCount}} of {{plannedCount}} visited',
   count: {

@@ -8,6 +8,8 @@ export const common = {
   tryAgain: 'Reintentar',
   openSettings: 'Abrir ajustes',
   clearSearch: 'Borrar búsqueda',
+  chooseDate: 'Elige una fecha',
+  dateLabel: 'Fecha, {{date, lowercase}}',
   previousMonth: 'Mes anterior',
   nextMonth: 'Mes siguiente',
   lastTried: 'Último intento a las {{time}}',

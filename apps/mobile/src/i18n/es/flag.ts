@@ -18,11 +18,11 @@ export const flag = {
   },
   impossibleTravel: {
     check_in:
-      'La entrada de las {{time}} fue a {{distance}} de la posición registrada {{duration}} antes, lo que exigiría más de {{speed}} km/h.',
+      'La entrada de las {{time}} fue a {{distance}} de la posición registrada {{duration}} antes, lo que exigiría más de {{speed}}\u00a0km/h.',
     check_out:
-      'La salida de las {{time}} fue a {{distance}} de la posición registrada {{duration}} antes, lo que exigiría más de {{speed}} km/h.',
+      'La salida de las {{time}} fue a {{distance}} de la posición registrada {{duration}} antes, lo que exigiría más de {{speed}}\u00a0km/h.',
   },
-  underOneMinute: 'menos de 1 min',
+  underOneMinute: 'menos de 1\u00a0min',
   outsideGeofence: {
     check_in:
       'La entrada de las {{time}} fue a {{distance}} del punto de venta, con precisión de {{accuracy}}.',
@@ -31,7 +31,8 @@ export const flag = {
   },
   clockAhead: 'A las {{time}}, el reloj del teléfono estaba adelantado {{duration}}.',
   clockBehind: 'A las {{time}}, el reloj del teléfono estaba atrasado {{duration}}.',
-  clockDiffered: 'A las {{time}}, el reloj del teléfono difería más de 10 min de la hora real.',
+  clockDiffered:
+    'A las {{time}}, el reloj del teléfono difería más de 10\u00a0min de la hora real.',
   locationUnavailable: 'El teléfono no encontró su ubicación en la salida de las {{time}}.',
   backdatedCheckOut:
     'La visita quedó abierta y se cerró otro día. La salida muestra la última actividad en el punto de venta, a las {{time}}.',

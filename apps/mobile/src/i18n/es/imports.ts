@@ -116,7 +116,7 @@ export const imports = {
     unreadable_text: '{{field}}: hay letras ilegibles. Guarda el archivo como Excel (.xlsx).',
     too_long: '{{field}}: más de {{limit}} caracteres',
     out_of_range: '{{field}}: debe ser de {{min, number}} a {{max, number}}',
-    radiusOutOfRange: 'El radio debe ser de {{min, number}} a {{max, number}} m',
+    radiusOutOfRange: 'El radio debe ser de {{min, number}} a {{max, number}}\u00a0m',
     scientific_notation: 'Excel lo acortó a {{value}}. Dale formato de texto a la columna.',
     ambiguous_reference: 'Más de una coincidencia para “{{value}}”',
     unknown_reference: {

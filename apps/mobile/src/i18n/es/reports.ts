@@ -39,6 +39,7 @@ export const reports = {
   alerts: 'Alertas',
   coverage: 'Cobertura',
   photos: 'Fotos',
+  visitCountNote: 'Las visitas canceladas y fuera de ruta cuentan en Visitas, no en Cobertura.',
   workbookFileName: 'Reporte de visitas',
   photosFileName: 'Reporte de fotos',
   share: 'Compartir reporte',

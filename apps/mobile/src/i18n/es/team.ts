@@ -3,8 +3,6 @@ export const team = {
   promoterCount_one: '{{count}} promotor',
   promoterCount_other: '{{count}} promotores',
   overline: 'Tus promotores',
-  chooseDate: 'Elige una fecha',
-  dateLabel: 'Fecha, {{date, lowercase}}',
   coverage: 'cobertura',
   visitedCount: '{{visitedCount}} de {{plannedCount}} visitados',
   count: {

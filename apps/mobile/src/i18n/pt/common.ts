@@ -8,6 +8,8 @@ export const common = {
   tryAgain: 'Tentar de novo',
   openSettings: 'Abrir configurações',
   clearSearch: 'Limpar busca',
+  chooseDate: 'Escolha uma data',
+  dateLabel: 'Data, {{date, lowercase}}',
   previousMonth: 'Mês anterior',
   nextMonth: 'Próximo mês',
   lastTried: 'Última tentativa às {{time}}',

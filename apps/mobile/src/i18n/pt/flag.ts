@@ -16,11 +16,11 @@ export const flag = {
   },
   impossibleTravel: {
     check_in:
-      'O check-in das {{time}} foi a {{distance}} da posição registrada {{duration}} antes, o que exigiria mais de {{speed}} km/h.',
+      'O check-in das {{time}} foi a {{distance}} da posição registrada {{duration}} antes, o que exigiria mais de {{speed}}\u00a0km/h.',
     check_out:
-      'O check-out das {{time}} foi a {{distance}} da posição registrada {{duration}} antes, o que exigiria mais de {{speed}} km/h.',
+      'O check-out das {{time}} foi a {{distance}} da posição registrada {{duration}} antes, o que exigiria mais de {{speed}}\u00a0km/h.',
   },
-  underOneMinute: 'menos de 1 min',
+  underOneMinute: 'menos de 1\u00a0min',
   outsideGeofence: {
     check_in:
       'O check-in das {{time}} foi a {{distance}} do ponto de venda, com precisão de {{accuracy}}.',
@@ -29,7 +29,7 @@ export const flag = {
   },
   clockAhead: 'Às {{time}}, o relógio do celular estava {{duration}} adiantado.',
   clockBehind: 'Às {{time}}, o relógio do celular estava {{duration}} atrasado.',
-  clockDiffered: 'Às {{time}}, o relógio do celular diferia mais de 10 min da hora real.',
+  clockDiffered: 'Às {{time}}, o relógio do celular diferia mais de 10\u00a0min da hora real.',
   locationUnavailable: 'O celular não encontrou a localização no check-out das {{time}}.',
   backdatedCheckOut:
     'A visita ficou aberta e foi encerrada em outro dia. O check-out mostra a última atividade no ponto de venda, às {{time}}.',

@@ -116,7 +116,7 @@ export const imports = {
     unreadable_text: '{{field}}: há letras ilegíveis. Salve o arquivo como Excel (.xlsx).',
     too_long: '{{field}}: mais de {{limit}} caracteres',
     out_of_range: '{{field}}: deve ser de {{min, number}} a {{max, number}}',
-    radiusOutOfRange: 'O raio deve ser de {{min, number}} a {{max, number}} m',
+    radiusOutOfRange: 'O raio deve ser de {{min, number}} a {{max, number}}\u00a0m',
     scientific_notation: 'O Excel abreviou para {{value}}. Formate a coluna como texto.',
     ambiguous_reference: 'Mais de um resultado para “{{value}}”',
     unknown_reference: {

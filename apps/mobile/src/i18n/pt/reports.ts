@@ -39,6 +39,7 @@ export const reports = {
   alerts: 'Alertas',
   coverage: 'Cobertura',
   photos: 'Fotos',
+  visitCountNote: 'Visitas canceladas e fora do roteiro contam em Visitas, não em Cobertura.',
   workbookFileName: 'Relatório de visitas',
   photosFileName: 'Book de fotos',
   share: 'Compartilhar relatório',

@@ -3,8 +3,6 @@ export const team = {
   promoterCount_one: '{{count}} promotor',
   promoterCount_other: '{{count}} promotores',
   overline: 'Seus promotores',
-  chooseDate: 'Escolha uma data',
-  dateLabel: 'Data, {{date, lowercase}}',
   coverage: 'cobertura',
   visitedCount: '{{visitedCount}} de {{plannedCount}} visitados',
   count: {
