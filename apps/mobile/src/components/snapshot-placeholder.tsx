@@ -8,14 +8,7 @@ import { MessageScreen } from './message-screen';
 
 const SKELETON_ROW_COUNT = 6;
 
-interface SnapshotPlaceholderProps {
-  query: SnapshotQuery<unknown>;
-  errorTitle: string;
-}
-
-/** The body of a screen that has no snapshot yet: a skeleton, or why the download failed. */
-export function SnapshotPlaceholder({ query, errorTitle }: SnapshotPlaceholderProps) {
-  if (query.error) return <LoadError title={errorTitle} query={query} />;
+export function ListSkeleton() {
   return (
     <ScreenScrollView>
       <Skeleton>
@@ -23,6 +16,17 @@ export function SnapshotPlaceholder({ query, errorTitle }: SnapshotPlaceholderPr
       </Skeleton>
     </ScreenScrollView>
   );
+}
+
+interface SnapshotPlaceholderProps {
+  query: SnapshotQuery<unknown>;
+  errorTitle: string;
+}
+
+/** The body of a screen that has no snapshot yet: a skeleton, or why the download failed. */
+export function SnapshotPlaceholder({ query, errorTitle }: SnapshotPlaceholderProps) {
+  if (query.error && !query.isRestoring) return <LoadError title={errorTitle} query={query} />;
+  return <ListSkeleton />;
 }
 
 interface MissingRecordScreenProps extends SnapshotPlaceholderProps {

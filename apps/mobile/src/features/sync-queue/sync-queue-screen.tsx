@@ -11,7 +11,8 @@ import { StyleSheet, View } from 'react-native';
 import { SaveError } from '@/components/error-states';
 import { MessageScreen } from '@/components/message-screen';
 import { SessionBanner } from '@/components/session-banner';
-import { useUserRuntime } from '@/data/contexts';
+import { ListSkeleton } from '@/components/snapshot-placeholder';
+import { useLocalState, useUserRuntime } from '@/data/contexts';
 import { useAction } from '@/data/use-action';
 import { useToday } from '@/data/use-clock';
 import { useIsOnline, useIsSessionExpired, useOutboxEntries } from '@/data/use-sync-status';
@@ -73,6 +74,7 @@ export function SyncQueueScreen() {
   const { t } = useTranslation();
   const { syncEngine } = useUserRuntime();
   const entries = useOutboxEntries();
+  const hasUnloadedVisits = useLocalState((state) => state.unloadedVisitIds.size > 0);
   const isOnline = useIsOnline();
   const isSessionExpired = useIsSessionExpired();
   const deferredKinds = useDeferredKinds();
@@ -89,6 +91,14 @@ export function SyncQueueScreen() {
     ),
   };
 
+  if (hasUnloadedVisits) {
+    return (
+      <Screen>
+        <AppBar {...appBar} />
+        <ListSkeleton />
+      </Screen>
+    );
+  }
   if (entries.length === 0) {
     return (
       <MessageScreen
