@@ -3,6 +3,9 @@ import { connectToApi } from '../support/phone';
 import { defineScreens } from '../support/screenshots';
 import { setUpSampleSurvey } from '../support/web-survey';
 
+// Longer than the app waits for a web survey's page.
+const PAGE_TIMEOUT_MS = 31_000;
+
 const template = setUpSampleSurvey();
 
 async function openVisit(phone) {
@@ -68,4 +71,21 @@ defineScreens('web survey', async (phone, capture) => {
   await capture('web-survey');
   await phone.tapControl('Back');
   await capture('web-survey-leave');
+});
+
+defineScreens('web survey failures', async (phone, capture) => {
+  await phone.page.clock.install();
+  await openVisit(phone);
+  // The page's request is never answered.
+  await phone.page.route(`${template.webUrl}/**`, () => undefined);
+  await phone.tapControl(/^Promo feedback/);
+  await phone.page.getByTitle('Promo feedback').waitFor();
+  await capture('web-survey-loading');
+  await phone.page.clock.fastForward(PAGE_TIMEOUT_MS);
+  await phone.waitForText('Couldn’t load this survey');
+  await capture('web-survey-failed');
+  await phone.setConditions({ isWebPageCrashing: true });
+  await phone.tapControl('Try again');
+  await phone.waitForText('The survey stopped working');
+  await capture('web-survey-crashed');
 });

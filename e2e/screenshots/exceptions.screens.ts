@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { addCalendarDays } from '@field-visit/domain';
+import { addCalendarDays, toCalendarDate } from '@field-visit/domain';
 import { buildAttendance, buildSample } from '@field-visit/domain/test';
-import { assignVisit, createTeam, TEST_PASSWORD } from '../../apps/server/test/factories';
+import {
+  assignVisit,
+  createPlannedVisit,
+  createTeam,
+  TEST_PASSWORD,
+} from '../../apps/server/test/factories';
 import { connectToApi } from '../support/phone';
 import { createDemoDay, defineScreens } from '../support/screenshots';
 
@@ -31,6 +36,39 @@ defineScreens('missed and unplanned visits', async (phone, capture) => {
   await phone.tapControl('Back');
   await phone.waitForText(/^Unplanned · /);
   await capture('today-exceptions');
+});
+
+defineScreens('rejected unplanned visit', async (phone, capture) => {
+  const planDate = addCalendarDays(toCalendarDate(new Date()), 1);
+  const { promoter, store } = await createPlannedVisit(connectToApi(), { visit: { planDate } });
+  // The app offers only assigned stores, so the request is given a store that the server refuses.
+  await phone.page.route('**/sync', (route) =>
+    route.continue({ postData: route.request().postData().replaceAll(store.id, randomUUID()) }),
+  );
+  await phone.signIn(promoter);
+  await phone.tapControl('Add unplanned visit');
+  await phone.page.getByRole('radio').first().click();
+  await phone.tapControl('Add visit for today');
+  await phone.tapControl('Check in');
+  await phone.waitForText('Tasks');
+  await phone.getByRole('button', 'Sync queue, 3 failed').click({ timeout: 15_000 });
+  await capture('sync-queue-rejected-visit');
+  await phone.tapControl(/^Unplanned visit, /);
+  await capture('sync-queue-discard-visit');
+});
+
+defineScreens('other dates', async (phone, capture) => {
+  const { promoter } = await createDemoDay();
+  await phone.signIn(promoter);
+  await phone.waitForText('Open next visit');
+  await capture('today-date-button');
+  await phone.tapControl(/^Date, /);
+  await capture('today-calendar');
+  await phone.page
+    .getByRole('button', { name: /^\w+day \d+ \w+$/, disabled: false })
+    .last()
+    .click();
+  await capture('today-last-date');
 });
 
 defineScreens('forgotten check-out', async (phone, capture) => {

@@ -19,6 +19,8 @@ export interface DeviceConditions {
   isStorageLow: boolean;
   /** Every read and write of the key-value storage is rejected. */
   isStorageFailing: boolean;
+  /** A web view reports that its page's process has ended. */
+  isWebPageCrashing: boolean;
   /** BCP 47. The app reads it at launch and on returning to the foreground. */
   languageTag: string;
 }
@@ -37,6 +39,7 @@ export const DEFAULT_CONDITIONS: DeviceConditions = {
   isMicrophoneAllowed: true,
   isStorageLow: false,
   isStorageFailing: false,
+  isWebPageCrashing: false,
   languageTag: 'en-US',
 };
 

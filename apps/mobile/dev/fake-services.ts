@@ -20,6 +20,7 @@ import {
   createFetchUploader,
 } from './fake-network';
 import { createFakeSecureStorage, createFallibleStorage } from './fake-storage';
+import { createFallibleWebView } from './fallible-web-view';
 
 /** What a browser or a test runner provides in place of a phone. */
 interface FakeHost extends Pick<
@@ -77,7 +78,7 @@ export function createFakeServices(host: FakeHost): Services {
     CameraView: createFakeCameraView(controls, host.cameraScene),
     VideoPlayer: host.VideoPlayer,
     BarcodeScannerView: createFakeBarcodeScannerView(host.cameraScene),
-    WebView: host.WebView,
+    WebView: createFallibleWebView(controls, host.WebView),
     MapView: createFakeMapView((coordinates) => (currentStore.coordinates = coordinates)),
   };
 }

@@ -1,10 +1,12 @@
 import { buildStore } from '@field-visit/domain/test';
+import { screen } from '@testing-library/react-native';
 import { saveCheckIn } from '@/data/actions/attendances';
 import { discardRejectedEntry } from '@/data/actions/discard-entries';
 import { saveUnplannedVisit } from '@/data/actions/unplanned-visits';
 import { listDeliveries } from '../checked-in-phone';
 import { createDevice } from '../create-device';
 import { buildFix, openUserSession } from '../open-user-session';
+import { renderApp, tapControl } from '../render-app';
 import { api, createPlannedVisit, getReview } from '../server';
 
 const FIRST_RETRY_DELAY_MS = 5000;
@@ -60,6 +62,15 @@ describe('when the server rejects an unplanned visit', () => {
       attendances: [{ type: 'check_in' }],
       mediaItems: [{ kind: 'photo' }],
     });
+  });
+
+  it('warns that discarding it deletes its captures', async () => {
+    const { device } = await createPhoneWithRejectedVisit();
+    renderApp(device, '/sync-queue');
+
+    await tapControl(/^Unplanned visit, /);
+
+    expect(await screen.findByText(/everything you recorded there is deleted/)).toBeOnTheScreen();
   });
 
   it('discards its captures and files together with it', async () => {
