@@ -42,8 +42,8 @@ export function Button({
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
   // Without its icon, a secondary button still fits beside another on a narrow screen.
-  const isCrowded = (useIsNarrow() && variant !== 'primary') || hasLargeText;
-  const isIconHidden = isCrowded && !isIconRequired;
+  const isWidthLimited = (useIsNarrow() && variant !== 'primary') || hasLargeText;
+  const isIconHidden = isWidthLimited && !isIconRequired;
   const isInactive = isDisabled || isLoading;
   const { fill, pressedFill, content }: Appearance = isInactive
     ? DISABLED_APPEARANCE

@@ -9,8 +9,8 @@ import { GUTTER, MIN_TARGET_SIZE, spacing } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
 // A longer title would take more than two lines beside a status.
-const MAX_SHARED_TITLE_LENGTH = 44;
-const MAX_NARROW_SHARED_TITLE_LENGTH = 28;
+const MAX_INLINE_TITLE_LENGTH = 44;
+const MAX_NARROW_INLINE_TITLE_LENGTH = 28;
 
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
   title: string;
@@ -57,7 +57,7 @@ export function ListRow({
   const hasLargeText = useHasLargeText();
   const isNarrow = useIsNarrow();
   const hasStatus = status !== undefined;
-  const maxTitleLength = isNarrow ? MAX_NARROW_SHARED_TITLE_LENGTH : MAX_SHARED_TITLE_LENGTH;
+  const maxTitleLength = isNarrow ? MAX_NARROW_INLINE_TITLE_LENGTH : MAX_INLINE_TITLE_LENGTH;
   // The value and the status go under the texts, beside the title only, or beside both texts.
   const isStacked = hasLargeText || (hasStatus && title.length > maxTitleLength);
   const isBesideTitle = !isStacked && (hasWideSubtitle || (isNarrow && hasStatus));
@@ -65,7 +65,7 @@ export function ListRow({
     <Text
       variant="bodyStrong"
       color={titleColor}
-      style={[isStruckThrough && styles.struck, isBesideTitle && styles.sharedTitle]}
+      style={[isStruckThrough && styles.struck, isBesideTitle && styles.inlineTitle]}
     >
       {title}
     </Text>
@@ -163,7 +163,7 @@ const styles = StyleSheet.create({
   value: { maxWidth: '50%', textAlign: 'right' },
   stacked: { marginTop: spacing.xs },
   titleLine: { alignSelf: 'stretch', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 2 },
-  sharedTitle: { flexGrow: 1, flexShrink: 1, flexBasis: 108 },
+  inlineTitle: { flexGrow: 1, flexShrink: 1, flexBasis: 108 },
   struck: { textDecorationLine: 'line-through' },
   time: { minWidth: 44 },
 });

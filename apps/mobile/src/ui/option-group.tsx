@@ -69,7 +69,7 @@ export function OptionGroup<Value>(props: RadioListProps<Value> & { isInvalid?: 
     longestLength * options.length <= maxCharacterCount;
   if (hasLargeText || !fitsOneLine) return <RadioList {...props} />;
 
-  const hasRoomForCheck = !isNarrow || options.length < MAX_INLINE_OPTION_COUNT;
+  const isCheckIconShown = !isNarrow || options.length < MAX_INLINE_OPTION_COUNT;
   return (
     <Row gap="sm" align="stretch" role="radiogroup" aria-label={label}>
       {options.map((option, index) => {
@@ -89,7 +89,7 @@ export function OptionGroup<Value>(props: RadioListProps<Value> & { isInvalid?: 
             }}
             style={[styles.option, { borderColor: isSelected ? colors.selected : idleBorderColor }]}
           >
-            {isSelected && hasRoomForCheck && <Icon source={Check} size={16} color="onSelected" />}
+            {isSelected && isCheckIconShown && <Icon source={Check} size={16} color="onSelected" />}
             <Text
               variant="bodyStrong"
               color={isSelected ? 'onSelected' : 'text'}

@@ -78,8 +78,8 @@ export function useIsNarrow(): boolean {
 
 /** The side inset of a row of seven days. It shrinks, to keep each day a target of at least 44 dp. */
 export function useWeekInset(): number {
-  const spareWidth = useWindowDimensions().width - DAYS_PER_WEEK * MIN_TARGET_SIZE;
-  return spareWidth >= 2 * spacing.md ? spacing.md : spacing.xs;
+  const remainingWidth = useWindowDimensions().width - DAYS_PER_WEEK * MIN_TARGET_SIZE;
+  return remainingWidth >= 2 * spacing.md ? spacing.md : spacing.xs;
 }
 
 /** Whether a screen holds fewer lines than a regular phone's, by its height or its text size. */

@@ -15,11 +15,11 @@ export interface FittedMarker {
   insets: Insets;
 }
 
-/** One shape on one axis: where it is, and the dp that it needs before and after that. */
+/** A shape on one axis: its offset from the geofence's centre, and its two insets in dp. */
 interface AxisExtent {
   offsetM: number;
-  before: number;
-  after: number;
+  startInset: number;
+  endInset: number;
 }
 
 const CIRCLE_MARGIN = 24;
@@ -27,8 +27,8 @@ const CIRCLE_MARGIN = 24;
 function listCircleExtents({ radiusM }: Geofence): AxisExtent[] {
   return [-radiusM, radiusM].map((offsetM) => ({
     offsetM,
-    before: CIRCLE_MARGIN,
-    after: CIRCLE_MARGIN,
+    startInset: CIRCLE_MARGIN,
+    endInset: CIRCLE_MARGIN,
   }));
 }
 
@@ -37,32 +37,34 @@ function calculateMaxScale(extents: AxisExtent[], length: number): number {
   const scales = extents.flatMap((first) =>
     extents
       .filter((last) => last.offsetM > first.offsetM)
-      .map((last) => (length - first.before - last.after) / (last.offsetM - first.offsetM)),
+      .map((last) => (length - first.startInset - last.endInset) / (last.offsetM - first.offsetM)),
   );
   return Math.min(...scales);
 }
 
 function calculateCenterM(extents: AxisExtent[], scale: number): number {
-  const startM = Math.min(...extents.map(({ offsetM, before }) => offsetM - before / scale));
-  const endM = Math.max(...extents.map(({ offsetM, after }) => offsetM + after / scale));
+  const startM = Math.min(
+    ...extents.map(({ offsetM, startInset }) => offsetM - startInset / scale),
+  );
+  const endM = Math.max(...extents.map(({ offsetM, endInset }) => offsetM + endInset / scale));
   return (startM + endM) / 2;
 }
 
-/** The closest region in which a map of `size` shows the whole geofence and every marker. */
+/** The smallest region in which a map of `size` shows the whole geofence and every marker. */
 export function fitRegion(geofence: Geofence, markers: FittedMarker[], size: Size): MapRegion {
-  const oneMetreAway = offsetCoordinates(geofence, 1, 1);
+  const unitOffsetCoordinates = offsetCoordinates(geofence, 1, 1);
   const eastExtents = listCircleExtents(geofence).concat(
     markers.map(({ coordinates, insets }) => ({
-      offsetM: (coordinates.lng - geofence.lng) / (oneMetreAway.lng - geofence.lng),
-      before: insets.left,
-      after: insets.right,
+      offsetM: (coordinates.lng - geofence.lng) / (unitOffsetCoordinates.lng - geofence.lng),
+      startInset: insets.left,
+      endInset: insets.right,
     })),
   );
   const northExtents = listCircleExtents(geofence).concat(
     markers.map(({ coordinates, insets }) => ({
-      offsetM: (coordinates.lat - geofence.lat) / (oneMetreAway.lat - geofence.lat),
-      before: insets.bottom,
-      after: insets.top,
+      offsetM: (coordinates.lat - geofence.lat) / (unitOffsetCoordinates.lat - geofence.lat),
+      startInset: insets.bottom,
+      endInset: insets.top,
     })),
   );
   const scale = Math.min(

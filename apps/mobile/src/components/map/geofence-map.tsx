@@ -24,7 +24,7 @@ export function calculateMidpoint(start: Coordinates, end: Coordinates): Coordin
 }
 
 /** Whether the map includes `point` in its region. */
-export function isFramed(point: Coordinates, geofence: Geofence): boolean {
+export function isWithinMapRange(point: Coordinates, geofence: Geofence): boolean {
   return calculateDistanceM(point, geofence) <= MAX_FRAMED_DISTANCE_M;
 }
 
@@ -45,7 +45,8 @@ export function GeofenceMap({ geofence, markers = [], points = [], region }: Geo
   const circle = buildGeofenceCircle(geofence, theme);
   const { center, strokeColor } = circle;
   const outsidePoints = points.filter(
-    (point) => isFramed(point, geofence) && calculateDistanceM(point, center) > geofence.radiusM,
+    (point) =>
+      isWithinMapRange(point, geofence) && calculateDistanceM(point, center) > geofence.radiusM,
   );
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: theme.colors.surface }]}>

@@ -153,7 +153,9 @@ export function WeekList(props: WeekListProps) {
   const [selection, setSelection] = useState<VisitSelection | null>(null);
   const refreshControl = usePullToRefresh(usePlanRefresh());
   const listRef = useRef<FlashListRef<WeekItem>>(null);
-  useEffect(() => listRef.current?.scrollToTop(), [promoter.id, date]);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [promoter.id, date]);
   // Unlike `storesById`, these include deleted stores.
   const weekStoresById = indexById(query.snapshot?.body.stores ?? []);
 

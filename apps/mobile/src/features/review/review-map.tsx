@@ -4,7 +4,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fitRegion, type Insets } from '@/components/map/fit-region';
-import { GeofenceMap, isFramed } from '@/components/map/geofence-map';
+import { GeofenceMap, isWithinMapRange } from '@/components/map/geofence-map';
 import { MapLabel, STORE_PIN_INSETS } from '@/components/map/markers';
 import { useFormat } from '@/i18n/use-format';
 import { Icon } from '@/ui/icon';
@@ -66,13 +66,15 @@ export function ReviewMap({ review: { store, attendances } }: { review: VisitRev
   // The check-in's label and the check-out's point away from each other, so neither is covered.
   const [firstPoint = store, ...laterPoints] = points;
   const isFirstPointWest = firstPoint.lng <= (laterPoints.at(-1) ?? store).lng;
+  const firstLabelSide: LabelSide = isFirstPointWest ? 'left' : 'right';
+  const laterLabelSide: LabelSide = isFirstPointWest ? 'right' : 'left';
   const markers = points.map(({ attendance, lat, lng }, index) => {
     const { id, type, at, utcOffsetMinutes } = attendance;
     // Labels of re-entries would cover each other. The timeline lists them all.
     const isLabelled = index === 0 || (index === points.length - 1 && type === 'check_out');
     const time = formatTime(at, utcOffsetMinutes);
     const label = isLabelled ? t(`review.marker.${type}`, { time }) : undefined;
-    const labelSide = (index === 0) === isFirstPointWest ? 'left' : 'right';
+    const labelSide = index === 0 ? firstLabelSide : laterLabelSide;
     return {
       key: `${id}/${label}/${labelSide}/${scheme}`,
       coordinates: { lat, lng },
@@ -82,7 +84,7 @@ export function ReviewMap({ review: { store, attendances } }: { review: VisitRev
   });
   const fittedMarkers = [
     { coordinates: store, insets: STORE_PIN_INSETS },
-    ...markers.filter(({ coordinates }) => isFramed(coordinates, store)),
+    ...markers.filter(({ coordinates }) => isWithinMapRange(coordinates, store)),
   ];
   const region = fitRegion(store, fittedMarkers, { width, height: MAP_HEIGHT });
   return (

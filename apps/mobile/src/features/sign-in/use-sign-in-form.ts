@@ -24,9 +24,12 @@ export function useSignInForm(username: string) {
 
   function submitCredentials(): void {
     setHasSubmitted(true);
-    if (!isUsernameBlank && password !== '') return signIn(username, password);
-    playHaptic('error');
-    focusInput(isUsernameBlank ? 'username' : 'password');
+    if (isUsernameBlank || password === '') {
+      playHaptic('error');
+      focusInput(isUsernameBlank ? 'username' : 'password');
+      return;
+    }
+    signIn(username, password);
   }
 
   const usernameProps: TextFieldProps = {

@@ -37,7 +37,7 @@ interface AttentionContext {
   now: Date;
 }
 
-function describeVisit({ visitId, promoterName, storeName }: VisitNames) {
+function buildVisitFields({ visitId, promoterName, storeName }: VisitNames) {
   return { promoterName, storeName, open: () => openReview(visitId) };
 }
 
@@ -52,7 +52,7 @@ function getAlertLabel(t: TFunction, alerts: TeamAlert[]): string {
 function describeAlerts({ t, formatters }: AttentionContext, alerts: TeamAlert[]): AttentionItem[] {
   return alerts.slice(0, 1).map((alert) => ({
     ...getZeroSalesStatus(t),
-    ...describeVisit(alert),
+    ...buildVisitFields(alert),
     key: `alert/${alert.responseId}`,
     label: getAlertLabel(t, alerts),
     time: formatters.formatTime(alert.submittedAt),
@@ -69,7 +69,7 @@ function describeFlags({ t, formatters }: AttentionContext, visit: FlaggedVisit)
     const count = visit.flags.length - 1;
     return {
       ...status,
-      ...describeVisit(visit),
+      ...buildVisitFields(visit),
       key: `flag/${visit.visitId}`,
       label: count > 0 ? t('team.moreFlags', { flag, count }) : flag,
       time:
@@ -86,7 +86,7 @@ function describeMissedVisit(
 ): AttentionItem {
   return {
     ...getStatus(t, 'notVisited'),
-    ...describeVisit(visit),
+    ...buildVisitFields(visit),
     key: `missed/${visit.visitId}`,
     label: t('team.notVisited', { reason: t(`missedVisit.reason.${visit.reason}`) }),
     note: visit.note ?? undefined,
